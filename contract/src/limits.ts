@@ -1,0 +1,11 @@
+export const MIB = 1024 ** 2;
+export const GIB = 1024 ** 3;
+
+export const MAX_JSON_BODY_BYTES = MIB;
+export const MAX_IDS_PER_REQUEST = 1000;
+export const MAX_PAGE_SIZE = 2000;
+export const MAX_FOLDER_DEPTH = 100;
+export const MAX_UPLOAD_BYTES = 100 * GIB;
+export const MAX_THUMBNAIL_INPUT_PIXELS = 250_000_000;
+export const MAX_PASSWORD_ATTEMPTS = 10;
+export const PASSWORD_ATTEMPT_WINDOW_MINUTES = 15;
