@@ -1,0 +1,9 @@
+import { Command } from 'commander';
+import { exitWithError } from '../errors';
+import { createUserCommand } from './userCommand';
+
+const program = new Command('admin')
+  .description('Administer the Hayloft server at DATABASE_URL and DATA_DIRECTORY')
+  .addCommand(createUserCommand());
+
+await program.parseAsync().catch(exitWithError);

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { FOLDER_MIME_TYPE } from '@hayloft/contract/fileTypes';
+import { getNameKey } from '@hayloft/contract/names';
+import type { Role } from '@hayloft/contract/roles';
+import { sql, type Insertable, type Updateable } from 'kysely';
+import { matchAnyId, type Database } from '../database/connection';
+import { RequestError } from '../errors';
+import type { EntryRow, EntryTables } from './tables';
+
+/** The attributes of an entry that are stored in other tables. */
+export interface EntryAnnotation {
+  labelIds: string[];
+  isShared: boolean;
+  sharedRole: Role | null;
+}
+
+/** Insert-only: an id that is taken is refused, so a client cannot overwrite an entry. */
+export async function insertEntry(
+  database: Database,
+  values: Omit<Insertable<EntryTables['entries']>, 'name_key'>,
+): Promise<EntryRow> {
+  const row = await database
+    .insertInto('entries')
+    .values({ ...values, name_key: getNameKey(values.name) })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!row) throw new RequestError('id_taken', `Entry id ${values.id} is already in use`);
+  return row;
+}
+
+export function insertFolder(
+  database: Database,
+  folder: { id: string; parentId: string | null; name: string; ownerId?: string },
+): Promise<EntryRow> {
+  return insertEntry(database, {
+    id: folder.id,
+    parent_id: folder.parentId,
+    owner_id: folder.ownerId,
+    name: folder.name,
+    is_folder: true,
+    mime: FOLDER_MIME_TYPE,
+    tree_version: randomUUID(),
+  });
+}
+
+export function updateEntries(
+  database: Database,
+  entryIds: readonly string[],
+  values: Omit<Updateable<EntryTables['entries']>, 'name_key'>,
+): Promise<EntryRow[]> {
+  const nameKey = values.name === undefined ? undefined : getNameKey(values.name);
+  return database
+    .updateTable('entries')
+    .set({ ...values, name_key: nameKey })
+    .where(matchAnyId('id', entryIds))
+    .returningAll()
+    .execute();
+}
+
+/** Returns the children of `parentId`, outside the trash, whose names clash with `names`. */
+export function listChildrenByName(
+  database: Database,
+  parentId: string,
+  names: string[],
+): Promise<EntryRow[]> {
+  return database
+    .selectFrom('entries')
+    .selectAll()
+    .where('parent_id', '=', parentId)
+    .where('name_key', '=', sql<string>`any(${names.map(getNameKey)})`)
+    .where('trashed_at', 'is', null)
+    .execute();
+}
+
+/** The map holds only entries that have a share, or a label of `userId`. */
+export async function getAnnotations(
+  database: Database,
+  userId: string,
+  entryIds: string[],
+): Promise<Map<string, EntryAnnotation>> {
+  const { rows } = await sql<EntryAnnotation & { entryId: string }>`
+    select entry_id as "entryId", coalesce(label_ids, '{}') as "labelIds",
+      shared.entry_id is not null as "isShared", shared_role as "sharedRole"
+    from (
+      select entry_id, array_agg(label_id order by labels.name) as label_ids
+      from entry_labels join labels on labels.id = label_id
+      where ${matchAnyId('entry_id', entryIds)} and owner_id = ${userId}
+      group by entry_id
+    ) labelled
+    full join (
+      select entry_id, max(role) filter (where invitee_id = ${userId}) as shared_role
+      from shares where ${matchAnyId('entry_id', entryIds)}
+      group by entry_id
+    ) shared using (entry_id)
+  `.execute(database);
+  return new Map(rows.map((row) => [row.entryId, row]));
+}

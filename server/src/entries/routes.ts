@@ -1,0 +1,69 @@
+import {
+  createFolderRequestSchema,
+  entryBatchSchema,
+  fileEntrySchema,
+  folderPageSchema,
+  folderQuerySchema,
+  moveRequestSchema,
+  renameRequestSchema,
+} from '@hayloft/contract/entries';
+import { idParamsSchema } from '@hayloft/contract/ids';
+import { runWrite } from '../http/runWrite';
+import type { RoutePlugin } from '../http/types';
+import { listFolder } from './listingService';
+import { moveEntries } from './moveService';
+import { getFileEntry } from './serialization';
+import { createFolder, renameEntry } from './service';
+
+export const registerEntryRoutes: RoutePlugin = async (server, { database }) => {
+  server.get(
+    '/folders/:id/entries',
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: folderQuerySchema,
+        response: { 200: folderPageSchema },
+      },
+    },
+    (request) => listFolder(database, request.session.userId, request.params.id, request.query),
+  );
+
+  server.post(
+    '/folders',
+    { schema: { body: createFolderRequestSchema, response: { 200: fileEntrySchema } } },
+    (request) =>
+      runWrite(database, request, (transaction, userId) =>
+        createFolder(transaction, userId, request.body),
+      ),
+  );
+
+  server.get(
+    '/files/:id',
+    { schema: { params: idParamsSchema, response: { 200: fileEntrySchema } } },
+    (request) => getFileEntry(database, request.session.userId, request.params.id),
+  );
+
+  server.patch(
+    '/files/:id',
+    {
+      schema: {
+        params: idParamsSchema,
+        body: renameRequestSchema,
+        response: { 200: fileEntrySchema },
+      },
+    },
+    (request) =>
+      runWrite(database, request, (transaction, userId) =>
+        renameEntry(transaction, userId, request.params.id, request.body.name),
+      ),
+  );
+
+  server.post(
+    '/files/move',
+    { schema: { body: moveRequestSchema, response: { 200: entryBatchSchema } } },
+    (request) =>
+      runWrite(database, request, (transaction, userId) =>
+        moveEntries(transaction, userId, request.body),
+      ),
+  );
+};

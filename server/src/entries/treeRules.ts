@@ -1,0 +1,59 @@
+import { MAX_FOLDER_DEPTH } from '@hayloft/contract/limits';
+import { addNameSuffix, getNameKey, getNameTakenMessage } from '@hayloft/contract/names';
+import type { Database } from '../database/connection';
+import { RequestError } from '../errors';
+import type { Access } from './access';
+import { listChildrenByName } from './repository';
+import type { EntryRow } from './tables';
+
+/** Throws `name_taken` unless all `entries` can have their names in `parentId` together. */
+export async function requireAvailableNames(
+  database: Database,
+  parentId: string,
+  entries: { id: string; name: string }[],
+): Promise<void> {
+  const siblings = await listChildrenByName(
+    database,
+    parentId,
+    entries.map((entry) => entry.name),
+  );
+  const idsByNameKey = new Map(siblings.map((sibling) => [sibling.name_key, sibling.id]));
+  for (const { id, name } of entries) {
+    const existingId = idsByNameKey.get(getNameKey(name));
+    if (existingId && existingId !== id)
+      throw new RequestError('name_taken', getNameTakenMessage(name));
+    idsByNameKey.set(getNameKey(name), id);
+  }
+}
+
+/** Returns `entry.name` or, if that is taken, the first of "name (1)", "name (2)", … that is not. */
+export async function findAvailableName(
+  database: Database,
+  parentId: string,
+  entry: { name: string; isFolder: boolean },
+): Promise<string> {
+  for (let candidateCount = 1; ; candidateCount *= 16) {
+    const candidates = Array.from({ length: candidateCount }, (_, index) =>
+      index === 0 ? entry.name : addNameSuffix(entry, ` (${index})`),
+    );
+    const siblings = await listChildrenByName(database, parentId, candidates);
+    const takenKeys = new Set(siblings.map((sibling) => sibling.name_key));
+    const name = candidates.find((candidate) => !takenKeys.has(getNameKey(candidate)));
+    if (name) return name;
+  }
+}
+
+/** Throws unless `addedLevels` more folder levels fit below `parent`. */
+export function requireDepthWithinLimit(parent: Access, addedLevels: number): void {
+  if (parent.ancestorIds.length + addedLevels > MAX_FOLDER_DEPTH) {
+    throw new RequestError(
+      'limit_exceeded',
+      `Folders can be nested at most ${MAX_FOLDER_DEPTH} levels deep`,
+    );
+  }
+}
+
+export function requireParentId(entry: EntryRow): string {
+  if (entry.parent_id) return entry.parent_id;
+  throw new RequestError('invalid_request', `“${entry.name}” can't be renamed, moved or deleted`);
+}

@@ -1,0 +1,57 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { MAX_JSON_BODY_BYTES } from '@hayloft/contract/limits';
+import { SERVER_VERSION } from '@hayloft/contract/version';
+import {
+  fastify,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyRequest,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { ServerContext } from '../context';
+import { RequestError } from '../errors';
+import { createErrorResponse } from './errorResponse';
+
+/** Logs the route pattern and never the URL, which can hold a signature or a search query. */
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url, clientAddress: request.ip };
+}
+
+export async function createHttpServer({ logger }: ServerContext): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = logger.child(
+    {},
+    { serializers: { req: serializeRequest } },
+  );
+  const httpServer = fastify({
+    loggerInstance,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    forceCloseConnections: true,
+  });
+
+  httpServer.setValidatorCompiler(validatorCompiler);
+  httpServer.setSerializerCompiler(serializerCompiler);
+  httpServer.setErrorHandler((error, request, reply) => {
+    const { status, body } = createErrorResponse(error, request.log);
+    return reply.code(status).send(body);
+  });
+  httpServer.setNotFoundHandler((request) => {
+    throw new RequestError('not_found', `No ${request.method} route matches this URL`);
+  });
+
+  // The HTTPS proxy decides on HSTS, because it applies to every service on the host name.
+  await httpServer.register(helmet, { hsts: false });
+  await httpServer.register(swagger, {
+    openapi: {
+      info: { title: 'Hayloft', version: SERVER_VERSION },
+      components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+      security: [{ sessionToken: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+  return httpServer;
+}

@@ -1,0 +1,39 @@
+import type { FastifyInstance } from 'fastify';
+import type { Config } from './config';
+import { closeContext, openContext, type ServerContext } from './context';
+import { createHttpServer } from './http/createHttpServer';
+import { registerRoutes } from './http/registerRoutes';
+import { startJobRunner } from './jobs/runner';
+
+export interface ServerOptions {
+  /** Runs before the routes and their authentication hook are registered. */
+  extendHttpServer?: (httpServer: FastifyInstance, context: ServerContext) => Promise<void>;
+}
+
+export interface RunningServer {
+  context: ServerContext;
+  httpServer: FastifyInstance;
+  stop(): Promise<void>;
+}
+
+export async function startServer(
+  config: Config,
+  options: ServerOptions = {},
+): Promise<RunningServer> {
+  const context = await openContext(config);
+  const httpServer = await createHttpServer(context);
+  await options.extendHttpServer?.(httpServer, context);
+  await registerRoutes(httpServer, context);
+  await httpServer.listen({ host: config.host, port: config.port });
+  const jobRunner = await startJobRunner(context);
+
+  return {
+    context,
+    httpServer,
+    async stop() {
+      await httpServer.close();
+      await jobRunner.stop();
+      await closeContext(context);
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { idParamsSchema } from '@hayloft/contract/ids';
+import { TUS_CONTENT_TYPE, TUS_VERSION } from '@hayloft/contract/uploads';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { RoutePlugin } from '../http/types';
+import { createReceipt, findCommittedUpload } from './commitService';
+import { createTusHandler } from './tusServer';
+
+export const registerUploadRoutes: RoutePlugin = async (server, context) => {
+  const handleTusRequest = createTusHandler(context);
+
+  async function forwardToTus(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    for (const [name, value] of Object.entries(reply.getHeaders())) {
+      if (value !== undefined) reply.raw.setHeader(name, value);
+    }
+    reply.hijack();
+    await handleTusRequest(request.session.userId, request.raw, reply.raw);
+  }
+
+  // tus reads the body from the raw request.
+  server.addContentTypeParser(TUS_CONTENT_TYPE, (_request, _body, done) => done(null));
+
+  server.route({ method: ['POST', 'OPTIONS'], url: '/uploads', handler: forwardToTus });
+
+  server.delete('/uploads/:id', { schema: { params: idParamsSchema } }, forwardToTus);
+
+  server.route({
+    method: ['HEAD', 'PATCH'],
+    url: '/uploads/:id',
+    schema: { params: idParamsSchema },
+    async handler(request, reply) {
+      const version = await findCommittedUpload(
+        context.database,
+        request.session.userId,
+        request.params.id,
+      );
+      if (!version) return forwardToTus(request, reply);
+
+      // The reply to the last chunk was lost: confirm the commit again.
+      reply.headers({
+        'tus-resumable': TUS_VERSION,
+        'upload-offset': version.size_bytes,
+        'upload-length': version.size_bytes,
+        'cache-control': 'no-store',
+      });
+      return reply.send(await createReceipt(context.database, version));
+    },
+  });
+};
