@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { useAppTheme, useThemedStyles } from '@/hooks/useThemedStyles';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { createStyles } from './styles';
+
+const TEXT_COLORS = {
+  primary: 'onAccent',
+  secondary: 'onSurface',
+  destructive: 'danger',
+  text: 'accentText',
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof TEXT_COLORS;
+  icon?: IconName;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  accessibilityLabel = label,
+  isDisabled,
+  isBusy,
+}: ButtonProps): ReactElement {
+  const { colors } = useAppTheme();
+  const styles = useThemedStyles(createStyles);
+  const color = TEXT_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled}
+      onPress={isBusy ? undefined : () => onPress()}
+      style={[styles.button, styles[variant]]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={color} />
+      )}
+      <AppText
+        variant={variant === 'text' ? 'label' : 'bodyStrong'}
+        color={color}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}

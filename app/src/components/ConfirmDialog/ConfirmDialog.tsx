@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useOverlaySubmit } from '@/hooks/useOverlaySubmit';
+import { AppText } from '../AppText';
+import { Dialog } from '../Dialog';
+import { ErrorText } from '../ErrorText';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  onConfirm(): Promise<unknown>;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  isDestructive,
+  onConfirm,
+}: ConfirmDialogProps): ReactElement {
+  const { runAction, isPending, errorMessage } = useOverlaySubmit(onConfirm);
+  return (
+    <Dialog
+      title={title}
+      action={{
+        label: confirmLabel,
+        variant: isDestructive ? 'destructive' : 'primary',
+        isBusy: isPending,
+        onPress: runAction,
+      }}
+    >
+      <AppText color="onSurfaceVariant">{message}</AppText>
+      <ErrorText message={errorMessage} />
+    </Dialog>
+  );
+}

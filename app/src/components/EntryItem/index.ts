@@ -1,0 +1,2 @@
+export { EntryRow } from './EntryRow';
+export { EntryTile } from './EntryTile';

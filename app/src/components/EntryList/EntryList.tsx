@@ -1,0 +1,144 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, ScrollView, useWindowDimensions } from 'react-native';
+import type { EntryListState } from '@/hooks/entries/useEntryList';
+import type { MultiSelect } from '@/hooks/entries/useMultiSelect';
+import { useDependencies } from '@/hooks/useDependencies';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { useAppTheme } from '@/hooks/useThemedStyles';
+import { formatEntryDetail } from '@/utils/formatting';
+import { AppText } from '../AppText';
+import { EntryRow, EntryTile } from '../EntryItem';
+import { LoadFailure } from '../LoadFailure';
+import { LoadingIndicator, StatusMessage, type StatusMessageProps } from '../StatusMessage';
+import { NextPageFooter } from './NextPageFooter';
+import { styles } from './styles';
+
+const MIN_TILE_WIDTH = 112;
+
+export interface EntryListOptions {
+  list: EntryListState;
+  emptyState: StatusMessageProps;
+  view?: 'list' | 'grid';
+  /** Replaces the size and time below an entry's name. */
+  getDetail?(entry: FileEntry): string;
+  /** In list view, groups consecutive entries that have the same title. */
+  getSectionTitle?(entry: FileEntry): string;
+}
+
+interface EntryListProps extends EntryListOptions {
+  selection: MultiSelect;
+  onOpen(entry: FileEntry): void;
+  onShowActions(entry: FileEntry): void;
+}
+
+export function EntryList({
+  list,
+  emptyState,
+  view = 'list',
+  getDetail,
+  getSectionTitle,
+  selection,
+  onOpen,
+  onShowActions,
+}: EntryListProps): ReactElement {
+  const { clock } = useDependencies().platform;
+  const { colors } = useAppTheme();
+  const { contentInset } = useTabBarLayout();
+  const { width } = useWindowDimensions();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const openEntry = useStableCallback(onOpen);
+  const showActions = useStableCallback(onShowActions);
+  const { entries } = list;
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await list.refreshList();
+    setIsRefreshing(false);
+  }
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      tintColor={colors.accentText}
+    />
+  );
+
+  if (!entries || (entries.length === 0 && !list.hasMore)) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.statusContent, { paddingBottom: contentInset }]}
+      >
+        {entries && <StatusMessage {...emptyState} />}
+        {!entries &&
+          (list.error ? (
+            <LoadFailure error={list.error} onRetry={list.refreshList} />
+          ) : (
+            <LoadingIndicator />
+          ))}
+      </ScrollView>
+    );
+  }
+
+  const Item = view === 'grid' ? EntryTile : EntryRow;
+  const columnCount = view === 'grid' ? Math.max(2, Math.floor(width / MIN_TILE_WIDTH)) : 1;
+
+  const renderEntry = ({
+    item: entry,
+    index,
+  }: {
+    item: FileEntry;
+    index: number;
+  }): ReactElement => {
+    const previousEntry = entries[index - 1];
+    const sectionTitle = getSectionTitle?.(entry);
+    const startsSection = sectionTitle !== (previousEntry && getSectionTitle?.(previousEntry));
+    return (
+      <>
+        {startsSection && (
+          <AppText
+            role="heading"
+            variant="label"
+            color="onSurfaceVariant"
+            style={styles.sectionTitle}
+          >
+            {sectionTitle}
+          </AppText>
+        )}
+        <Item
+          entry={entry}
+          detail={getDetail?.(entry) ?? formatEntryDetail(entry, clock.getTime())}
+          isSelecting={selection.isSelecting}
+          isSelected={selection.selectedIds.has(entry.id)}
+          onOpen={openEntry}
+          onToggle={selection.toggleEntry}
+          onShowActions={showActions}
+        />
+      </>
+    );
+  };
+
+  return (
+    <FlashList
+      key={columnCount}
+      testID="entry-list"
+      data={entries}
+      numColumns={columnCount}
+      keyExtractor={(entry) => entry.id}
+      renderItem={renderEntry}
+      // The default would scroll to follow the first visible row when the sort order changes.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={list.error ? undefined : list.loadNextPage}
+      onEndReachedThreshold={3}
+      ListFooterComponent={<NextPageFooter list={list} />}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...styles[view], paddingBottom: contentInset }}
+    />
+  );
+}

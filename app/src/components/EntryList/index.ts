@@ -1,0 +1,2 @@
+export * from './EntryList';
+export * from './NextPageFooter';

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../AppText';
+
+export function ErrorText({
+  message,
+}: {
+  message: string | null | undefined;
+}): ReactElement | null {
+  if (!message) return null;
+  return (
+    <AppText variant="bodySmall" color="danger" role="alert" aria-live="polite">
+      {message}
+    </AppText>
+  );
+}

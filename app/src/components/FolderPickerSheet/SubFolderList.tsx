@@ -1,0 +1,53 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { FileEntry } from '@hayloft/contract/entries';
+import type { ReactElement } from 'react';
+import type { EntryListState } from '@/hooks/entries/useEntryList';
+import { AppText } from '../AppText';
+import { CardRow } from '../CardRow';
+import { NextPageFooter } from '../EntryList';
+import { EntryThumbnail } from '../EntryThumbnail';
+import { LoadFailure } from '../LoadFailure';
+import { LoadingIndicator } from '../StatusMessage';
+import { styles } from './styles';
+
+interface SubFolderListProps {
+  list: EntryListState;
+  onOpen(folder: FileEntry): void;
+}
+
+export function SubFolderList({ list, onOpen }: SubFolderListProps): ReactElement {
+  // Folders come first, so a file at the end of the loaded pages means that all of them are loaded.
+  const mayHaveMoreFolders = list.entries?.at(-1)?.isFolder === true;
+
+  function renderEmptyState(): ReactElement {
+    if (list.entries)
+      return (
+        <AppText color="onSurfaceVariant" style={styles.emptyText}>
+          No folders in here
+        </AppText>
+      );
+    return list.error ? (
+      <LoadFailure error={list.error} onRetry={list.refreshList} />
+    ) : (
+      <LoadingIndicator />
+    );
+  }
+
+  return (
+    <BottomSheetFlatList<FileEntry>
+      data={list.entries?.filter((entry) => entry.isFolder)}
+      keyExtractor={(folder) => folder.id}
+      renderItem={({ item: folder }) => (
+        <CardRow
+          leading={<EntryThumbnail entry={folder} size={40} iconSize={22} />}
+          title={folder.name}
+          pressProps={{ onPress: () => onOpen(folder) }}
+        />
+      )}
+      onEndReached={mayHaveMoreFolders && !list.error ? list.loadNextPage : undefined}
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={mayHaveMoreFolders ? <NextPageFooter list={list} /> : null}
+      contentContainerStyle={styles.listContent}
+    />
+  );
+}

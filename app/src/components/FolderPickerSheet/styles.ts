@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '@/constants/themes';
+
+export const styles = StyleSheet.create({
+  // The list spans the sheet's width, so that it does not clip the shadows of its cards.
+  list: { flex: 1, marginHorizontal: -SPACING.lg, marginTop: -SPACING.md },
+  listContent: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  emptyText: { padding: SPACING.xl, textAlign: 'center' },
+  footer: { gap: SPACING.xs },
+});

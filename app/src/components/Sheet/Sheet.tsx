@@ -1,0 +1,105 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/constants/themes';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useCloseOverlay } from '@/hooks/useOverlays';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+import { IsInsideSheetContext } from '@/providers/contexts';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { createStyles } from './styles';
+
+const TALL_SNAP_POINTS = ['88%'];
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** A tall sheet has a fixed height, for `children` that hold their own scrolling list. */
+  isTall?: boolean;
+  /** While true, a swipe or a tap on the backdrop does not close the sheet. */
+  hasUnsavedInput?: boolean;
+  children: ReactNode;
+}
+
+/** Open it with `useOpenOverlay`. */
+export function Sheet({
+  title,
+  subtitle,
+  isTall = false,
+  hasUnsavedInput = false,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const closeOverlay = useCloseOverlay();
+  useAndroidBack(closeOverlay);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const contentStyle = [styles.content, { paddingBottom: insets.bottom + SPACING.md }];
+  const content = (
+    <IsInsideSheetContext value>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <IconButton icon="close" label="Close" iconSize={20} hasBackground onPress={closeOverlay} />
+      </View>
+      {children}
+    </IsInsideSheetContext>
+  );
+
+  return (
+    <BottomSheet
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      topInset={insets.top + SPACING.sm}
+      enablePanDownToClose={!hasUnsavedInput}
+      keyboardBlurBehavior="restore"
+      backdropComponent={hasUnsavedInput ? StaticBackdrop : ClosingBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onClose={closeOverlay}
+    >
+      {isTall ? (
+        <View style={[contentStyle, styles.tallContent]}>{content}</View>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={contentStyle}>{content}</View>
+        </BottomSheetScrollView>
+      )}
+    </BottomSheet>
+  );
+}
+
+function ClosingBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+function StaticBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useStore } from 'zustand';
+import { DARK_THEME } from '@/constants/themes';
+import { useDependencies } from '@/hooks/useDependencies';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { ThemeContext } from '@/providers/contexts';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { styles } from './styles';
+
+const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 8000;
+
+export function ToastHost(): ReactElement | null {
+  const { toastStore, platform } = useDependencies();
+  const toast = useStore(toastStore, (state) => state.toast);
+  const { contentInset } = useTabBarLayout();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    return platform.clock.startTimer(
+      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+      () => toastStore.setState({ toast: null }),
+    );
+  }, [toast, toastStore, platform]);
+
+  // A toast can name a file, so it must not outlive its session.
+  useEffect(() => () => toastStore.setState({ toast: null }), [toastStore]);
+
+  function runAction(): void {
+    toastStore.setState({ toast: null });
+    toast?.action?.onPress();
+  }
+
+  if (!toast) return null;
+  return (
+    <ThemeContext value={DARK_THEME}>
+      <View style={[styles.toast, { bottom: contentInset }]}>
+        <AppText variant="bodySmall" numberOfLines={4} style={styles.message}>
+          {toast.message}
+        </AppText>
+        {toast.action && <Button variant="text" label={toast.action.label} onPress={runAction} />}
+      </View>
+    </ThemeContext>
+  );
+}

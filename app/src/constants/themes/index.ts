@@ -1,0 +1,4 @@
+export type { ThemeColors } from './colors';
+export * from './metrics';
+export * from './themes';
+export * from './typography';

@@ -1,0 +1,41 @@
+import type { KeyValueStorage } from '@/platform/storage';
+
+/** Part of every key. A change to the shape of a stored value needs a new version and a migration. */
+const FORMAT_VERSION = 'v1';
+
+/** The JSON values below one key prefix of the key-value storage. */
+export class JsonStorage {
+  private readonly prefix: string;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    scope: string,
+  ) {
+    this.prefix = `${FORMAT_VERSION}/${scope}/`;
+  }
+
+  async listKeys(keyPrefix = ''): Promise<string[]> {
+    const keys = await this.storage.listKeys();
+    return keys
+      .filter((key) => key.startsWith(this.prefix + keyPrefix))
+      .map((key) => key.slice(this.prefix.length));
+  }
+
+  async getValue<Value>(key: string): Promise<Value | null> {
+    const [value = null] = await this.getValues<Value>([key]);
+    return value;
+  }
+
+  async getValues<Value>(keys: string[]): Promise<(Value | null)[]> {
+    const texts = await this.storage.getItems(keys.map((key) => this.prefix + key));
+    return texts.map((text) => (text === null ? null : (JSON.parse(text) as Value)));
+  }
+
+  setValue(key: string, value: unknown): Promise<void> {
+    return this.storage.setItems([[this.prefix + key, JSON.stringify(value)]]);
+  }
+
+  removeValues(keys: string[]): Promise<void> {
+    return this.storage.removeItems(keys.map((key) => this.prefix + key));
+  }
+}

@@ -1,0 +1,80 @@
+import type { FileEntry, PathSegment } from '@hayloft/contract/entries';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { ListSource } from '@/services/entries/listSources';
+import { applyOperations, getVisibleEntries } from '@/services/entries/visibleEntries';
+import { getListing } from '@/stores/entryStore';
+import { useSession } from '../useSession';
+import { usePendingOperations } from './usePendingOperations';
+
+export interface EntryListState {
+  /** Null until the cache or the server has supplied a listing. */
+  entries: FileEntry[] | null;
+  folder: FileEntry | undefined;
+  ancestors: PathSegment[];
+  hasMore: boolean;
+  isLoading: boolean;
+  error: unknown;
+  refreshList(): Promise<unknown>;
+  loadNextPage(): void;
+  /** Rejects when the remaining pages cannot be loaded. */
+  loadAllEntries(): Promise<FileEntry[]>;
+}
+
+/** Shows the cached list with pending writes applied, and keeps it current. Memoize `source`. */
+export function useEntryList(source: ListSource): EntryListState {
+  const { catalog, listLoader, writeQueue } = useSession();
+  const entryState = useStore(catalog.store);
+  const status = useStore(listLoader.statusStore, (statuses) => statuses[source.key]);
+  const operations = usePendingOperations();
+  useRevalidation(source);
+
+  const listing = useMemo(() => getListing(entryState, source.key), [entryState, source]);
+  const entries = useMemo(
+    () => listing && getVisibleEntries(listing, operations, source.order),
+    [listing, operations, source],
+  );
+  const folder = listing?.folder;
+
+  async function loadAllEntries(): Promise<FileEntry[]> {
+    if (entries && !listing?.nextCursor) return entries;
+    const completeListing = await listLoader.loadAllPages(source);
+    if (!completeListing) throw listLoader.statusStore.getState()[source.key]?.error;
+    return getVisibleEntries(completeListing, writeQueue.getOperations(), source.order);
+  }
+
+  return {
+    entries,
+    folder: folder && applyOperations([folder], operations).get(folder.id),
+    ancestors: listing?.ancestors ?? [],
+    hasMore: Boolean(listing?.nextCursor),
+    isLoading: status?.isLoading ?? true,
+    error: status?.error ?? null,
+    refreshList: () => listLoader.revalidateList(source),
+    loadNextPage: () => void listLoader.loadNextPage(source),
+    loadAllEntries,
+  };
+}
+
+/** Revalidates on mount and focus and, while focused, on reconnecting and on opening the app. */
+function useRevalidation(source: ListSource): void {
+  const { listLoader, connection, platform } = useSession();
+  // Undefined in a sheet, which counts as focused.
+  const navigation = useContext(NavigationContext);
+
+  useEffect(() => {
+    function revalidateIfFocused(): void {
+      if (navigation?.isFocused() ?? true) void listLoader.revalidateList(source);
+    }
+    revalidateIfFocused();
+    const subscriptions = [
+      navigation?.addListener('focus', revalidateIfFocused),
+      connection.onReconnect(revalidateIfFocused),
+      platform.lifecycle.subscribe((state) => {
+        if (state === 'active') revalidateIfFocused();
+      }),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
+  }, [source, navigation, listLoader, connection, platform]);
+}

@@ -1,0 +1,30 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import { hasRole } from '@hayloft/contract/roles';
+import type { IconName } from '@/constants/icons';
+
+export interface EntryAction {
+  label: string;
+  /** Replaces `label` in the selection bar. */
+  shortLabel?: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  /** Disables the action while the server is unreachable. */
+  requiresConnection?: boolean;
+  onPress(): void;
+}
+
+/** Returns the actions that apply to `entries`, which is never empty. */
+export type GetEntryActions = (entries: FileEntry[]) => EntryAction[];
+
+export function getSingleEntry(entries: FileEntry[]): FileEntry | undefined {
+  return entries.length === 1 ? entries[0] : undefined;
+}
+
+/** True when the user may rename, move or delete `entry` within its folder. */
+export function canOrganizeEntry(entry: FileEntry): boolean {
+  return entry.parentId !== null && hasRole(entry.permission, 'editor');
+}
+
+export function canAddToFolder(folder: FileEntry | undefined): boolean {
+  return folder !== undefined && hasRole(folder.permission, 'editor');
+}

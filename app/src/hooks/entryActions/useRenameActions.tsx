@@ -1,0 +1,32 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import { NameDialog } from '@/components/NameDialog';
+import { getDisplayName } from '@/utils/formatting';
+import { useOpenOverlay } from '../useOverlays';
+import { useSession } from '../useSession';
+import { canOrganizeEntry, getSingleEntry, type GetEntryActions } from './EntryAction';
+
+export function useRenameActions(): GetEntryActions {
+  const { entryCommands } = useSession();
+  const openOverlay = useOpenOverlay();
+
+  function openRenameDialog(entry: FileEntry): void {
+    const displayName = getDisplayName(entry);
+    const hiddenExtension = entry.name.slice(displayName.length);
+    const renameEntry = (name: string): Promise<void> =>
+      entryCommands.renameEntry(entry, name && name + hiddenExtension);
+    openOverlay(
+      <NameDialog
+        title="Rename"
+        submitLabel="Save"
+        initialName={displayName}
+        onSubmit={renameEntry}
+      />,
+    );
+  }
+
+  return (entries) => {
+    const entry = getSingleEntry(entries);
+    if (!entry || !canOrganizeEntry(entry)) return [];
+    return [{ label: 'Rename', icon: 'pencil-outline', onPress: () => openRenameDialog(entry) }];
+  };
+}

@@ -1,0 +1,12 @@
+import { useContext, useMemo } from 'react';
+import type { Theme } from '@/constants/themes';
+import { ThemeContext } from '@/providers/contexts';
+
+export function useAppTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+export function useThemedStyles<Styles>(createStyles: (theme: Theme) => Styles): Styles {
+  const theme = useAppTheme();
+  return useMemo(() => createStyles(theme), [createStyles, theme]);
+}

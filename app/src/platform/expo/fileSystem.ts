@@ -1,0 +1,62 @@
+import { MIB } from '@hayloft/contract/limits';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { yieldToEventLoop } from '@/utils/async';
+import type { FileSystem } from '../files';
+import { hayloftFiles } from './hayloftFiles';
+
+export const fileSystem: FileSystem = {
+  documentDirectory: Paths.document.uri,
+  cacheDirectory: Paths.cache.uri,
+
+  async getFileSize(uri) {
+    const file = new File(uri);
+    return file.exists ? file.size : null;
+  },
+
+  async createDirectory(uri) {
+    new Directory(uri).create({ intermediates: true, idempotent: true });
+  },
+
+  async excludeFromBackup(directoryUri) {
+    // On Android, allowBackup is off for the whole app.
+    if (Platform.OS === 'ios') await hayloftFiles.excludeFromBackup(directoryUri);
+  },
+
+  async moveFile(sourceUri, destinationUri) {
+    await new File(sourceUri).move(new File(destinationUri), { overwrite: true });
+  },
+
+  async appendRange(sourceUri, { offset, length }, destinationUri) {
+    const destination = new File(destinationUri);
+    if (!destination.exists) destination.create();
+    const source = new File(sourceUri).open(FileMode.ReadOnly);
+    try {
+      source.offset = offset;
+      let remainingBytes = length;
+      while (remainingBytes > 0) {
+        const bytes = source.readBytes(Math.min(MIB, remainingBytes));
+        if (bytes.length === 0)
+          throw new RangeError(`${sourceUri} ends before byte ${offset + length}`);
+        destination.write(bytes, { append: true });
+        remainingBytes -= bytes.length;
+        // readBytes and write are synchronous.
+        await yieldToEventLoop();
+      }
+    } finally {
+      source.close();
+    }
+  },
+
+  async deleteFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
+  async deleteDirectory(uri) {
+    const directory = new Directory(uri);
+    if (directory.exists) directory.delete();
+  },
+
+  computeSha256: (uri) => hayloftFiles.computeSha256(uri),
+};

@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { TextField } from '@/components/TextField';
+import { useSignInForm } from '@/hooks/auth/useSignInForm';
+import logo from '../../../assets/logo.png';
+import { CredentialFields } from './CredentialFields';
+import { styles } from './styles';
+
+export function SignInScreen(): ReactElement {
+  const form = useSignInForm();
+  const submitLabel = form.serverUrl ? 'Sign in' : 'Connect';
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <View style={styles.form}>
+          <View style={styles.brand}>
+            <Image source={logo} style={styles.logo} />
+            <AppText role="heading" variant="display">
+              Hayloft
+            </AppText>
+            <AppText color="onSurfaceVariant" style={styles.tagline}>
+              Your files and photos, on your own server
+            </AppText>
+          </View>
+          {form.expiryMessage !== null && (
+            <Banner icon="lock-closed-outline" message={form.expiryMessage} />
+          )}
+          {form.serverUrl ? (
+            <CredentialFields form={form} serverUrl={form.serverUrl} />
+          ) : (
+            <TextField
+              label="Server address"
+              placeholder="nas.example.com"
+              value={form.values.address}
+              errorMessage={form.errorMessage}
+              inputMode="url"
+              autoCapitalize="none"
+              autoCorrect={false}
+              returnKeyType="go"
+              onChangeText={(address) => form.setValues({ address })}
+              onSubmitEditing={form.submitForm}
+            />
+          )}
+          <Button
+            label={form.canRetry ? 'Retry' : submitLabel}
+            isBusy={form.isPending}
+            onPress={form.submitForm}
+          />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { CardRow } from '@/components/CardRow';
+import { StackHeader } from '@/components/Header';
+import { IconTile } from '@/components/IconTile';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { StatusMessage } from '@/components/StatusMessage';
+import { TransferProgress } from '@/components/TransferProgress';
+import { useQueueItems, type QueueItem } from '@/hooks/transfers/useQueueItems';
+import { useSession } from '@/hooks/useSession';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { useToast } from '@/hooks/useToast';
+import { styles } from './styles';
+import { TransferRow } from './TransferRow';
+import { WriteRow } from './WriteRow';
+
+export function TransfersScreen(): ReactElement {
+  const { userTransfers } = useSession();
+  const { showError } = useToast();
+  const { contentInset } = useTabBarLayout();
+  const items = useQueueItems();
+  const hasFinishedTransfers = items.some(
+    (item) => item.type === 'transfer' && item.transfer.status === 'done',
+  );
+
+  return (
+    <Screen>
+      <StackHeader title="Transfers">
+        {hasFinishedTransfers && (
+          <Button
+            variant="text"
+            label="Clear finished"
+            onPress={() => userTransfers.removeFinishedTransfers().catch(showError)}
+          />
+        )}
+      </StackHeader>
+      {items.length === 0 ? (
+        <ScrollContent>
+          <StatusMessage
+            icon="swap-vertical"
+            title="No transfers"
+            message="Uploads, downloads and changes that wait for your server appear here."
+          />
+        </ScrollContent>
+      ) : (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          renderItem={renderQueueItem}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ ...styles.list, paddingBottom: contentInset }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function renderQueueItem({ item }: { item: QueueItem }): ReactElement {
+  switch (item.type) {
+    case 'heading':
+      return (
+        <AppText role="heading" variant="label" color="onSurfaceVariant" style={styles.heading}>
+          {item.key}
+        </AppText>
+      );
+    case 'write':
+      return <WriteRow write={item.write} description={item.description} />;
+    case 'transfer':
+      return <TransferRow transfer={item.transfer} />;
+    case 'backgroundTransfer':
+      return (
+        <CardRow leading={<IconTile size={48} name="sync" color="accentText" />} title={item.name}>
+          <TransferProgress transferId={item.key} name={item.name} />
+        </CardRow>
+      );
+  }
+}

@@ -1,0 +1,105 @@
+import { ApiClient } from '@/api/ApiClient';
+import { isSessionError } from '@/api/ApiError';
+import { fetchServerStatus } from '@/api/auth';
+import { MetadataCache } from '@/database/MetadataCache';
+import type { Platform } from '@/platform/Platform';
+import { createFolderPrefsStore, type FolderPrefsStore } from '@/stores/folderPrefsStore';
+import { persistStore } from '@/stores/persistence';
+import type { ToastStore } from '@/stores/toastStore';
+import type { Account } from './auth/Account';
+import { openAccountStorage, type AccountStorage } from './auth/accountStorage';
+import { ConnectionMonitor } from './ConnectionMonitor';
+import { EntryCatalog } from './entries/EntryCatalog';
+import { EntryCommands } from './entries/EntryCommands';
+import { ListLoader } from './entries/ListLoader';
+import type { Lifetime } from './Lifetime';
+import { TransferQueue } from './transfers/TransferQueue';
+import { WriteQueue } from './writes/WriteQueue';
+
+export interface SessionRequest {
+  account: Account;
+  token: string;
+  lifetime: Lifetime;
+  onSessionError(error: unknown): void;
+}
+
+/** The storage, the connection and the queues of a signed-in account, which every feature uses. */
+export interface SessionCore extends AccountStorage {
+  platform: Platform;
+  account: Account;
+  token: string;
+  lifetime: Lifetime;
+  api: ApiClient;
+  connection: ConnectionMonitor;
+  metadataCache: MetadataCache;
+  catalog: EntryCatalog;
+  listLoader: ListLoader;
+  folderPrefsStore: FolderPrefsStore;
+  writeQueue: WriteQueue;
+  entryCommands: EntryCommands;
+  transferQueue: TransferQueue;
+}
+
+export async function createSessionCore(
+  platform: Platform,
+  toastStore: ToastStore,
+  { account, token, lifetime, onSessionError }: SessionRequest,
+): Promise<SessionCore> {
+  const { storage, database, directories } = await openAccountStorage(platform, account);
+  lifetime.addCleanup(() => database.close());
+
+  const api: ApiClient = new ApiClient({
+    serverUrl: account.serverUrl,
+    token,
+    clock: platform.clock,
+    signal: lifetime.signal,
+    onSettled(error) {
+      if (isSessionError(error)) onSessionError(error);
+      connection.reportOutcome(error);
+    },
+  });
+  const connection = new ConnectionMonitor(platform, lifetime, () => fetchServerStatus(api));
+  await connection.start();
+
+  const metadataCache = new MetadataCache(storage);
+  const catalog = new EntryCatalog(metadataCache, platform.clock);
+  lifetime.addCleanup(() => catalog.flushCache());
+
+  const writeQueue = new WriteQueue({
+    platform,
+    storage,
+    connection,
+    toastStore,
+    lifetime,
+    context: { api, catalog },
+  });
+  await writeQueue.start();
+
+  return {
+    platform,
+    account,
+    token,
+    lifetime,
+    storage,
+    database,
+    directories,
+    api,
+    connection,
+    metadataCache,
+    catalog,
+    writeQueue,
+    listLoader: new ListLoader(api, catalog),
+    folderPrefsStore: await persistStore(createFolderPrefsStore(), storage, 'folderPrefs'),
+    entryCommands: new EntryCommands(platform, catalog, writeQueue),
+    transferQueue: new TransferQueue({
+      platform,
+      api,
+      stagingDirectory: directories.staging,
+      connection,
+      catalog,
+      writeQueue,
+      lifetime,
+      onSessionError,
+    }),
+  };
+}

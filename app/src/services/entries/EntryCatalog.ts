@@ -1,0 +1,119 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import debounce from 'lodash.debounce';
+import type { Listing, MetadataCache } from '@/database/MetadataCache';
+import type { Clock } from '@/platform/clock';
+import type { Unsubscribe } from '@/platform/device';
+import { applyEntryChange, type EntryChange } from '@/stores/entryChanges';
+import { createEntryStore, getListing, putListing, removeListing } from '@/stores/entryStore';
+import { logError } from '@/utils/errors';
+import { getFolderListKey } from './listSources';
+
+const FLUSH_DELAY_MS = 500;
+const MAX_FLUSH_DELAY_MS = 10_000;
+
+/** Owns the entry store, and keeps the metadata cache in step with it. */
+export class EntryCatalog {
+  readonly store = createEntryStore();
+  /** One entry can be cached in several listings of different ages. The newest copy wins. */
+  private readonly entryTimesMs = new Map<string, number>();
+  private readonly transientKeys = new Set<string>();
+  private readonly dirtyKeys = new Set<string>();
+  private readonly changeListeners = new Set<(change: EntryChange) => void>();
+  private readonly scheduleFlush = debounce(() => this.flushCache(), FLUSH_DELAY_MS, {
+    maxWait: MAX_FLUSH_DELAY_MS,
+  });
+  private lastFlush: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly cache: MetadataCache,
+    private readonly clock: Clock,
+  ) {}
+
+  getEntry(entryId: string): FileEntry | undefined {
+    return this.store.getState().entries.get(entryId);
+  }
+
+  getListing(listKey: string): Listing | null {
+    return getListing(this.store.getState(), listKey);
+  }
+
+  /** Reads the listing from the metadata cache, unless it is in memory. */
+  async loadCachedListing(listKey: string): Promise<void> {
+    if (this.hasListing(listKey)) return;
+    const cachedListing = await this.cache.readListing(listKey).catch(logError);
+    if (!cachedListing || this.hasListing(listKey)) return;
+    const { savedAtMs, ...listing } = cachedListing;
+    this.mergeListing(listKey, listing, savedAtMs);
+  }
+
+  /** Stores a listing that the server has just returned. */
+  setListing(listKey: string, listing: Listing, isTransient = false): void {
+    if (isTransient) this.transientKeys.add(listKey);
+    this.mergeListing(listKey, listing, Infinity);
+    this.markDirty(listKey);
+  }
+
+  async removeListing(listKey: string): Promise<void> {
+    this.store.setState((state) => removeListing(state, listKey));
+    await this.cache.removeListing(listKey);
+  }
+
+  /** Applies a confirmed write to all listings in memory, and to the cached folders it affects. */
+  async applyChange(change: EntryChange, previousParentIds: (string | null)[] = []): Promise<void> {
+    const newParentIds = change.updatedEntries?.map((entry) => entry.parentId) ?? [];
+    for (const folderId of new Set([...previousParentIds, ...newParentIds])) {
+      if (folderId) await this.loadCachedListing(getFolderListKey(folderId));
+    }
+    this.updateStore(change);
+    for (const listener of this.changeListeners) listener(change);
+  }
+
+  /** Applies `change` to the listings in memory without notifying `onChange` listeners. */
+  updateStore(change: EntryChange): void {
+    const previousState = this.store.getState();
+    const state = applyEntryChange(previousState, change);
+    for (const entry of change.updatedEntries ?? []) this.entryTimesMs.set(entry.id, Infinity);
+    for (const entryId of change.removedIds ?? []) this.entryTimesMs.set(entryId, Infinity);
+    for (const [listKey, listing] of state.listings) {
+      if (listing !== previousState.listings.get(listKey)) this.markDirty(listKey);
+    }
+    this.store.setState(state);
+  }
+
+  onChange(listener: (change: EntryChange) => void): Unsubscribe {
+    this.changeListeners.add(listener);
+    return () => this.changeListeners.delete(listener);
+  }
+
+  /** Resolves when every change so far is in the metadata cache. */
+  async flushCache(): Promise<void> {
+    this.scheduleFlush.cancel();
+    for (const listKey of this.dirtyKeys) {
+      const listing = this.getListing(listKey);
+      if (!listing) continue;
+      this.lastFlush = this.cache
+        .writeListing(listKey, { ...listing, savedAtMs: this.clock.getTime() })
+        .catch(logError);
+    }
+    this.dirtyKeys.clear();
+    await this.lastFlush;
+  }
+
+  private hasListing(listKey: string): boolean {
+    return this.store.getState().listings.has(listKey);
+  }
+
+  /** `timeMs` is Infinity for data received since launch, which is newer than any cached copy. */
+  private mergeListing(listKey: string, listing: Listing, timeMs: number): void {
+    const isNewer = ({ id }: FileEntry): boolean => timeMs >= (this.entryTimesMs.get(id) ?? 0);
+    this.store.setState((state) => putListing(state, listKey, listing, isNewer));
+    const entries = listing.folder ? [listing.folder, ...listing.entries] : listing.entries;
+    for (const entry of entries.filter(isNewer)) this.entryTimesMs.set(entry.id, timeMs);
+  }
+
+  private markDirty(listKey: string): void {
+    if (this.transientKeys.has(listKey)) return;
+    this.dirtyKeys.add(listKey);
+    void this.scheduleFlush();
+  }
+}

@@ -1,0 +1,60 @@
+import { DEFAULT_SORT_ORDER } from '@hayloft/contract/sorting';
+import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
+import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
+import { createTestUser } from '@hayloft/dev/testing/TestUser';
+import { beforeEach, expect, it } from 'vitest';
+import { createFolderSource } from './listSources';
+
+const server = await setUpTestServer();
+let user, file, phone, rootSource;
+
+beforeEach(async () => {
+  user = await createTestUser(server);
+  file = await user.createFile('a.txt');
+  phone = await createSignedInPhone(user);
+  rootSource = createFolderSource(user.rootFolderId, DEFAULT_SORT_ORDER);
+});
+
+function getLoadedNames(source) {
+  return phone.session.catalog.getListing(source.key).entries.map((entry) => entry.name);
+}
+
+it('appends the next page to the first one', async () => {
+  await Promise.all(
+    Array.from({ length: 120 }, (_, index) => user.createFolder(`Folder ${index}`)),
+  );
+  await phone.session.listLoader.revalidateList(rootSource);
+  expect(getLoadedNames(rootSource)).toHaveLength(100);
+
+  await phone.session.listLoader.loadNextPage(rootSource);
+
+  expect(getLoadedNames(rootSource)).toEqual(await user.listNames());
+});
+
+it('keeps a write that is confirmed while an older listing is in flight', async () => {
+  async function fetchStalePage(api, page) {
+    const listing = await rootSource.fetchPage(api, page);
+    await phone.session.entryCommands.renameEntry(file, 'b.txt');
+    await phone.session.writeQueue.sendWrites();
+    return listing;
+  }
+
+  await phone.session.listLoader.revalidateList({ ...rootSource, fetchPage: fetchStalePage });
+
+  expect(getLoadedNames(rootSource)).toEqual(['b.txt']);
+});
+
+it('applies a confirmed move to a cached folder that is not in memory', async () => {
+  const archive = await user.createFolder('Archive');
+  const archiveSource = createFolderSource(archive.id, DEFAULT_SORT_ORDER);
+  await phone.session.listLoader.revalidateList(archiveSource);
+  await phone.relaunchApp();
+
+  await phone.session.entryCommands.moveEntries([file], archive.id);
+  await phone.session.writeQueue.sendWrites();
+  phone.disconnectNetwork();
+  await phone.relaunchApp();
+  await phone.session.listLoader.revalidateList(archiveSource);
+
+  expect(getLoadedNames(archiveSource)).toEqual(['a.txt']);
+});

@@ -1,0 +1,110 @@
+import { MAX_PAGE_SIZE } from '@hayloft/contract/limits';
+import { createStore } from 'zustand/vanilla';
+import type { ApiClient } from '@/api/ApiClient';
+import type { Listing } from '@/database/MetadataCache';
+import type { EntryChange } from '@/stores/entryChanges';
+import { hasErrorCode } from '@/utils/errors';
+import type { EntryCatalog } from './EntryCatalog';
+import { isSameOrder, type ListSource } from './listSources';
+
+const FIRST_PAGE_SIZE = 100;
+const NEXT_PAGE_SIZE = 500;
+
+export interface LoadStatus {
+  isLoading: boolean;
+  error: unknown;
+}
+
+/** Loads lists from the server into the catalog. Its methods report a failure in `statusStore`. */
+export class ListLoader {
+  /** Keyed by list key. */
+  readonly statusStore = createStore<Record<string, LoadStatus>>(() => ({}));
+  private readonly latestRequests = new Map<string, Promise<Listing>>();
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly catalog: EntryCatalog,
+  ) {}
+
+  /** Shows the cached listing, then fetches as many entries as it has. Returns null on failure. */
+  async revalidateList(source: ListSource): Promise<Listing | null> {
+    const previousListing = await this.getCurrentListing(source);
+    return this.runLoad(source, async () => {
+      const firstPage = await source.fetchPage(this.api, { limit: FIRST_PAGE_SIZE });
+      const entryCount =
+        previousListing?.nextCursor === null ? Infinity : (previousListing?.entries.length ?? 0);
+      return this.fetchRemainingPages(source, firstPage, entryCount);
+    });
+  }
+
+  async loadNextPage(source: ListSource): Promise<void> {
+    const listing = await this.getCurrentListing(source);
+    if (!listing?.nextCursor || this.latestRequests.has(source.key)) return;
+    await this.runLoad(source, () =>
+      this.fetchRemainingPages(source, listing, listing.entries.length + NEXT_PAGE_SIZE),
+    );
+  }
+
+  /** Fetches the whole list from its first page. Returns null on failure. */
+  loadAllPages(source: ListSource): Promise<Listing | null> {
+    return this.runLoad(source, async () =>
+      this.fetchRemainingPages(
+        source,
+        await source.fetchPage(this.api, { limit: MAX_PAGE_SIZE }),
+        Infinity,
+      ),
+    );
+  }
+
+  /** Returns the loaded listing, if its order and so its cursor fit `source`. */
+  private async getCurrentListing(source: ListSource): Promise<Listing | null> {
+    if (!source.isTransient) await this.catalog.loadCachedListing(source.key);
+    const listing = this.catalog.getListing(source.key);
+    return listing && isSameOrder(listing.order, source.order) ? listing : null;
+  }
+
+  private async fetchRemainingPages(
+    source: ListSource,
+    listing: Listing,
+    entryCount: number,
+  ): Promise<Listing> {
+    const entries = [...listing.entries];
+    let { nextCursor } = listing;
+    while (nextCursor && entries.length < entryCount) {
+      const page = await source.fetchPage(this.api, {
+        cursor: nextCursor,
+        limit: Math.min(entryCount - entries.length, MAX_PAGE_SIZE),
+      });
+      entries.push(...page.entries);
+      nextCursor = page.nextCursor;
+    }
+    return { ...listing, entries, nextCursor };
+  }
+
+  private async runLoad(
+    { key, isTransient }: ListSource,
+    fetchListing: () => Promise<Listing>,
+  ): Promise<Listing | null> {
+    // The response can predate a write that is confirmed meanwhile, so such writes are replayed.
+    const concurrentChanges: EntryChange[] = [];
+    const unsubscribe = this.catalog.onChange((change) => concurrentChanges.push(change));
+    const request = fetchListing();
+    this.latestRequests.set(key, request);
+    this.statusStore.setState({ [key]: { isLoading: true, error: null } });
+
+    const [result] = await Promise.allSettled([request]);
+    unsubscribe();
+    const listing = result.status === 'fulfilled' ? result.value : null;
+    const error: unknown = result.status === 'rejected' ? result.reason : null;
+    if (this.latestRequests.get(key) !== request) return listing;
+
+    this.latestRequests.delete(key);
+    if (listing) {
+      this.catalog.setListing(key, listing, isTransient);
+      for (const change of concurrentChanges) this.catalog.updateStore(change);
+    }
+    this.statusStore.setState({ [key]: { isLoading: false, error } });
+    if (hasErrorCode(error, 'not_found')) await this.catalog.removeListing(key);
+    return listing;
+  }
+}

@@ -1,0 +1,197 @@
+import type { UploadMetadata } from '@hayloft/contract/uploads';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import type { ApiClient } from '@/api/ApiClient';
+import { terminateUpload } from '@/api/uploads';
+import {
+  deleteTransfer,
+  listTransfers,
+  saveTransfer,
+  type RemoteContent,
+  type Transfer,
+} from '@/database/transferRepository';
+import type { PickedFile } from '@/platform/files';
+import type { Platform } from '@/platform/Platform';
+import type { SqlDatabase } from '@/platform/storage';
+import { getUserMessage, logError } from '@/utils/errors';
+import { joinUri, toLocalFileName } from '@/utils/uris';
+import type { AccountDirectories } from '../auth/accountStorage';
+import type { Lifetime } from '../Lifetime';
+import type { TransferQueue } from './TransferQueue';
+
+/** A new file in `parentId` or, with the other fields, a new version of a file. */
+export type UploadTarget = Pick<UploadMetadata, 'parentId'> &
+  Partial<Pick<UploadMetadata, 'fileId' | 'baseRevision' | 'name'>>;
+
+interface UserTransfersOptions {
+  platform: Pick<Platform, 'createUuid' | 'fileSystem'>;
+  api: ApiClient;
+  database: SqlDatabase;
+  directories: AccountDirectories;
+  transferQueue: TransferQueue;
+  lifetime: Lifetime;
+}
+
+/** The persistent list of the uploads and downloads that the user started. */
+export class UserTransfers {
+  readonly store = createStore<{ transfers: Transfer[] }>(() => ({ transfers: [] }));
+  private readonly activeRuns = new Map<
+    string,
+    { controller: AbortController; completion: Promise<void> }
+  >();
+  private readonly limitHashing = pLimit(2);
+
+  constructor(private readonly options: UserTransfersOptions) {}
+
+  async start(): Promise<void> {
+    const transfers = await listTransfers(this.options.database);
+    this.store.setState({ transfers });
+    this.options.lifetime.addCleanup(() => this.waitUntilIdle());
+    for (const transfer of transfers) {
+      if (transfer.status === 'pending') this.startTransfer(transfer, true);
+    }
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await Promise.all([...this.activeRuns.values()].map((run) => run.completion));
+  }
+
+  /** Takes ownership of `file`, and keeps it in the document directory until the server has it. */
+  async addUpload(file: PickedFile, target: UploadTarget): Promise<void> {
+    const { fileSystem, createUuid } = this.options.platform;
+    const id = createUuid();
+    const sourceUri = this.getUploadUri(id);
+    await fileSystem.moveFile(file.uri, sourceUri);
+
+    const metadata: UploadMetadata = {
+      fileId: createUuid(),
+      revision: id,
+      name: file.name,
+      modifiedAt: file.modifiedAtMs ? new Date(file.modifiedAtMs).toISOString() : undefined,
+      ...target,
+    };
+    const sizeBytes = (await fileSystem.getFileSize(sourceUri)) ?? 0;
+    await this.addTransfer(id, { direction: 'upload', name: metadata.name, sizeBytes, metadata });
+  }
+
+  /** Returns the id of the transfer, which is shared by all requests for the same content. */
+  async addDownload(content: RemoteContent): Promise<string> {
+    const existingTransfer = this.getTransfers().find(
+      ({ request }) =>
+        request.direction === 'download' &&
+        request.revision === content.revision &&
+        request.name === content.name,
+    );
+    if (!existingTransfer) {
+      const id = this.options.platform.createUuid();
+      await this.addTransfer(id, { direction: 'download', ...content });
+      return id;
+    }
+
+    const sizeBytes = await this.options.platform.fileSystem.getFileSize(
+      this.getDownloadUri(existingTransfer),
+    );
+    if (sizeBytes === null) await this.retryTransfer(existingTransfer);
+    return existingTransfer.id;
+  }
+
+  getDownloadUri({ id, request }: Transfer): string {
+    return joinUri(this.options.directories.downloads, id, toLocalFileName(request.name));
+  }
+
+  async retryTransfer(transfer: Transfer): Promise<void> {
+    await this.updateTransfer({ ...transfer, status: 'pending', error: null });
+    this.startTransfer(transfer, true);
+  }
+
+  /** Cancels the transfer if it is pending, and deletes the app's own copy of the file. */
+  async removeTransfer({ id, request, status }: Transfer): Promise<void> {
+    const { api, database, directories, platform } = this.options;
+    const run = this.activeRuns.get(id);
+    run?.controller.abort();
+    await run?.completion;
+
+    await deleteTransfer(database, id);
+    this.store.setState({
+      transfers: this.getTransfers().filter((transfer) => transfer.id !== id),
+    });
+    if (request.direction === 'download') {
+      await platform.fileSystem.deleteDirectory(joinUri(directories.downloads, id));
+      return;
+    }
+    await platform.fileSystem.deleteFile(this.getUploadUri(id));
+    // The server expires the partial upload by itself if this request fails.
+    if (status !== 'done') void Promise.allSettled([terminateUpload(api, id)]);
+  }
+
+  async removeFinishedTransfers(): Promise<void> {
+    for (const transfer of this.getTransfers()) {
+      if (transfer.status === 'done') await this.removeTransfer(transfer);
+    }
+  }
+
+  private async addTransfer(id: string, request: Transfer['request']): Promise<void> {
+    const transfer: Transfer = { id, request, status: 'pending', error: null };
+    await saveTransfer(this.options.database, transfer);
+    this.store.setState({ transfers: [...this.getTransfers(), transfer] });
+    this.startTransfer(transfer, false);
+  }
+
+  private startTransfer(transfer: Transfer, isResumed: boolean): void {
+    if (this.activeRuns.has(transfer.id)) return;
+    const controller = new AbortController();
+    const completion = this.runTransfer(transfer, isResumed, controller.signal)
+      .catch(logError)
+      .finally(() => this.activeRuns.delete(transfer.id));
+    this.activeRuns.set(transfer.id, { controller, completion });
+  }
+
+  private async runTransfer(
+    transfer: Transfer,
+    isResumed: boolean,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { transferQueue, platform, lifetime } = this.options;
+    const { id, request } = transfer;
+    const options = { id, origin: 'user', signal } as const;
+    const sourceUri = this.getUploadUri(id);
+    try {
+      if (request.direction === 'upload') {
+        const sha256 = await this.limitHashing(() => platform.fileSystem.computeSha256(sourceUri));
+        const metadata = { ...request.metadata, sha256 };
+        await transferQueue.uploadFile(
+          { sourceUri, sizeBytes: request.sizeBytes, metadata, isResumed },
+          options,
+        );
+      } else {
+        await transferQueue.downloadFile(
+          { content: request, destinationUri: this.getDownloadUri(transfer) },
+          options,
+        );
+      }
+    } catch (error) {
+      if (signal.aborted || lifetime.signal.aborted) return;
+      await this.updateTransfer({ ...transfer, status: 'failed', error: getUserMessage(error) });
+      return;
+    }
+    await this.updateTransfer({ ...transfer, status: 'done', error: null });
+    if (request.direction === 'upload') await platform.fileSystem.deleteFile(sourceUri);
+  }
+
+  private async updateTransfer(updatedTransfer: Transfer): Promise<void> {
+    await saveTransfer(this.options.database, updatedTransfer);
+    this.store.setState({
+      transfers: this.getTransfers().map((transfer) =>
+        transfer.id === updatedTransfer.id ? updatedTransfer : transfer,
+      ),
+    });
+  }
+
+  private getTransfers(): Transfer[] {
+    return this.store.getState().transfers;
+  }
+
+  private getUploadUri(transferId: string): string {
+    return joinUri(this.options.directories.uploads, transferId);
+  }
+}

@@ -1,0 +1,28 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import { findSuiteFormat, getMimeType } from '@hayloft/contract/fileTypes';
+import { splitExtension } from '@hayloft/contract/names';
+import type { RemoteContent } from '@/database/transferRepository';
+
+/** Describes the current version of a file. A suite file gets its OpenDocument name and type. */
+export function getRemoteContent({
+  id,
+  name,
+  mime,
+  revision,
+  sha256,
+  sizeBytes,
+}: FileEntry): RemoteContent {
+  if (!revision || !sha256) throw new TypeError(`Entry ${id} has no content`);
+  const suiteFormat = findSuiteFormat(mime);
+  const exportName = suiteFormat
+    ? splitExtension(name).stem + suiteFormat.openDocumentExtension
+    : name;
+  return {
+    fileId: id,
+    revision,
+    sha256,
+    sizeBytes,
+    name: exportName,
+    mime: getMimeType(exportName),
+  };
+}

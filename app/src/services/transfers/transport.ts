@@ -1,0 +1,50 @@
+import type { ApiClient } from '@/api/ApiClient';
+import { createConnectionError } from '@/api/ApiError';
+import { runWithTimeout } from '@/api/runWithTimeout';
+import type { TransportRequest } from '@/platform/files';
+import type { Platform } from '@/platform/Platform';
+
+/** Allows for a proxy that buffers a whole chunk, and for the fsync of a large file. */
+export const INACTIVITY_TIMEOUT_MS = 60_000;
+
+export interface TransferEnvironment {
+  platform: Pick<Platform, 'clock' | 'createUuid' | 'fileSystem' | 'fileTransport'>;
+  api: ApiClient;
+  /** Holds chunks in flight. Emptied at the start of each session. */
+  stagingDirectory: string;
+}
+
+/** One attempt at one transfer. */
+export interface TransferAttempt {
+  signal: AbortSignal;
+  /** The number of earlier attempts that failed while the server was reachable. */
+  failureCount: number;
+  isRetry: boolean;
+  onProgress(transferredBytes: number): void;
+}
+
+/** Runs the native request for the chunk at `offset`, with a timeout on inactivity. */
+export function runChunkRequest<Result>(
+  { platform }: TransferEnvironment,
+  attempt: TransferAttempt,
+  offset: number,
+  sendRequest: (control: Pick<TransportRequest, 'signal' | 'onProgress'>) => Promise<Result>,
+): Promise<Result> {
+  const timeout = {
+    clock: platform.clock,
+    timeoutMs: INACTIVITY_TIMEOUT_MS,
+    signals: [attempt.signal],
+  };
+  return runWithTimeout(timeout, async (signal, restartTimeout) => {
+    function onProgress(byteCount: number): void {
+      if (signal.aborted) return;
+      restartTimeout();
+      attempt.onProgress(offset + byteCount);
+    }
+    try {
+      return await sendRequest({ signal, onProgress });
+    } catch {
+      throw createConnectionError('unreachable');
+    }
+  });
+}

@@ -1,0 +1,11 @@
+import { ENTRY_OPERATION_HANDLERS, type EntryOperation } from '../entries/entryOperations';
+import type { OperationHandler, OperationHandlers } from './OperationHandler';
+
+/** Operations are persisted as JSON, so a change to their shape needs a migration. */
+export type WriteOperation = EntryOperation;
+
+const OPERATION_HANDLERS: OperationHandlers<WriteOperation> = { ...ENTRY_OPERATION_HANDLERS };
+
+export function getOperationHandler(operation: WriteOperation): OperationHandler<WriteOperation> {
+  return OPERATION_HANDLERS[operation.type];
+}
