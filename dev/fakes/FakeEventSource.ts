@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '@/platform/device';
+
+export class FakeEventSource<Event> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  subscribe(listener: (event: Event) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emitEvent(event: Event): void {
+    for (const listener of [...this.listeners]) listener(event);
+  }
+}

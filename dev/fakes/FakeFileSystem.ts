@@ -1,0 +1,98 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils';
+import type { ByteRange, FileSystem } from '@/platform/files';
+
+const MAX_NAME_BYTES = 255;
+
+/** An in-memory file system that fails where a phone's does. */
+export class FakeFileSystem implements FileSystem {
+  readonly documentDirectory = 'file:///documents/';
+  readonly cacheDirectory = 'file:///cache/';
+  readonly files = new Map<string, Uint8Array<ArrayBuffer>>();
+  /** While true, every write fails. */
+  isFull = false;
+  private readonly directories = new Set(['file:///documents', 'file:///cache']);
+  private temporaryFileCount = 0;
+
+  readFile(uri: string): Uint8Array<ArrayBuffer> {
+    const bytes = this.files.get(uri);
+    if (!bytes) throw new Error(`File ${uri} does not exist`);
+    return bytes;
+  }
+
+  writeFile(uri: string, bytes: Uint8Array): void {
+    this.requireWritablePath(uri);
+    if (this.isFull) throw new Error(`No space left on device for ${uri}`);
+    this.files.set(uri, new Uint8Array(bytes));
+  }
+
+  /** Returns the URI of a new file in the cache directory. */
+  writeTemporaryFile(bytes: Uint8Array): string {
+    this.temporaryFileCount += 1;
+    const uri = `${this.cacheDirectory}temporary-${this.temporaryFileCount}`;
+    this.writeFile(uri, bytes);
+    return uri;
+  }
+
+  async getFileSize(uri: string): Promise<number | null> {
+    return this.files.get(uri)?.length ?? null;
+  }
+
+  async createDirectory(uri: string): Promise<void> {
+    for (let directory = uri; directory.includes('///'); directory = getParentUri(directory))
+      this.directories.add(directory);
+  }
+
+  async excludeFromBackup(directoryUri: string): Promise<void> {
+    if (!this.directories.has(directoryUri))
+      throw new Error(`Directory ${directoryUri} does not exist`);
+  }
+
+  async moveFile(sourceUri: string, destinationUri: string): Promise<void> {
+    this.requireWritablePath(destinationUri);
+    this.files.set(destinationUri, this.readFile(sourceUri));
+    this.files.delete(sourceUri);
+  }
+
+  async appendRange(
+    sourceUri: string,
+    { offset, length }: ByteRange,
+    destinationUri: string,
+  ): Promise<void> {
+    const bytes = this.readFile(sourceUri).subarray(offset, offset + length);
+    if (bytes.length < length)
+      throw new RangeError(`${sourceUri} ends before byte ${offset + length}`);
+    this.writeFile(
+      destinationUri,
+      concatBytes(this.files.get(destinationUri) ?? new Uint8Array(), bytes),
+    );
+  }
+
+  async deleteFile(uri: string): Promise<void> {
+    this.files.delete(uri);
+  }
+
+  async deleteDirectory(uri: string): Promise<void> {
+    for (const collection of [this.files, this.directories]) {
+      for (const itemUri of collection.keys()) {
+        if (`${itemUri}/`.startsWith(`${uri}/`)) collection.delete(itemUri);
+      }
+    }
+  }
+
+  async computeSha256(uri: string): Promise<string> {
+    return bytesToHex(sha256(this.readFile(uri)));
+  }
+
+  private requireWritablePath(uri: string): void {
+    const parentUri = getParentUri(uri);
+    if (!this.directories.has(parentUri)) throw new Error(`Directory ${parentUri} does not exist`);
+    const name = decodeURIComponent(uri.slice(parentUri.length + 1));
+    if (new TextEncoder().encode(name).length > MAX_NAME_BYTES)
+      throw new Error(`File name ${name} exceeds ${MAX_NAME_BYTES} bytes`);
+  }
+}
+
+function getParentUri(uri: string): string {
+  return uri.slice(0, uri.lastIndexOf('/'));
+}

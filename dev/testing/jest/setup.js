@@ -1,0 +1,18 @@
+import { configure } from '@testing-library/react-native';
+import { runTestCleanups } from '../cleanup';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+function suppressConsoleMessage(level, text) {
+  const writeLog = console[level];
+  console[level] = (...logArguments) => {
+    if (!String(logArguments[0]).includes(text)) writeLog(...logArguments);
+  };
+}
+
+// Responses of the real server update the stores at any time, and so outside act().
+suppressConsoleMessage('error', 'not wrapped in act');
+// The test renderer has no native node handles for the bottom sheet to find.
+suppressConsoleMessage('warn', 'scrollable node handle');
+
+afterEach(runTestCleanups);
