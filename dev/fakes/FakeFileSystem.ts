@@ -11,6 +11,8 @@ export class FakeFileSystem implements FileSystem {
   readonly files = new Map<string, Uint8Array<ArrayBuffer>>();
   /** While true, every write fails. */
   isFull = false;
+  /** A write fails when the files would exceed this. */
+  capacityBytes = Infinity;
   private readonly directories = new Set(['file:///documents', 'file:///cache']);
   private temporaryFileCount = 0;
 
@@ -22,7 +24,9 @@ export class FakeFileSystem implements FileSystem {
 
   writeFile(uri: string, bytes: Uint8Array): void {
     this.requireWritablePath(uri);
-    if (this.isFull) throw new Error(`No space left on device for ${uri}`);
+    const addedBytes = bytes.length - (this.files.get(uri)?.length ?? 0);
+    if (this.isFull || addedBytes > this.countFreeBytes())
+      throw new Error(`No space left on device for ${uri}`);
     this.files.set(uri, new Uint8Array(bytes));
   }
 
@@ -36,6 +40,28 @@ export class FakeFileSystem implements FileSystem {
 
   async getFileSize(uri: string): Promise<number | null> {
     return this.files.get(uri)?.length ?? null;
+  }
+
+  async getDirectorySize(uri: string): Promise<number> {
+    return this.countBytes(`${uri}/`);
+  }
+
+  async getFreeBytes(): Promise<number> {
+    return this.isFull ? 0 : this.countFreeBytes();
+  }
+
+  async listNames(directoryUri: string): Promise<string[]> {
+    return [...this.files.keys(), ...this.directories]
+      .filter((uri) => getParentUri(uri) === directoryUri)
+      .map((uri) => decodeURIComponent(uri.slice(directoryUri.length + 1)));
+  }
+
+  async readText(uri: string): Promise<string> {
+    return new TextDecoder().decode(this.readFile(uri));
+  }
+
+  async writeText(uri: string, text: string): Promise<void> {
+    this.writeFile(uri, new TextEncoder().encode(text));
   }
 
   async createDirectory(uri: string): Promise<void> {
@@ -52,6 +78,10 @@ export class FakeFileSystem implements FileSystem {
     this.requireWritablePath(destinationUri);
     this.files.set(destinationUri, this.readFile(sourceUri));
     this.files.delete(sourceUri);
+  }
+
+  async copyFile(sourceUri: string, destinationUri: string): Promise<void> {
+    this.writeFile(destinationUri, this.readFile(sourceUri));
   }
 
   async appendRange(
@@ -82,6 +112,16 @@ export class FakeFileSystem implements FileSystem {
 
   async computeSha256(uri: string): Promise<string> {
     return bytesToHex(sha256(this.readFile(uri)));
+  }
+
+  private countBytes(uriPrefix: string): number {
+    return [...this.files]
+      .filter(([uri]) => uri.startsWith(uriPrefix))
+      .reduce((byteCount, [, bytes]) => byteCount + bytes.length, 0);
+  }
+
+  private countFreeBytes(): number {
+    return this.capacityBytes === Infinity ? Infinity : this.capacityBytes - this.countBytes('');
   }
 
   private requireWritablePath(uri: string): void {

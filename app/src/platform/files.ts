@@ -11,11 +11,21 @@ export interface FileSystem {
   cacheDirectory: string;
   /** Returns null when no file exists at `uri`. */
   getFileSize(uri: string): Promise<number | null>;
+  /** Returns 0 when the directory is missing. */
+  getDirectorySize(uri: string): Promise<number>;
+  getFreeBytes(): Promise<number>;
+  /** Returns the names of the files and directories in `directoryUri`, or none if it is missing. */
+  listNames(directoryUri: string): Promise<string[]>;
+  readText(uri: string): Promise<string>;
+  /** Creates or replaces the file, not atomically. */
+  writeText(uri: string, text: string): Promise<void>;
   /** Creates missing parents, and succeeds when the directory exists. */
   createDirectory(uri: string): Promise<void>;
   excludeFromBackup(directoryUri: string): Promise<void>;
   /** Replaces a file at `destinationUri`, not atomically. The destination's directory must exist. */
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
+  /** As `moveFile`, but keeps the source. */
+  copyFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Creates the destination file if it is missing. Throws when the source ends before `range`. */
   appendRange(sourceUri: string, range: ByteRange, destinationUri: string): Promise<void>;
   /** Succeeds when the file is missing. */
@@ -37,7 +47,7 @@ export interface TransportRequest {
 export interface FileTransport {
   /** Sends the whole file as the body, and resolves for any HTTP status. */
   uploadFile(
-    request: TransportRequest & { method: 'POST' | 'PATCH' },
+    request: TransportRequest & { method: 'POST' | 'PUT' | 'PATCH' },
   ): Promise<{ status: number; body: string }>;
   /** Also rejects for a status other than 2xx, without a machine-readable cause. */
   downloadFile(request: TransportRequest): Promise<void>;

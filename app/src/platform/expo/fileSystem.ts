@@ -14,6 +14,24 @@ export const fileSystem: FileSystem = {
     return file.exists ? file.size : null;
   },
 
+  async getDirectorySize(uri) {
+    const directory = new Directory(uri);
+    return directory.exists ? (directory.size ?? 0) : 0;
+  },
+
+  getFreeBytes: async () => Paths.availableDiskSpace,
+
+  async listNames(directoryUri) {
+    const directory = new Directory(directoryUri);
+    return directory.exists ? directory.list().map((item) => item.name) : [];
+  },
+
+  readText: (uri) => new File(uri).text(),
+
+  async writeText(uri, text) {
+    new File(uri).write(text);
+  },
+
   async createDirectory(uri) {
     new Directory(uri).create({ intermediates: true, idempotent: true });
   },
@@ -25,6 +43,10 @@ export const fileSystem: FileSystem = {
 
   async moveFile(sourceUri, destinationUri) {
     await new File(sourceUri).move(new File(destinationUri), { overwrite: true });
+  },
+
+  async copyFile(sourceUri, destinationUri) {
+    await new File(sourceUri).copy(new File(destinationUri), { overwrite: true });
   },
 
   async appendRange(sourceUri, { offset, length }, destinationUri) {

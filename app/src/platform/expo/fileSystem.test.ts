@@ -1,0 +1,65 @@
+import { FakeFileSystem } from '@hayloft/dev/fakes/FakeFileSystem';
+import { joinUri } from '@/utils/uris';
+import { fileSystem as expoFileSystem } from './fileSystem';
+
+jest.mock('./hayloftFiles', () => ({ hayloftFiles: {} }));
+
+// The adapter runs on the in-memory native module that expo-file-system ships for tests.
+describe.each([
+  ['the Expo adapter', expoFileSystem],
+  ['the fake', new FakeFileSystem()],
+])('%s', (_name, fileSystem) => {
+  let directoryCount = 0;
+  let directory: string;
+  const getUri = (...names: string[]) => joinUri(directory, ...names);
+
+  beforeEach(async () => {
+    directoryCount += 1;
+    directory = joinUri(fileSystem.cacheDirectory, `test-${directoryCount}`);
+    await fileSystem.createDirectory(directory);
+    await fileSystem.writeText(getUri('source'), '0123456789');
+  });
+
+  it('returns null for the size of a missing file', async () => {
+    expect(await fileSystem.getFileSize(getUri('missing'))).toBeNull();
+  });
+
+  it('appends ranges to a new file', async () => {
+    await fileSystem.appendRange(getUri('source'), { offset: 6, length: 2 }, getUri('output'));
+    await fileSystem.appendRange(getUri('source'), { offset: 1, length: 3 }, getUri('output'));
+    expect(await fileSystem.readText(getUri('output'))).toBe('67123');
+  });
+
+  it('rejects a range past the end of the source', async () => {
+    const result = fileSystem.appendRange(
+      getUri('source'),
+      { offset: 8, length: 5 },
+      getUri('output'),
+    );
+    await expect(result).rejects.toThrow('ends before byte 13');
+  });
+
+  it('replaces the destination of a move', async () => {
+    await fileSystem.writeText(getUri('output'), 'previous');
+    await fileSystem.moveFile(getUri('source'), getUri('output'));
+    expect(await fileSystem.readText(getUri('output'))).toBe('0123456789');
+  });
+
+  it('keeps the source of a copy', async () => {
+    await fileSystem.copyFile(getUri('source'), getUri('output'));
+    expect((await fileSystem.listNames(directory)).sort()).toEqual(['output', 'source']);
+  });
+
+  it('deletes a directory with its files', async () => {
+    await fileSystem.deleteDirectory(directory);
+    expect(await fileSystem.getFileSize(getUri('source'))).toBeNull();
+  });
+
+  it('lists a missing directory as empty', async () => {
+    expect(await fileSystem.listNames(getUri('missing'))).toEqual([]);
+  });
+
+  it('accepts the deletion of a missing file', async () => {
+    await expect(fileSystem.deleteFile(getUri('missing'))).resolves.toBeUndefined();
+  });
+});
