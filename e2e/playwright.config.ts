@@ -5,7 +5,8 @@ import which from 'which';
 // Workers load this file again, and inherit the ports through the environment.
 process.env.TEST_SERVER_PORT ??= String(await getPort());
 process.env.TEST_PREVIEW_PORT ??= String(await getPort());
-const { TEST_SERVER_PORT: serverPort, TEST_PREVIEW_PORT: previewPort } = process.env;
+const serverPort = process.env.TEST_SERVER_PORT;
+const previewPort = process.env.TEST_PREVIEW_PORT;
 
 function findChromium() {
   const candidates = [process.env.CHROMIUM_PATH ?? 'chromium', 'chromium-browser', 'google-chrome'];
