@@ -4,6 +4,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   invalid_credentials: 401,
   unauthenticated: 401,
+  device_removed: 401,
   forbidden: 403,
   not_found: 404,
   id_taken: 409,

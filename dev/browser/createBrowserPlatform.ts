@@ -17,6 +17,7 @@ export function createBrowserPlatform(): Platform {
     ...platform,
     deviceName: 'Browser preview',
     createUuid: randomUUID,
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     documentPicker: {
       pickFiles: ({ allowsMultiple }) => pickBrowserFiles(platform.fileSystem, allowsMultiple),
     },

@@ -1,7 +1,7 @@
 import type { AppLifecycle, LifecycleState } from '@/platform/device';
-import { FakeEventSource } from './FakeEventSource';
+import { Emitter } from '@/utils/Emitter';
 
-export class FakeLifecycle extends FakeEventSource<LifecycleState> implements AppLifecycle {
+export class FakeLifecycle extends Emitter<LifecycleState> implements AppLifecycle {
   private state: LifecycleState = 'active';
 
   getState(): LifecycleState {

@@ -1,8 +1,8 @@
 import type { Network, NetworkType } from '@/platform/device';
-import { FakeEventSource } from './FakeEventSource';
+import { Emitter } from '@/utils/Emitter';
 
 /** Changes only what the phone reports. Use FaultProxy to make requests fail as well. */
-export class FakeNetwork extends FakeEventSource<NetworkType> implements Network {
+export class FakeNetwork extends Emitter<NetworkType> implements Network {
   private type: NetworkType = 'wifi';
 
   async getType(): Promise<NetworkType> {

@@ -1,4 +1,5 @@
 import type { Platform } from '@/platform/Platform';
+import { FakeClipboard } from './FakeClipboard';
 import { FakeClock } from './FakeClock';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeFileExporter } from './FakeFileExporter';
@@ -24,6 +25,7 @@ export function createFakePlatform() {
     lifecycle: new FakeLifecycle(),
     network: new FakeNetwork(),
     haptics: { playSelectionTick() {} },
+    clipboard: new FakeClipboard(),
     secureStorage: new FakeSecureStorage(),
     keyValueStorage: new FakeKeyValueStorage(),
     sqlite: new FakeSqlite(),

@@ -10,6 +10,8 @@ import {
   type FolderQuery,
   type MoveRequest,
 } from '@hayloft/contract/entries';
+import { MAX_IDS_PER_REQUEST } from '@hayloft/contract/limits';
+import { splitIntoChunks } from '@/utils/arrays';
 import type { ApiClient } from './ApiClient';
 
 export function fetchFolderPage(
@@ -22,6 +24,20 @@ export function fetchFolderPage(
 
 export function fetchEntry(api: ApiClient, entryId: string): Promise<FileEntry> {
   return api.request(fileEntrySchema, { path: `/files/${entryId}` });
+}
+
+/** Omits the entries that are trashed, or that the user cannot see. */
+export async function fetchEntries(api: ApiClient, entryIds: string[]): Promise<FileEntry[]> {
+  const entries: FileEntry[] = [];
+  for (const fileIds of splitIntoChunks(entryIds, MAX_IDS_PER_REQUEST)) {
+    const batch = await api.request(entryBatchSchema, {
+      method: 'POST',
+      path: '/files/lookup',
+      body: { fileIds },
+    });
+    entries.push(...batch.entries);
+  }
+  return entries;
 }
 
 export function createFolder(

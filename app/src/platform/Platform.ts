@@ -1,5 +1,5 @@
 import type { Clock } from './clock';
-import type { AppLifecycle, Haptics, Network } from './device';
+import type { AppLifecycle, Clipboard, Haptics, Network } from './device';
 import type { DocumentPicker, FileExporter, FileSystem, FileTransport } from './files';
 import type { KeyValueStorage, SecureStorage, Sqlite } from './storage';
 
@@ -13,6 +13,7 @@ export interface Platform {
   lifecycle: AppLifecycle;
   network: Network;
   haptics: Haptics;
+  clipboard: Clipboard;
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   sqlite: Sqlite;

@@ -19,3 +19,7 @@ export interface AppLifecycle {
 export interface Haptics {
   playSelectionTick(): void;
 }
+
+export interface Clipboard {
+  copyText(text: string): Promise<void>;
+}

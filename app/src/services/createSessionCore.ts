@@ -6,8 +6,10 @@ import type { Platform } from '@/platform/Platform';
 import { createFolderPrefsStore, type FolderPrefsStore } from '@/stores/folderPrefsStore';
 import { persistStore } from '@/stores/persistence';
 import type { ToastStore } from '@/stores/toastStore';
+import { Emitter } from '@/utils/Emitter';
 import type { Account } from './auth/Account';
 import { openAccountStorage, type AccountStorage } from './auth/accountStorage';
+import { BackgroundWork } from './BackgroundWork';
 import { ConnectionMonitor } from './ConnectionMonitor';
 import { EntryCatalog } from './entries/EntryCatalog';
 import { EntryCommands } from './entries/EntryCommands';
@@ -38,6 +40,9 @@ export interface SessionCore extends AccountStorage {
   writeQueue: WriteQueue;
   entryCommands: EntryCommands;
   transferQueue: TransferQueue;
+  /** Emits the ids of folders whose listing the server reports as changed. Events can be missed. */
+  remoteChanges: Emitter<string[]>;
+  backgroundWork: BackgroundWork;
 }
 
 export async function createSessionCore(
@@ -88,6 +93,8 @@ export async function createSessionCore(
     metadataCache,
     catalog,
     writeQueue,
+    remoteChanges: new Emitter(),
+    backgroundWork: new BackgroundWork(),
     listLoader: new ListLoader(api, catalog),
     folderPrefsStore: await persistStore(createFolderPrefsStore(), storage, 'folderPrefs'),
     entryCommands: new EntryCommands(platform, catalog, writeQueue),

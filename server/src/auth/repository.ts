@@ -55,6 +55,13 @@ export function findSessionByTokenHash(
     .executeTakeFirst();
 }
 
+export function findSessionById(
+  database: Database,
+  sessionId: string,
+): Promise<SessionRow | undefined> {
+  return database.selectFrom('sessions').selectAll().where('id', '=', sessionId).executeTakeFirst();
+}
+
 export async function updateSessionLastUsed(database: Database, sessionId: string): Promise<void> {
   await database
     .updateTable('sessions')

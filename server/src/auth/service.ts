@@ -3,15 +3,18 @@ import type { LoginRequest, LoginResponse, ServerStatus } from '@hayloft/contrac
 import { SERVER_VERSION } from '@hayloft/contract/version';
 import type { Database } from '../database/connection';
 import { RequestError } from '../errors';
+import { publishEvent } from '../events/publish';
 import type { PasswordAttemptLimiter } from './PasswordAttemptLimiter';
 import { verifyPassword } from './passwords';
 import {
   deleteSession,
+  findSessionById,
   findSessionByTokenHash,
   findUserByUsername,
   getServerId,
   insertSession,
   updateSessionLastUsed,
+  type SessionRow,
 } from './repository';
 import { toUserProfile } from './userService';
 
@@ -51,6 +54,7 @@ export async function signIn(
 
 export async function signOut(database: Database, session: Session): Promise<void> {
   await deleteSession(database, session.id);
+  await publishEvent(database, { type: 'sessions_ended', userId: session.userId });
 }
 
 export async function authenticateToken(
@@ -58,6 +62,21 @@ export async function authenticateToken(
   token: string | undefined,
 ): Promise<Session> {
   const session = token ? await findSessionByTokenHash(database, hash('sha256', token)) : undefined;
+  return requireActiveSession(database, session);
+}
+
+/** For credentials that name a session, such as a signed URL or an open socket. */
+export async function authenticateSessionId(
+  database: Database,
+  sessionId: string,
+): Promise<Session> {
+  return requireActiveSession(database, await findSessionById(database, sessionId));
+}
+
+async function requireActiveSession(
+  database: Database,
+  session: SessionRow | undefined,
+): Promise<Session> {
   const idleMs = session ? Date.now() - session.last_used_at.getTime() : Infinity;
   if (!session || idleMs > SESSION_IDLE_TIMEOUT_MS) {
     throw new RequestError('unauthenticated', 'Your session has ended. Sign in again.');

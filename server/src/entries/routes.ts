@@ -2,6 +2,7 @@ import {
   createFolderRequestSchema,
   entryBatchSchema,
   fileEntrySchema,
+  fileIdsRequestSchema,
   folderPageSchema,
   folderQuerySchema,
   moveRequestSchema,
@@ -12,7 +13,7 @@ import { runWrite } from '../http/runWrite';
 import type { RoutePlugin } from '../http/types';
 import { listFolder } from './listingService';
 import { moveEntries } from './moveService';
-import { getFileEntry } from './serialization';
+import { getFileEntries, getFileEntry } from './serialization';
 import { createFolder, renameEntry } from './service';
 
 export const registerEntryRoutes: RoutePlugin = async (server, { database }) => {
@@ -41,6 +42,14 @@ export const registerEntryRoutes: RoutePlugin = async (server, { database }) => 
     '/files/:id',
     { schema: { params: idParamsSchema, response: { 200: fileEntrySchema } } },
     (request) => getFileEntry(database, request.session.userId, request.params.id),
+  );
+
+  server.post(
+    '/files/lookup',
+    { schema: { body: fileIdsRequestSchema, response: { 200: entryBatchSchema } } },
+    async ({ session, body }) => ({
+      entries: await getFileEntries(database, session.userId, body.fileIds),
+    }),
   );
 
   server.patch(

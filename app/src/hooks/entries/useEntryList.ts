@@ -2,7 +2,7 @@ import type { FileEntry, PathSegment } from '@hayloft/contract/entries';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { ListSource } from '@/services/entries/listSources';
+import { getFolderListKey, type ListSource } from '@/services/entries/listSources';
 import { applyOperations, getVisibleEntries } from '@/services/entries/visibleEntries';
 import { getListing } from '@/stores/entryStore';
 import { useSession } from '../useSession';
@@ -57,9 +57,9 @@ export function useEntryList(source: ListSource): EntryListState {
   };
 }
 
-/** Revalidates on mount and focus and, while focused, on reconnecting and on opening the app. */
+/** Revalidates a focused list on mount, focus, reconnection, a remote change and opening the app. */
 function useRevalidation(source: ListSource): void {
-  const { listLoader, connection, platform } = useSession();
+  const { listLoader, connection, platform, remoteChanges } = useSession();
   // Undefined in a sheet, which counts as focused.
   const navigation = useContext(NavigationContext);
 
@@ -71,10 +71,13 @@ function useRevalidation(source: ListSource): void {
     const subscriptions = [
       navigation?.addListener('focus', revalidateIfFocused),
       connection.onReconnect(revalidateIfFocused),
+      remoteChanges.subscribe((folderIds) => {
+        if (folderIds.map(getFolderListKey).includes(source.key)) revalidateIfFocused();
+      }),
       platform.lifecycle.subscribe((state) => {
         if (state === 'active') revalidateIfFocused();
       }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
-  }, [source, navigation, listLoader, connection, platform]);
+  }, [source, navigation, listLoader, connection, platform, remoteChanges]);
 }

@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import { selectionAsync } from 'expo-haptics';
@@ -22,6 +23,7 @@ export function createExpoPlatform(): Platform {
     lifecycle,
     network,
     haptics: { playSelectionTick: () => void selectionAsync() },
+    clipboard: { copyText: async (text) => void (await setStringAsync(text)) },
     secureStorage,
     keyValueStorage,
     sqlite,

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/platform/device';
 
-export class FakeEventSource<Event> {
+export class Emitter<Event> {
   private readonly listeners = new Set<(event: Event) => void>();
 
   subscribe(listener: (event: Event) => void): Unsubscribe {
