@@ -75,7 +75,7 @@ module.exports = defineConfig([
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['dev/testing/jest/**'], languageOptions: { globals: globals.jest } },
   {
-    files: [...TEST_FILES, '**/styles.ts'],
+    files: [...TEST_FILES, '**/styles.ts', 'dev/fakes/groups/*'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
   },
 

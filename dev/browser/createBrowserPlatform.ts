@@ -1,3 +1,9 @@
+import { createBackupBrowserAdapters } from './groups/backup';
+import { createSyncBrowserAdapters } from './groups/sync';
+import { createLockBrowserAdapters } from './groups/lock';
+import { createOfflineBrowserAdapters } from './groups/offline';
+import { createSharingBrowserAdapters } from './groups/sharing';
+import { createViewerBrowserAdapters } from './groups/viewer';
 import { randomUUID } from 'expo-crypto';
 import type { ExportedFile, PickedFile } from '@/platform/files';
 import type { Platform } from '@/platform/Platform';
@@ -15,6 +21,12 @@ export function createBrowserPlatform(): Platform {
 
   return {
     ...platform,
+    ...createViewerBrowserAdapters(platform),
+    ...createSharingBrowserAdapters(platform),
+    ...createOfflineBrowserAdapters(platform),
+    ...createLockBrowserAdapters(platform),
+    ...createSyncBrowserAdapters(platform),
+    ...createBackupBrowserAdapters(platform),
     deviceName: 'Browser preview',
     createUuid: randomUUID,
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },

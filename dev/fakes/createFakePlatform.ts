@@ -1,3 +1,9 @@
+import { createBackupFakes } from './groups/backup';
+import { createSyncFakes } from './groups/sync';
+import { createLockFakes } from './groups/lock';
+import { createOfflineFakes } from './groups/offline';
+import { createSharingFakes } from './groups/sharing';
+import { createViewerFakes } from './groups/viewer';
 import type { Platform } from '@/platform/Platform';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeClock } from './FakeClock';
@@ -17,13 +23,17 @@ export type FakePlatform = ReturnType<typeof createFakePlatform>;
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- FakePlatform is inferred from this function.
 export function createFakePlatform() {
   const fileSystem = new FakeFileSystem();
+  const clock = new FakeClock();
+  const lifecycle = new FakeLifecycle();
+  const network = new FakeNetwork();
+  const base = { fileSystem, clock, lifecycle, network };
   return {
     allowsHttp: true as boolean,
     deviceName: 'Test phone',
     createUuid: (): string => crypto.randomUUID(),
-    clock: new FakeClock(),
-    lifecycle: new FakeLifecycle(),
-    network: new FakeNetwork(),
+    clock,
+    lifecycle,
+    network,
     haptics: { playSelectionTick() {} },
     clipboard: new FakeClipboard(),
     secureStorage: new FakeSecureStorage(),
@@ -33,5 +43,11 @@ export function createFakePlatform() {
     fileTransport: new FakeFileTransport(fileSystem),
     documentPicker: new FakeDocumentPicker(fileSystem),
     fileExporter: new FakeFileExporter(fileSystem),
+    ...createViewerFakes(base),
+    ...createSharingFakes(base),
+    ...createOfflineFakes(base),
+    ...createLockFakes(base),
+    ...createSyncFakes(base),
+    ...createBackupFakes(base),
   } satisfies Platform;
 }

@@ -9,6 +9,7 @@ const environmentSchema = z.object({
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8420),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  SPEECH_MODEL_DIRECTORY: z.string().min(1).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -19,6 +20,8 @@ export interface Config {
   port: number;
   /** The address that clients use, without a trailing slash. */
   publicUrl: string;
+  /** Undefined selects the default English model. */
+  speechModelDirectory: string | undefined;
   logLevel: string;
 }
 
@@ -34,6 +37,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     host: data.HOST,
     port: data.PORT,
     publicUrl: (data.PUBLIC_URL ?? `http://127.0.0.1:${data.PORT}`).replace(/\/+$/, ''),
+    speechModelDirectory: data.SPEECH_MODEL_DIRECTORY && path.resolve(data.SPEECH_MODEL_DIRECTORY),
     logLevel: data.LOG_LEVEL,
   };
 }

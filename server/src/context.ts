@@ -14,8 +14,14 @@ export interface ServerContext {
   contentStore: ContentStore;
 }
 
+/** What an entry point can replace. */
+export type ContextOptions = object;
+
 /** Connects, migrates and opens the data directory. Release the result with `closeContext`. */
-export async function openContext(config: Config): Promise<ServerContext> {
+export async function openContext(
+  config: Config,
+  _options: ContextOptions = {},
+): Promise<ServerContext> {
   const logger = pino({ level: config.logLevel });
   const { pool, database } = await connectDatabase(config.databaseUrl, logger);
   await migrateDatabase(database, pool);

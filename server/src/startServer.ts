@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import type { Config } from './config';
-import { closeContext, openContext, type ServerContext } from './context';
+import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
 import { createHttpServer } from './http/createHttpServer';
 import { registerRoutes } from './http/registerRoutes';
 import { startJobRunner } from './jobs/runner';
 
-export interface ServerOptions {
+export interface ServerOptions extends ContextOptions {
   /** Runs before the routes and their authentication hook are registered. */
   extendHttpServer?: (httpServer: FastifyInstance, context: ServerContext) => Promise<void>;
 }
@@ -20,7 +20,7 @@ export async function startServer(
   config: Config,
   options: ServerOptions = {},
 ): Promise<RunningServer> {
-  const context = await openContext(config);
+  const context = await openContext(config, options);
   const httpServer = await createHttpServer(context);
   await options.extendHttpServer?.(httpServer, context);
   await registerRoutes(httpServer, context);

@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PillBar, PillBarItem } from '@/components/PillBar';
 import type { IconName } from '@/constants/icons';
-import type { TabName } from './routes';
+import { FULL_SCREEN_ROUTES, type TabName } from './routes';
 
 const TAB_ICONS: Record<TabName, IconName> = {
   Files: 'folder-open-outline',
@@ -17,7 +18,10 @@ export function MainTabBar({
   descriptors,
   navigation,
 }: BottomTabBarProps): ReactElement | null {
-  const focusedKey = state.routes[state.index]?.key ?? '';
+  const focusedTab = state.routes[state.index];
+  if (!focusedTab) return null;
+  if (FULL_SCREEN_ROUTES.includes(getFocusedRouteNameFromRoute(focusedTab) ?? '')) return null;
+  const focusedKey = focusedTab.key;
   // Only SelectionBar sets tabBarStyle, to take this bar's position.
   if (descriptors[focusedKey]?.options.tabBarStyle) return null;
 

@@ -14,6 +14,8 @@ import { ConnectionMonitor } from './ConnectionMonitor';
 import { EntryCatalog } from './entries/EntryCatalog';
 import { EntryCommands } from './entries/EntryCommands';
 import { ListLoader } from './entries/ListLoader';
+import { LabelCatalog } from './labels/LabelCatalog';
+import { CommentCatalog } from './comments/CommentCatalog';
 import type { Lifetime } from './Lifetime';
 import { TransferQueue } from './transfers/TransferQueue';
 import { WriteQueue } from './writes/WriteQueue';
@@ -35,6 +37,8 @@ export interface SessionCore extends AccountStorage {
   connection: ConnectionMonitor;
   metadataCache: MetadataCache;
   catalog: EntryCatalog;
+  commentCatalog: CommentCatalog;
+  labelCatalog: LabelCatalog;
   listLoader: ListLoader;
   folderPrefsStore: FolderPrefsStore;
   writeQueue: WriteQueue;
@@ -44,6 +48,11 @@ export interface SessionCore extends AccountStorage {
   remoteChanges: Emitter<string[]>;
   backgroundWork: BackgroundWork;
 }
+
+export type CatalogOptions = Pick<
+  SessionCore,
+  'api' | 'storage' | 'catalog' | 'metadataCache' | 'lifetime'
+>;
 
 export async function createSessionCore(
   platform: Platform,
@@ -70,13 +79,18 @@ export async function createSessionCore(
   const catalog = new EntryCatalog(metadataCache, platform.clock);
   lifetime.addCleanup(() => catalog.flushCache());
 
+  const catalogOptions = { api, storage, catalog, metadataCache, lifetime };
+  const commentCatalog = new CommentCatalog(catalogOptions);
+  const labelCatalog = new LabelCatalog(catalogOptions);
+  await labelCatalog.restoreLabels();
+
   const writeQueue = new WriteQueue({
     platform,
     storage,
     connection,
     toastStore,
     lifetime,
-    context: { api, catalog },
+    context: { api, catalog, labelCatalog, commentCatalog },
   });
   await writeQueue.start();
 
@@ -92,6 +106,8 @@ export async function createSessionCore(
     connection,
     metadataCache,
     catalog,
+    labelCatalog,
+    commentCatalog,
     writeQueue,
     remoteChanges: new Emitter(),
     backgroundWork: new BackgroundWork(),

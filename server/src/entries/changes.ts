@@ -1,4 +1,8 @@
 import type { Transaction } from '../database/connection';
+import { recordRecentChanges } from '../recent/treeChanges';
+import { enqueuePreviewJobs } from '../previews/treeChanges';
+import { enqueueTextExtraction } from '../fullText/treeChanges';
+import { publishTreeChange } from '../events/treeChanges';
 import type { EntryRow } from './tables';
 import { updateTreeVersions } from './treeRepository';
 
@@ -19,4 +23,8 @@ export async function recordTreeChange(
   const parentIds = change.entries.flatMap((entry) => entry.parent_id ?? []);
   const folderIds = [...new Set([...parentIds, ...(change.previousParentIds ?? [])])];
   await updateTreeVersions(transaction, folderIds);
+  await recordRecentChanges(transaction, change);
+  await enqueuePreviewJobs(transaction, change);
+  await enqueueTextExtraction(transaction, change);
+  await publishTreeChange(transaction, change);
 }

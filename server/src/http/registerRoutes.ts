@@ -1,3 +1,18 @@
+import { registerBackupRoutes } from '../backup/routes';
+import { registerSyncRoutes } from '../sync/routes';
+import { registerEventRoutes } from '../events/routes';
+import { registerNotificationRoutes } from '../notifications/routes';
+import { registerCommentRoutes } from '../comments/routes';
+import { registerLinkRoutes } from '../links/routes';
+import { registerShareRoutes } from '../shares/routes';
+import { registerJobRoutes } from '../jobs/routes';
+import { registerTranscriptionRoutes } from '../transcription/routes';
+import { registerConversionRoutes } from '../conversion/routes';
+import { registerDetailRoutes } from '../details/routes';
+import { registerTeamFolderRoutes } from '../teamFolders/routes';
+import { registerRecentRoutes } from '../recent/routes';
+import { registerSearchRoutes } from '../search/routes';
+import { registerLabelRoutes } from '../labels/routes';
 import type { FastifyInstance } from 'fastify';
 import { requireAuthentication } from '../auth/authenticationHook';
 import { registerAuthRoutes } from '../auth/routes';
@@ -16,6 +31,21 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   registerTrashRoutes,
   registerUploadRoutes,
   registerVersionRoutes,
+  registerLabelRoutes,
+  registerSearchRoutes,
+  registerRecentRoutes,
+  registerTeamFolderRoutes,
+  registerDetailRoutes,
+  registerConversionRoutes,
+  registerTranscriptionRoutes,
+  registerJobRoutes,
+  registerShareRoutes,
+  registerLinkRoutes,
+  registerCommentRoutes,
+  registerNotificationRoutes,
+  registerEventRoutes,
+  registerSyncRoutes,
+  registerBackupRoutes,
 ];
 
 export async function registerRoutes(

@@ -1,3 +1,9 @@
+import { createBackupAdapters } from './groups/backup';
+import { createSyncAdapters } from './groups/sync';
+import { createLockAdapters } from './groups/lock';
+import { createOfflineAdapters } from './groups/offline';
+import { createSharingAdapters } from './groups/sharing';
+import { createViewerAdapters } from './groups/viewer';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
@@ -31,5 +37,11 @@ export function createExpoPlatform(): Platform {
     fileTransport,
     documentPicker,
     fileExporter,
+    ...createViewerAdapters(),
+    ...createSharingAdapters(),
+    ...createOfflineAdapters(),
+    ...createLockAdapters(),
+    ...createSyncAdapters(),
+    ...createBackupAdapters(),
   };
 }

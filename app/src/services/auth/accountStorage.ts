@@ -1,5 +1,5 @@
 import { JsonStorage } from '@/database/JsonStorage';
-import { migrateDatabase } from '@/database/migrations';
+import { migrateDatabase } from '@/database/migrate';
 import type { Platform } from '@/platform/Platform';
 import type { SqlDatabase } from '@/platform/storage';
 import { joinUri } from '@/utils/uris';

@@ -1,10 +1,14 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import type { ApiClient } from '@/api/ApiClient';
 import type { EntryCatalog } from '../entries/EntryCatalog';
+import type { LabelCatalog } from '../labels/LabelCatalog';
+import type { CommentCatalog } from '../comments/CommentCatalog';
 
 export interface WriteContext {
   api: ApiClient;
   catalog: EntryCatalog;
+  commentCatalog: CommentCatalog;
+  labelCatalog: LabelCatalog;
 }
 
 export interface OperationHandler<Operation> {

@@ -1,0 +1,6 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import type { ReactElement } from 'react';
+
+export function OfflineMark(_props: { entry: FileEntry }): ReactElement | null {
+  return null;
+}

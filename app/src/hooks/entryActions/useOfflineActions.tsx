@@ -1,0 +1,5 @@
+import type { GetEntryActions } from './EntryAction';
+
+export function useOfflineActions(): GetEntryActions {
+  return () => [];
+}

@@ -1,0 +1,5 @@
+import type { GetEntryActions } from './EntryAction';
+
+export function useTranscribeActions(): GetEntryActions {
+  return () => [];
+}

@@ -1,0 +1,5 @@
+import type { BackupPlatform } from '../../groups/backup';
+
+export function createBackupAdapters(): BackupPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LockPlatform } from '../../groups/lock';
+
+export function createLockAdapters(): LockPlatform {
+  return {};
+}

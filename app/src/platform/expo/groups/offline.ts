@@ -1,0 +1,5 @@
+import type { OfflinePlatform } from '../../groups/offline';
+
+export function createOfflineAdapters(): OfflinePlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SharingPlatform } from '../../groups/sharing';
+
+export function createSharingAdapters(): SharingPlatform {
+  return {};
+}

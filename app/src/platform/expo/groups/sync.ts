@@ -1,0 +1,5 @@
+import type { SyncPlatform } from '../../groups/sync';
+
+export function createSyncAdapters(): SyncPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ViewerPlatform } from '../../groups/viewer';
+
+export function createViewerAdapters(): ViewerPlatform {
+  return {};
+}

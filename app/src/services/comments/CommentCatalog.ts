@@ -1,0 +1,5 @@
+import type { CatalogOptions } from '../createSessionCore';
+
+export class CommentCatalog {
+  constructor(readonly options: CatalogOptions) {}
+}

@@ -1,0 +1,5 @@
+import type { OperationHandlers } from '../writes/OperationHandler';
+
+export type CommentOperation = never;
+
+export const COMMENT_OPERATION_HANDLERS: OperationHandlers<CommentOperation> = {};

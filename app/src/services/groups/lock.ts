@@ -1,0 +1,10 @@
+import type { BaseSession } from '../createSession';
+import type { OfflineServices } from './offline';
+
+export type LockServices = object;
+
+export async function startLockServices(
+  _session: BaseSession & OfflineServices,
+): Promise<LockServices> {
+  return {};
+}

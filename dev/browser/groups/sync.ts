@@ -1,0 +1,6 @@
+import type { SyncPlatform } from '@/platform/groups/sync';
+import type { FakePlatform } from '../../fakes/createFakePlatform';
+
+export function createSyncBrowserAdapters(_platform: FakePlatform): Partial<SyncPlatform> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BaseFakes } from './BaseFakes';
+
+export function createBackupFakes(_base: BaseFakes) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BaseFakes } from './BaseFakes';
+
+export function createOfflineFakes(_base: BaseFakes) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BaseFakes } from './BaseFakes';
+
+export function createSharingFakes(_base: BaseFakes) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BaseFakes } from './BaseFakes';
+
+export function createSyncFakes(_base: BaseFakes) {
+  return {};
+}

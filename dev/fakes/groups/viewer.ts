@@ -1,0 +1,5 @@
+import type { BaseFakes } from './BaseFakes';
+
+export function createViewerFakes(_base: BaseFakes) {
+  return {};
+}

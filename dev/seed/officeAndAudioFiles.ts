@@ -1,0 +1,7 @@
+import type { ServerContext } from '@hayloft/server/context';
+import type { SeedUsers } from './SeedUser';
+
+export async function seedOfficeAndAudioFiles(
+  _users: SeedUsers,
+  _context: ServerContext,
+): Promise<void> {}

@@ -1,0 +1,4 @@
+import type { ServerContext } from '@hayloft/server/context';
+import type { SeedUsers } from './SeedUser';
+
+export async function seedSharing(_users: SeedUsers, _context: ServerContext): Promise<void> {}

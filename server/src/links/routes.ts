@@ -1,0 +1,3 @@
+import type { RoutePlugin } from '../http/types';
+
+export const registerLinkRoutes: RoutePlugin = async () => {};

@@ -1,0 +1,3 @@
+import type { JobDefinition } from '../jobs/types';
+
+export const PREVIEW_JOBS: JobDefinition[] = [];

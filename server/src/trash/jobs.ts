@@ -1,0 +1,3 @@
+import type { JobDefinition } from '../jobs/types';
+
+export const TRASH_JOBS: JobDefinition[] = [];
