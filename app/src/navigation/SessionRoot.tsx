@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { NotificationTapHandler } from '@/components/NotificationTapHandler';
 import { OverlayHost } from '@/components/OverlayHost';
 import { ToastHost } from '@/components/ToastHost';
 import { useAppTheme } from '@/hooks/useThemedStyles';
@@ -25,6 +26,7 @@ export function SessionRoot({ session }: { session: Session }): ReactElement {
             <TabNavigator />
           </OverlayHost>
           <ToastHost />
+          <NotificationTapHandler />
         </NavigationContainer>
       </OverlayStoreContext>
     </SessionContext>
