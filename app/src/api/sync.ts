@@ -1,0 +1,36 @@
+import { fileEntrySchema, type FileEntry } from '@hayloft/contract/entries';
+import { MAX_IDS_PER_REQUEST } from '@hayloft/contract/limits';
+import {
+  revisionLookupResponseSchema,
+  type GetOrCreateFolderRequest,
+  type RevisionStatus,
+} from '@hayloft/contract/sync';
+import { splitIntoChunks } from '@/utils/arrays';
+import type { ApiClient } from './ApiClient';
+
+/** Returns the status of each of `allRevisions`, by revision. */
+export async function fetchRevisionStatuses(
+  api: ApiClient,
+  allRevisions: string[],
+): Promise<Map<string, RevisionStatus>> {
+  const statusesByRevision = new Map<string, RevisionStatus>();
+  for (const revisions of splitIntoChunks(allRevisions, MAX_IDS_PER_REQUEST)) {
+    const { statuses } = await api.request(revisionLookupResponseSchema, {
+      method: 'POST',
+      path: '/revisions/lookup',
+      body: { revisions },
+    });
+    for (const [index, revision] of revisions.entries()) {
+      statusesByRevision.set(revision, statuses[index] ?? 'unknown');
+    }
+  }
+  return statusesByRevision;
+}
+
+/** Safe to repeat. Matches the name ignoring case, and throws `name_taken` if a file has it. */
+export function getOrCreateFolder(
+  api: ApiClient,
+  body: GetOrCreateFolderRequest,
+): Promise<FileEntry> {
+  return api.request(fileEntrySchema, { method: 'POST', path: '/folders/get-or-create', body });
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { idListSchema, idSchema } from './ids';
+import { nameSchema } from './names';
+
+/**
+ * - `current`: the content of a file that the caller can see, wherever that file is now.
+ * - `superseded`: such a file has a newer revision.
+ * - `deleted`: the file, or a folder above it, is in the trash or was purged.
+ * - `no_access`: the caller has no role on the file, whatever its state.
+ * - `unknown`: the server has no record of the revision, as after a restore from a backup.
+ */
+const revisionStatusSchema = z.enum(['current', 'superseded', 'deleted', 'no_access', 'unknown']);
+export type RevisionStatus = z.infer<typeof revisionStatusSchema>;
+
+export const revisionLookupRequestSchema = z.object({ revisions: idListSchema });
+
+/** `statuses` is in the order of the request's `revisions`. */
+export const revisionLookupResponseSchema = z.object({ statuses: z.array(revisionStatusSchema) });
+
+export const getOrCreateFolderRequestSchema = z.object({ parentId: idSchema, name: nameSchema });
+export type GetOrCreateFolderRequest = z.infer<typeof getOrCreateFolderRequestSchema>;
