@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
+  wrong_password: 400,
   invalid_credentials: 401,
   unauthenticated: 401,
   device_removed: 401,

@@ -1,6 +1,13 @@
 import { text } from 'node:stream/consumers';
 import { Command } from 'commander';
-import { createUser } from '../auth/userService';
+import { listUsers } from '../auth/repository';
+import {
+  createUser,
+  disableUser,
+  enableUser,
+  requireUserByUsername,
+  setPassword,
+} from '../auth/userService';
 import { runWithContext } from './runWithContext';
 
 export function createUserCommand(): Command {
@@ -20,6 +27,54 @@ export function createUserCommand(): Command {
           password: await readPassword(),
         });
         console.log(`Created user ${user.username}`);
+      }),
+    );
+
+  command
+    .command('list')
+    .description('print the username, status and display name of each account, separated by tabs')
+    .action(() =>
+      runWithContext(async ({ database }) => {
+        for (const user of await listUsers(database)) {
+          console.log(
+            [user.username, user.disabled_at ? 'disabled' : 'active', user.display_name].join('\t'),
+          );
+        }
+      }),
+    );
+
+  command
+    .command('reset-password')
+    .description('set a new password, and sign out every device')
+    .argument('<username>')
+    .requiredOption('--password-stdin', 'read the password from standard input')
+    .action((username: string) =>
+      runWithContext(async ({ database }) => {
+        const user = await requireUserByUsername(database, username);
+        await setPassword(database, user.id, await readPassword());
+        console.log(`Reset the password of ${user.username}`);
+      }),
+    );
+
+  command
+    .command('disable')
+    .description('block sign-in, and sign out every device; the files stay')
+    .argument('<username>')
+    .action((username: string) =>
+      runWithContext(async ({ database }) => {
+        await disableUser(database, username);
+        console.log(`Disabled user ${username}`);
+      }),
+    );
+
+  command
+    .command('enable')
+    .description('allow a disabled account to sign in again')
+    .argument('<username>')
+    .action((username: string) =>
+      runWithContext(async ({ database }) => {
+        await enableUser(database, username);
+        console.log(`Enabled user ${username}`);
       }),
     );
 

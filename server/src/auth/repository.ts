@@ -1,9 +1,8 @@
-import type { Insertable, Selectable } from 'kysely';
-import type { Database } from '../database/connection';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Database, Transaction } from '../database/connection';
 import type { AuthTables } from './tables';
 
 export type UserRow = Selectable<AuthTables['users']>;
-export type SessionRow = Selectable<AuthTables['sessions']>;
 
 export async function getServerId(database: Database): Promise<string> {
   const { id } = await database
@@ -24,6 +23,28 @@ export function findUserByUsername(
     .executeTakeFirst();
 }
 
+export function getUser(database: Database, userId: string): Promise<UserRow> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns the current row, and blocks updates of it until the transaction ends. */
+export function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forShare()
+    .executeTakeFirstOrThrow();
+}
+
+export function listUsers(database: Database): Promise<UserRow[]> {
+  return database.selectFrom('users').selectAll().orderBy('username').execute();
+}
+
 /** Returns undefined when `user.username` is taken. */
 export function insertUser(
   database: Database,
@@ -37,39 +58,10 @@ export function insertUser(
     .executeTakeFirst();
 }
 
-export async function insertSession(
+export async function updateUser(
   database: Database,
-  session: Insertable<AuthTables['sessions']>,
+  userId: string,
+  values: Updateable<AuthTables['users']>,
 ): Promise<void> {
-  await database.insertInto('sessions').values(session).execute();
-}
-
-export function findSessionByTokenHash(
-  database: Database,
-  tokenHash: string,
-): Promise<SessionRow | undefined> {
-  return database
-    .selectFrom('sessions')
-    .selectAll()
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
-}
-
-export function findSessionById(
-  database: Database,
-  sessionId: string,
-): Promise<SessionRow | undefined> {
-  return database.selectFrom('sessions').selectAll().where('id', '=', sessionId).executeTakeFirst();
-}
-
-export async function updateSessionLastUsed(database: Database, sessionId: string): Promise<void> {
-  await database
-    .updateTable('sessions')
-    .set({ last_used_at: new Date() })
-    .where('id', '=', sessionId)
-    .execute();
-}
-
-export async function deleteSession(database: Database, sessionId: string): Promise<void> {
-  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  await database.updateTable('users').set(values).where('id', '=', userId).execute();
 }

@@ -6,19 +6,17 @@ import { RequestError } from '../errors';
 import { publishEvent } from '../events/publish';
 import type { PasswordAttemptLimiter } from './PasswordAttemptLimiter';
 import { verifyPassword } from './passwords';
+import { findUserByUsername, getServerId, lockUser } from './repository';
 import {
   deleteSession,
-  findSessionById,
-  findSessionByTokenHash,
-  findUserByUsername,
-  getServerId,
+  findSession,
   insertSession,
   updateSessionLastUsed,
   type SessionRow,
-} from './repository';
+} from './sessionRepository';
+import { isActiveSession } from './sessionService';
 import { toUserProfile } from './userService';
 
-const SESSION_IDLE_TIMEOUT_MS = 180 * 24 * 60 * 60_000;
 const LAST_USED_RESOLUTION_MS = 5 * 60_000;
 
 export interface Session {
@@ -40,14 +38,23 @@ export async function signIn(
   const isValid = await limiter.runAttempt(username, clientAddress, () =>
     verifyPassword(user?.password_hash, password),
   );
-  if (!user || !isValid)
-    throw new RequestError('invalid_credentials', 'Wrong username or password');
+  if (!user || !isValid) throw createCredentialsError();
 
   const token = randomBytes(32).toString('base64url');
-  await insertSession(database, {
-    user_id: user.id,
-    token_hash: hash('sha256', token),
-    device_name: deviceName,
+  await database.transaction().execute(async (transaction) => {
+    // The password can be reset, or the account disabled, while the hash is being verified.
+    const currentUser = await lockUser(transaction, user.id);
+    if (currentUser.password_hash !== user.password_hash) throw createCredentialsError();
+    if (currentUser.disabled_at)
+      throw new RequestError(
+        'invalid_credentials',
+        "This account is disabled. Ask the server's owner.",
+      );
+    await insertSession(transaction, {
+      user_id: user.id,
+      token_hash: hash('sha256', token),
+      device_name: deviceName,
+    });
   });
   return { token, serverVersion: SERVER_VERSION, account: toUserProfile(user) };
 }
@@ -61,7 +68,9 @@ export async function authenticateToken(
   database: Database,
   token: string | undefined,
 ): Promise<Session> {
-  const session = token ? await findSessionByTokenHash(database, hash('sha256', token)) : undefined;
+  const session = token
+    ? await findSession(database, 'token_hash', hash('sha256', token))
+    : undefined;
   return requireActiveSession(database, session);
 }
 
@@ -70,17 +79,24 @@ export async function authenticateSessionId(
   database: Database,
   sessionId: string,
 ): Promise<Session> {
-  return requireActiveSession(database, await findSessionById(database, sessionId));
+  return requireActiveSession(database, await findSession(database, 'id', sessionId));
 }
 
 async function requireActiveSession(
   database: Database,
   session: SessionRow | undefined,
 ): Promise<Session> {
-  const idleMs = session ? Date.now() - session.last_used_at.getTime() : Infinity;
-  if (!session || idleMs > SESSION_IDLE_TIMEOUT_MS) {
+  if (session?.status === 'removed') {
+    throw new RequestError('device_removed', 'This phone was removed from your account.');
+  }
+  if (!session || !isActiveSession(session)) {
     throw new RequestError('unauthenticated', 'Your session has ended. Sign in again.');
   }
+  const idleMs = Date.now() - session.last_used_at.getTime();
   if (idleMs > LAST_USED_RESOLUTION_MS) await updateSessionLastUsed(database, session.id);
   return { id: session.id, userId: session.user_id };
+}
+
+function createCredentialsError(): RequestError {
+  return new RequestError('invalid_credentials', 'Wrong username or password');
 }

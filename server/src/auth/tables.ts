@@ -8,6 +8,7 @@ export interface AuthTables {
     display_name: string;
     password_hash: string;
     root_folder_id: string;
+    disabled_at: Date | null;
     created_at: Generated<Date>;
   };
   sessions: {
@@ -15,6 +16,7 @@ export interface AuthTables {
     user_id: string;
     token_hash: string;
     device_name: string;
+    status: Generated<'active' | 'ended' | 'removed'>;
     created_at: Generated<Date>;
     last_used_at: Generated<Date>;
   };

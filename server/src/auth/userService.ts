@@ -5,7 +5,8 @@ import type { Database } from '../database/connection';
 import { insertFolder } from '../entries/repository';
 import { RequestError } from '../errors';
 import { hashPassword } from './passwords';
-import { insertUser, type UserRow } from './repository';
+import { findUserByUsername, insertUser, updateUser, type UserRow } from './repository';
+import { endSessions } from './sessionService';
 
 const newUserSchema = z.object({
   username: z
@@ -36,12 +37,7 @@ export async function createUser(
   database: Database,
   input: z.input<typeof newUserSchema>,
 ): Promise<UserProfile> {
-  const { data, error } = newUserSchema.safeParse(input);
-  if (error)
-    throw new RequestError(
-      'invalid_request',
-      error.issues.map((issue) => issue.message).join('. '),
-    );
+  const data = parseInput(newUserSchema, input);
   const passwordHash = await hashPassword(data.password);
 
   return database.transaction().execute(async (transaction) => {
@@ -61,4 +57,52 @@ export async function createUser(
     });
     return toUserProfile(user);
   });
+}
+
+export async function requireUserByUsername(
+  database: Database,
+  username: string,
+): Promise<UserRow> {
+  const user = await findUserByUsername(
+    database,
+    parseInput(newUserSchema.shape.username, username),
+  );
+  if (!user) throw new RequestError('not_found', `User ${username} does not exist`);
+  return user;
+}
+
+/** Ends every session of the user but `exemptSessionId`. */
+export async function setPassword(
+  database: Database,
+  userId: string,
+  password: string,
+  exemptSessionId?: string,
+): Promise<void> {
+  const passwordHash = await hashPassword(parseInput(newPasswordSchema, password));
+  await database.transaction().execute(async (transaction) => {
+    await updateUser(transaction, userId, { password_hash: passwordHash });
+    await endSessions(transaction, userId, exemptSessionId);
+  });
+}
+
+export function disableUser(database: Database, username: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const user = await requireUserByUsername(transaction, username);
+    await updateUser(transaction, user.id, { disabled_at: new Date() });
+    await endSessions(transaction, user.id);
+  });
+}
+
+export async function enableUser(database: Database, username: string): Promise<void> {
+  const user = await requireUserByUsername(database, username);
+  await updateUser(database, user.id, { disabled_at: null });
+}
+
+function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw new RequestError(
+    'invalid_request',
+    result.error.issues.map((issue) => issue.message).join('. '),
+  );
 }

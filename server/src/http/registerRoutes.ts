@@ -14,6 +14,7 @@ import { registerRecentRoutes } from '../recent/routes';
 import { registerSearchRoutes } from '../search/routes';
 import { registerLabelRoutes } from '../labels/routes';
 import type { FastifyInstance } from 'fastify';
+import { registerAccountRoutes } from '../account/routes';
 import { requireAuthentication } from '../auth/authenticationHook';
 import { registerAuthRoutes } from '../auth/routes';
 import type { ServerContext } from '../context';
@@ -25,6 +26,7 @@ import { registerVersionRoutes } from '../versions/routes';
 import type { RoutePlugin } from './types';
 
 const ROUTE_PLUGINS: RoutePlugin[] = [
+  registerAccountRoutes,
   registerAuthRoutes,
   registerEntryRoutes,
   registerPreviewRoutes,

@@ -74,8 +74,8 @@ export class ContentStore {
     await rm(this.getPath(storageKey), { force: true });
   }
 
-  async getFreeBytes(): Promise<number> {
-    const { bavail, bsize } = await statfs(this.contentDirectory);
-    return bavail * bsize;
+  async getDiskSpace(): Promise<{ freeBytes: number; totalBytes: number }> {
+    const { bavail, blocks, bsize } = await statfs(this.contentDirectory);
+    return { freeBytes: bavail * bsize, totalBytes: blocks * bsize };
   }
 }

@@ -22,7 +22,7 @@ export async function validateUpload(
     throw new RequestError('limit_exceeded', `A file can be at most ${MAX_UPLOAD_BYTES / GIB} GiB`);
   }
   await checkUploadTarget(database, userId, metadata);
-  if (sizeBytes > (await contentStore.getFreeBytes())) {
+  if (sizeBytes > (await contentStore.getDiskSpace()).freeBytes) {
     throw new RequestError(
       'storage_full',
       `The server doesn't have enough free space for “${metadata.name}”`,

@@ -11,6 +11,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       display_name text not null,
       password_hash text not null,
       root_folder_id uuid not null unique,
+      disabled_at timestamptz(3),
       created_at timestamptz(3) not null default now()
     );
 
@@ -19,6 +20,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       user_id uuid not null references users,
       token_hash text not null unique,
       device_name text not null,
+      status text not null default 'active' check (status in ('active', 'ended', 'removed')),
       created_at timestamptz(3) not null default now(),
       last_used_at timestamptz(3) not null default now()
     );
