@@ -38,11 +38,11 @@ export async function copySubtreeToTrash(
       from subtree
     ),
     copied_entries as (
-      insert into entries (id, parent_id, name, name_key, is_folder, mime, size_bytes, created_at,
-        modified_at, revision, storage_key, sha256, tree_version,
+      insert into entries (id, parent_id, name, name_key, search_name, is_folder, mime, size_bytes,
+        created_at, modified_at, revision, storage_key, sha256, tree_version,
         trashed_at, trashed_by, trash_root_id)
-      select copies.id, coalesce(parent_copy.id, parent_id), name, name_key, is_folder, mime,
-        size_bytes, created_at, modified_at, copies.revision, storage_key, sha256, tree_version,
+      select copies.id, coalesce(parent_copy.id, parent_id), name, name_key, search_name, is_folder,
+        mime, size_bytes, created_at, modified_at, copies.revision, storage_key, sha256, tree_version,
         case when entries.id = ${entryId} then now() end,
         case when entries.id = ${entryId} then ${userId}::uuid end,
         case when entries.id = ${entryId} then ${rootId}::uuid end

@@ -1,4 +1,9 @@
-export type OrganizeParamList = Record<never, never>;
+export type OrganizeParamList = {
+  Search: undefined;
+  Trash: undefined;
+  LabelManager: undefined;
+  Label: { labelId: string };
+};
 
 /** Maps each route name of OrganizeParamList to its screen component. */
 export const ORGANIZE_SCREENS = {};
