@@ -1,8 +1,11 @@
+import { setMaxListeners } from 'node:events';
 import type { Pool } from 'pg';
 import { pino, type Logger } from 'pino';
 import type { Config } from './config';
 import { connectDatabase, type Database } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import { findMissingPrograms } from './programs/prerequisites';
+import { findBubblewrapSandbox, type Sandbox } from './programs/sandbox';
 import { ContentStore } from './storage/ContentStore';
 
 /** The resources that routes, jobs and admin commands share. */
@@ -12,21 +15,42 @@ export interface ServerContext {
   pool: Pool;
   database: Database;
   contentStore: ContentStore;
+  missingPrograms: string[];
+  /** Null makes the server refuse to open office files. */
+  sandbox: Sandbox | null;
+  /** Aborts when the server starts to stop, which kills the running programs. */
+  shutdown: AbortController;
 }
 
 /** What an entry point can replace. */
-export type ContextOptions = object;
+export interface ContextOptions {
+  /** Used where bubblewrap cannot run. */
+  fallbackSandbox?: Sandbox;
+}
 
 /** Connects, migrates and opens the data directory. Release the result with `closeContext`. */
 export async function openContext(
   config: Config,
-  _options: ContextOptions = {},
+  options: ContextOptions = {},
 ): Promise<ServerContext> {
   const logger = pino({ level: config.logLevel });
   const { pool, database } = await connectDatabase(config.databaseUrl, logger);
   await migrateDatabase(database, pool);
   const contentStore = await ContentStore.open(config.dataDirectory);
-  return { config, logger, pool, database, contentStore };
+  const bubblewrapSandbox = await findBubblewrapSandbox(contentStore.temporaryDirectory);
+  const shutdown = new AbortController();
+  // Each running program adds a listener.
+  setMaxListeners(0, shutdown.signal);
+  return {
+    config,
+    logger,
+    pool,
+    database,
+    contentStore,
+    missingPrograms: findMissingPrograms(),
+    sandbox: bubblewrapSandbox ?? options.fallbackSandbox ?? null,
+    shutdown,
+  };
 }
 
 export async function closeContext(context: ServerContext): Promise<void> {

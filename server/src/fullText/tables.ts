@@ -1,1 +1,7 @@
-export type FullTextTables = unknown;
+export interface FullTextTables {
+  /** The words of a document or a transcript. A trigger deletes the row with its content. */
+  content_texts: {
+    storage_key: string;
+    search_vector: string;
+  };
+}

@@ -1,0 +1,72 @@
+import { createInterface } from 'node:readline';
+import type { ServerContext } from '../context';
+import { RequestError } from '../errors';
+import { requireProgram } from './prerequisites';
+
+/** Leaves the processor to requests first. */
+const NICENESS = '10';
+const INHERITED_VARIABLES = ['PATH', 'HOME', 'TMPDIR'];
+
+export type Command = readonly [program: string, ...programArguments: string[]];
+
+interface ProgramOptions {
+  timeoutMs: number;
+  environment?: Record<string, string>;
+  /** Receives the standard output line by line, while the program runs. */
+  onOutputLine?: (line: string) => void;
+}
+
+/** The program exited with a non-zero code or crashed. `message` includes its standard error. */
+export class ProgramError extends Error {
+  constructor(
+    message: string,
+    readonly exitCode: number | undefined,
+  ) {
+    super(message);
+  }
+}
+
+/**
+ * Runs `command` at low CPU priority, without a shell, and returns its standard output.
+ * Throws ProgramError, or a RequestError: `limit_exceeded` after `timeoutMs`, and `unavailable`
+ * when the program is not installed or the server is stopping.
+ */
+export async function runProgram(
+  context: ServerContext,
+  command: Command,
+  { timeoutMs, environment, onOutputLine }: ProgramOptions,
+): Promise<Buffer> {
+  requireProgram(context, command[0]);
+  const { execa } = await import('execa');
+  const { signal } = context.shutdown;
+  signal.throwIfAborted();
+
+  const inheritedVariables = INHERITED_VARIABLES.map((name) => [name, process.env[name]]);
+  const subprocess = execa('nice', ['-n', NICENESS, ...command], {
+    timeout: timeoutMs,
+    cancelSignal: signal,
+    killSignal: 'SIGKILL',
+    // The server's environment holds the database password.
+    extendEnv: false,
+    env: { ...Object.fromEntries(inheritedVariables), LANG: 'C.UTF-8', ...environment },
+    stdin: 'ignore',
+    encoding: 'buffer',
+    stripFinalNewline: false,
+    reject: false,
+  });
+  if (onOutputLine) createInterface(subprocess.stdout).on('line', onOutputLine);
+  const result = await subprocess;
+
+  signal.throwIfAborted();
+  if (result.timedOut) {
+    throw new RequestError(
+      'limit_exceeded',
+      `The server needed more than ${Math.round(timeoutMs / 1000)} seconds for this file, and stopped`,
+    );
+  }
+  if (result.failed) {
+    const message = `${result.shortMessage}\n${Buffer.from(result.stderr).toString()}`;
+    throw new ProgramError(message, result.exitCode);
+  }
+  return Buffer.from(result.stdout);
+}
