@@ -4,6 +4,8 @@ import {
   type IncomingMessage,
   type ServerResponse,
 } from 'node:http';
+import { connect } from 'node:net';
+import { pipeline, type Duplex } from 'node:stream';
 import { listenOnLoopback, type LoopbackServer } from './loopback';
 
 /** `reset` drops the request, `hang` never answers, and `dropResponse` loses the server's reply. */
@@ -18,7 +20,10 @@ export interface ProxiedRequest {
 
 export interface FaultProxy extends LoopbackServer {
   requests: ProxiedRequest[];
-  /** Decides the fate of each request. Returning nothing forwards it. */
+  /**
+   * Decides the fate of each request. Returning nothing forwards it. An open WebSocket is cut if
+   * its request now gets `reset`, and goes silent if it gets `hang`.
+   */
   setFaults(getFault: (request: ProxiedRequest) => Fault | false | undefined): void;
   clearFaults(): void;
 }
@@ -29,9 +34,9 @@ const SUB_PATH = '/drive';
 export async function startFaultProxy(targetUrl: string): Promise<FaultProxy> {
   const requests: ProxiedRequest[] = [];
   let getFault: Parameters<FaultProxy['setFaults']>[0] | undefined;
+  const tunnels = new Map<Duplex, { request: ProxiedRequest; upstream?: Duplex }>();
 
-  const server = createServer((request, response) => {
-    const { method = '', url = '', headers } = request;
+  function receiveRequest({ method = '', url = '', headers }: IncomingMessage) {
     const proxiedRequest = {
       method,
       headers,
@@ -42,7 +47,11 @@ export async function startFaultProxy(targetUrl: string): Promise<FaultProxy> {
     const fault = url.startsWith(SUB_PATH)
       ? getFault?.(proxiedRequest)
       : { status: 404, body: '<h1>Not found</h1>' };
+    return { proxiedRequest, fault };
+  }
 
+  const server = createServer((request, response) => {
+    const { proxiedRequest, fault } = receiveRequest(request);
     if (fault === 'reset') {
       request.socket.destroy();
     } else if (typeof fault === 'object') {
@@ -53,13 +62,29 @@ export async function startFaultProxy(targetUrl: string): Promise<FaultProxy> {
     }
   });
 
+  server.on('upgrade', (incomingRequest, socket) => {
+    const { proxiedRequest: request, fault } = receiveRequest(incomingRequest);
+    socket.on('error', () => socket.destroy()).on('close', () => tunnels.delete(socket));
+    const upstream = fault ? undefined : forwardUpgrade(targetUrl, request, socket);
+    tunnels.set(socket, { request, upstream });
+    if (fault && fault !== 'hang') socket.destroy();
+  });
+
   const { url, stop } = await listenOnLoopback(server);
   return {
     url: url + SUB_PATH,
-    stop,
+    stop() {
+      for (const socket of tunnels.keys()) socket.destroy();
+      return stop();
+    },
     requests,
     setFaults(getNextFault) {
       getFault = getNextFault;
+      for (const [socket, { request, upstream }] of tunnels) {
+        const fault = getFault(request);
+        if (fault === 'reset') socket.destroy();
+        if (fault === 'hang') upstream?.pause();
+      }
     },
     clearFaults() {
       getFault = undefined;
@@ -88,4 +113,15 @@ function forwardRequest(
   upstreamRequest.on('error', () => response.destroy());
   response.on('close', () => upstreamRequest.destroy());
   request.pipe(upstreamRequest);
+}
+
+/** Repeats the upgrade request to `targetUrl`, and joins the two connections. Returns the new one. */
+function forwardUpgrade(targetUrl: string, request: ProxiedRequest, socket: Duplex): Duplex {
+  const { hostname, port } = new URL(targetUrl);
+  const upstream = connect({ host: hostname, port: Number(port), noDelay: true });
+  const headerLines = Object.entries(request.headers).map(([name, value]) => `${name}: ${value}`);
+  upstream.write([`GET ${request.path} HTTP/1.1`, ...headerLines, '', ''].join('\r\n'));
+  pipeline(socket, upstream, () => socket.destroy());
+  pipeline(upstream, socket, () => upstream.destroy());
+  return upstream;
 }

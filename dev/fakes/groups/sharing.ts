@@ -1,5 +1,6 @@
+import { fakeDatePicker } from '../fakeDatePicker';
 import type { BaseFakes } from './BaseFakes';
 
 export function createSharingFakes(_base: BaseFakes) {
-  return {};
+  return { datePicker: fakeDatePicker };
 }

@@ -1,1 +1,5 @@
-export type SharingPlatform = object;
+import type { DatePicker } from '../datePicker';
+
+export interface SharingPlatform {
+  datePicker: DatePicker;
+}

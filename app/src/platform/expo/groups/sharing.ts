@@ -1,5 +1,6 @@
 import type { SharingPlatform } from '../../groups/sharing';
+import { datePicker } from '../datePicker';
 
 export function createSharingAdapters(): SharingPlatform {
-  return {};
+  return { datePicker };
 }
