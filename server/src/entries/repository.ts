@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FOLDER_MIME_TYPE } from '@hayloft/contract/fileTypes';
 import { getNameKey } from '@hayloft/contract/names';
 import type { Role } from '@hayloft/contract/roles';
+import { foldText } from '@hayloft/contract/search';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { matchAnyId, type Database } from '../database/connection';
 import { RequestError } from '../errors';
@@ -14,14 +15,20 @@ export interface EntryAnnotation {
   sharedRole: Role | null;
 }
 
+type NameColumns = Pick<EntryRow, 'name_key' | 'search_name'>;
+
+function deriveNameColumns(name: string): NameColumns {
+  return { name_key: getNameKey(name), search_name: foldText(name) };
+}
+
 /** Insert-only: an id that is taken is refused, so a client cannot overwrite an entry. */
 export async function insertEntry(
   database: Database,
-  values: Omit<Insertable<EntryTables['entries']>, 'name_key'>,
+  values: Omit<Insertable<EntryTables['entries']>, keyof NameColumns>,
 ): Promise<EntryRow> {
   const row = await database
     .insertInto('entries')
-    .values({ ...values, name_key: getNameKey(values.name) })
+    .values({ ...values, ...deriveNameColumns(values.name) })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
     .executeTakeFirst();
@@ -47,12 +54,12 @@ export function insertFolder(
 export function updateEntries(
   database: Database,
   entryIds: readonly string[],
-  values: Omit<Updateable<EntryTables['entries']>, 'name_key'>,
+  values: Omit<Updateable<EntryTables['entries']>, keyof NameColumns>,
 ): Promise<EntryRow[]> {
-  const nameKey = values.name === undefined ? undefined : getNameKey(values.name);
+  const nameColumns = values.name === undefined ? {} : deriveNameColumns(values.name);
   return database
     .updateTable('entries')
-    .set({ ...values, name_key: nameKey })
+    .set({ ...values, ...nameColumns })
     .where(matchAnyId('id', entryIds))
     .returningAll()
     .execute();

@@ -8,6 +8,8 @@ export interface EntryTables {
     owner_id: string | null;
     name: string;
     name_key: string;
+    /** `foldText(name)`. */
+    search_name: string;
     is_folder: boolean;
     mime: string;
     size_bytes: Generated<number>;
