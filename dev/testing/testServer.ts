@@ -6,6 +6,7 @@ import { parseConfig } from '@hayloft/server/config';
 import { startServer, type RunningServer, type ServerOptions } from '@hayloft/server/startServer';
 import getPort from 'get-port';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../server/databases';
+import { runWithoutSandbox } from '../server/runWithoutSandbox';
 import { registerTestRoutes } from './testRoutes';
 
 export interface TestServer extends RunningServer {
@@ -40,6 +41,7 @@ export async function startTestServer(options: ServerOptions = {}): Promise<Test
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
   });
   const server = await startServer(config, {
+    fallbackSandbox: runWithoutSandbox,
     ...options,
     async extendHttpServer(httpServer, context) {
       await options.extendHttpServer?.(httpServer, context);

@@ -1,9 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import type { Config } from './config';
 import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
+import { RequestError } from './errors';
 import { createHttpServer } from './http/createHttpServer';
 import { registerRoutes } from './http/registerRoutes';
 import { startJobRunner } from './jobs/runner';
+import { listPrerequisiteWarnings } from './programs/prerequisites';
 
 export interface ServerOptions extends ContextOptions {
   /** Runs before the routes and their authentication hook are registered. */
@@ -21,6 +23,7 @@ export async function startServer(
   options: ServerOptions = {},
 ): Promise<RunningServer> {
   const context = await openContext(config, options);
+  for (const warning of listPrerequisiteWarnings(context)) context.logger.warn(warning);
   const httpServer = await createHttpServer(context);
   await options.extendHttpServer?.(httpServer, context);
   await registerRoutes(httpServer, context);
@@ -31,6 +34,7 @@ export async function startServer(
     context,
     httpServer,
     async stop() {
+      context.shutdown.abort(new RequestError('unavailable', 'The server is restarting'));
       await httpServer.close();
       await jobRunner.stop();
       await closeContext(context);
