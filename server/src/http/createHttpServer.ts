@@ -1,5 +1,6 @@
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
 import { MAX_JSON_BODY_BYTES } from '@hayloft/contract/limits';
 import { SERVER_VERSION } from '@hayloft/contract/version';
 import {
@@ -45,6 +46,8 @@ export async function createHttpServer({ logger }: ServerContext): Promise<Fasti
 
   // The HTTPS proxy decides on HSTS, because it applies to every service on the host name.
   await httpServer.register(helmet, { hsts: false });
+  // Must precede the authentication hook, or the socket of a refused upgrade stays open.
+  await httpServer.register(websocket, { options: { maxPayload: 1024 } });
   await httpServer.register(swagger, {
     openapi: {
       info: { title: 'Hayloft', version: SERVER_VERSION },
