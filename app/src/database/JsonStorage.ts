@@ -32,7 +32,11 @@ export class JsonStorage {
   }
 
   setValue(key: string, value: unknown): Promise<void> {
-    return this.storage.setItems([[this.prefix + key, JSON.stringify(value)]]);
+    return this.setSerializedValue(key, JSON.stringify(value));
+  }
+
+  setSerializedValue(key: string, json: string): Promise<void> {
+    return this.storage.setItems([[this.prefix + key, json]]);
   }
 
   removeValues(keys: string[]): Promise<void> {

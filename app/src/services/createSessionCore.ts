@@ -17,6 +17,8 @@ import { ListLoader } from './entries/ListLoader';
 import { LabelCatalog } from './labels/LabelCatalog';
 import { CommentCatalog } from './comments/CommentCatalog';
 import type { Lifetime } from './Lifetime';
+import { OfflineIndex } from './offline/OfflineIndex';
+import { listRetainedKeys } from './offline/retainedListings';
 import { TransferQueue } from './transfers/TransferQueue';
 import { WriteQueue } from './writes/WriteQueue';
 
@@ -36,6 +38,7 @@ export interface SessionCore extends AccountStorage {
   api: ApiClient;
   connection: ConnectionMonitor;
   metadataCache: MetadataCache;
+  offlineIndex: OfflineIndex;
   catalog: EntryCatalog;
   commentCatalog: CommentCatalog;
   labelCatalog: LabelCatalog;
@@ -75,7 +78,10 @@ export async function createSessionCore(
   const connection = new ConnectionMonitor(platform, lifetime, () => fetchServerStatus(api));
   await connection.start();
 
-  const metadataCache = new MetadataCache(storage);
+  const offlineIndex = new OfflineIndex(database, platform.fileSystem, directories.offline);
+  lifetime.addCleanup(() => offlineIndex.waitUntilIdle());
+
+  const metadataCache = new MetadataCache(storage, () => listRetainedKeys({ account, offlineIndex, writeQueue }));
   const catalog = new EntryCatalog(metadataCache, platform.clock);
   lifetime.addCleanup(() => catalog.flushCache());
 
@@ -84,7 +90,7 @@ export async function createSessionCore(
   const labelCatalog = new LabelCatalog(catalogOptions);
   await labelCatalog.restoreLabels();
 
-  const writeQueue = new WriteQueue({
+  const writeQueue: WriteQueue = new WriteQueue({
     platform,
     storage,
     connection,
@@ -105,6 +111,7 @@ export async function createSessionCore(
     api,
     connection,
     metadataCache,
+    offlineIndex,
     catalog,
     labelCatalog,
     commentCatalog,

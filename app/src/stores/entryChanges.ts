@@ -1,7 +1,7 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import { compareEntries } from '@hayloft/contract/sorting';
 import { insertSorted } from '@/utils/arrays';
-import type { EntryState } from './entryStore';
+import { findAffectedListings, type EntryStore, type StoredListing } from './entryStore';
 
 /** The result of a write that the server has confirmed. */
 export interface EntryChange {
@@ -9,37 +9,33 @@ export interface EntryChange {
   removedIds?: string[];
 }
 
-/** Returns the next state, in which exactly the affected listings are new objects. */
+/** Returns the keys of the listings that changed. */
 export function applyEntryChange(
-  state: EntryState,
+  store: EntryStore,
   { updatedEntries = [], removedIds = [] }: EntryChange,
-): EntryState {
-  const entries = new Map(state.entries);
+): string[] {
+  const state = store.getState();
+  const { entries, listings } = state;
+  const removedEntries = removedIds.flatMap((entryId) => entries.get(entryId) ?? []);
+  const affectedListings = findAffectedListings(state, [...updatedEntries, ...removedEntries]);
+
   for (const entry of updatedEntries) entries.set(entry.id, entry);
   for (const entryId of removedIds) entries.delete(entryId);
   const changedIds = new Set([...removedIds, ...updatedEntries.map((entry) => entry.id)]);
 
-  const listings = new Map(state.listings);
-  for (const [listKey, listing] of state.listings) {
-    const { folderId, order, entryIds } = listing;
-    const children = updatedEntries.filter((entry) => entry.parentId === folderId);
-    const isAffected =
-      children.length > 0 ||
-      changedIds.has(folderId ?? '') ||
-      entryIds.some((entryId) => changedIds.has(entryId));
-    if (!isAffected) continue;
-
-    if (order) {
-      const sortedEntries = entryIds
-        .filter((entryId) => !changedIds.has(entryId))
-        .flatMap((entryId) => entries.get(entryId) ?? []);
-      for (const child of children)
-        insertSorted(sortedEntries, child, (left, right) => compareEntries(left, right, order));
-      listings.set(listKey, { ...listing, entryIds: sortedEntries.map((entry) => entry.id) });
-    } else {
-      // Removed ids stay in other lists, so that Undo restores the entry at its index.
-      listings.set(listKey, { ...listing });
-    }
+  function getNextEntryIds({ folderId, order, entryIds }: StoredListing): string[] {
+    // Removed ids stay in a mixed list, so that Undo restores the entry at its index.
+    if (!order) return entryIds;
+    const sortedEntries = entryIds
+      .filter((entryId) => !changedIds.has(entryId))
+      .flatMap((entryId) => entries.get(entryId) ?? []);
+    for (const child of updatedEntries.filter((entry) => entry.parentId === folderId))
+      insertSorted(sortedEntries, child, (left, right) => compareEntries(left, right, order));
+    return sortedEntries.map((entry) => entry.id);
   }
-  return { entries, listings };
+
+  for (const [listKey, listing] of affectedListings)
+    listings.set(listKey, { ...listing, entryIds: getNextEntryIds(listing) });
+  store.setState({ ...state });
+  return [...affectedListings.keys()];
 }

@@ -1,6 +1,7 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Listing } from '@/database/MetadataCache';
+import { getFolderListKey, parseFolderListKey } from '@/services/entries/listSources';
 
 /** A listing that refers to its entries by id, so that one update shows in every list. */
 export interface StoredListing extends Omit<Listing, 'entries' | 'folder'> {
@@ -8,22 +9,38 @@ export interface StoredListing extends Omit<Listing, 'entries' | 'folder'> {
   folderId?: string;
 }
 
-/** The last known server state. Pending writes are applied on top of it when it is read. */
+/**
+ * The last known server state. Pending writes are applied on top of it when it is read.
+ *
+ * The collections are updated in place, so that an update costs the same at any store size. Select
+ * a value from a map, never the map: a listing is a new object whenever one of its entries changes.
+ */
 export interface EntryState {
-  entries: ReadonlyMap<string, FileEntry>;
-  listings: ReadonlyMap<string, StoredListing>;
+  entries: Map<string, FileEntry>;
+  listings: Map<string, StoredListing>;
+  /** The keys of the lists that can hold entries of any folder, such as search results. */
+  mixedListKeys: Set<string>;
 }
 
 export type EntryStore = StoreApi<EntryState>;
 
 export function createEntryStore(): EntryStore {
-  return createStore<EntryState>(() => ({ entries: new Map(), listings: new Map() }));
+  return createStore<EntryState>(() => ({
+    entries: new Map(),
+    listings: new Map(),
+    mixedListKeys: new Set(),
+  }));
 }
 
 export function getListing(state: EntryState, listKey: string): Listing | null {
   const storedListing = state.listings.get(listKey);
-  if (!storedListing) return null;
-  const { entryIds, folderId, ...listing } = storedListing;
+  return storedListing ? resolveListing(state, storedListing) : null;
+}
+
+export function resolveListing(
+  state: EntryState,
+  { entryIds, folderId, ...listing }: StoredListing,
+): Listing {
   return {
     ...listing,
     folder: folderId ? state.entries.get(folderId) : undefined,
@@ -31,27 +48,55 @@ export function getListing(state: EntryState, listKey: string): Listing | null {
   };
 }
 
-/** Returns `state` with `listing` under `listKey`. Entries that fail `isNewer` keep their value. */
+/** Stores `listing` under `listKey`. Entries that fail `isNewer` keep their value. */
 export function putListing(
-  state: EntryState,
+  store: EntryStore,
   listKey: string,
   { entries, folder, ...listing }: Listing,
   isNewer: (entry: FileEntry) => boolean,
-): EntryState {
-  const entriesById = new Map(state.entries);
-  for (const entry of folder ? [folder, ...entries] : entries) {
-    if (isNewer(entry)) entriesById.set(entry.id, entry);
-  }
+): void {
+  const state = store.getState();
+  const newerEntries = (folder ? [folder, ...entries] : entries).filter(isNewer);
+  for (const [affectedKey, affectedListing] of findAffectedListings(state, newerEntries))
+    state.listings.set(affectedKey, { ...affectedListing });
+  for (const entry of newerEntries) state.entries.set(entry.id, entry);
+
   // A rename between two page requests can put one entry on both pages.
   const entryIds = [...new Set(entries.map((entry) => entry.id))];
-  return {
-    entries: entriesById,
-    listings: new Map(state.listings).set(listKey, { ...listing, entryIds, folderId: folder?.id }),
-  };
+  state.listings.set(listKey, { ...listing, entryIds, folderId: folder?.id });
+  if (!parseFolderListKey(listKey)) state.mixedListKeys.add(listKey);
+  store.setState({ ...state });
 }
 
-export function removeListing(state: EntryState, listKey: string): EntryState {
-  const listings = new Map(state.listings);
-  listings.delete(listKey);
-  return { ...state, listings };
+export function removeListing(store: EntryStore, listKey: string): void {
+  const state = store.getState();
+  state.listings.delete(listKey);
+  state.mixedListKeys.delete(listKey);
+  store.setState({ ...state });
+}
+
+/** Returns the listings, by key, that show one of `changedEntries` before or after it is stored. */
+export function findAffectedListings(
+  { entries, listings, mixedListKeys }: EntryState,
+  changedEntries: FileEntry[],
+): Map<string, StoredListing> {
+  const folderIds = new Set<string | null | undefined>();
+  for (const { id, parentId, isFolder } of changedEntries) {
+    folderIds.add(parentId).add(entries.get(id)?.parentId);
+    if (isFolder) folderIds.add(id);
+  }
+
+  const affectedListings = new Map<string, StoredListing>();
+  for (const folderId of folderIds) {
+    const listing = folderId && listings.get(getFolderListKey(folderId));
+    if (listing) affectedListings.set(getFolderListKey(folderId), listing);
+  }
+
+  const changedIds = new Set(changedEntries.map((entry) => entry.id));
+  for (const listKey of mixedListKeys) {
+    const listing = listings.get(listKey);
+    if (listing?.entryIds.some((entryId) => changedIds.has(entryId)))
+      affectedListings.set(listKey, listing);
+  }
+  return affectedListings;
 }

@@ -4,7 +4,7 @@ import { useContext, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { getFolderListKey, type ListSource } from '@/services/entries/listSources';
 import { applyOperations, getVisibleEntries } from '@/services/entries/visibleEntries';
-import { getListing } from '@/stores/entryStore';
+import { resolveListing } from '@/stores/entryStore';
 import { useSession } from '../useSession';
 import { usePendingOperations } from './usePendingOperations';
 
@@ -25,12 +25,15 @@ export interface EntryListState {
 /** Shows the cached list with pending writes applied, and keeps it current. Memoize `source`. */
 export function useEntryList(source: ListSource): EntryListState {
   const { catalog, listLoader, writeQueue } = useSession();
-  const entryState = useStore(catalog.store);
+  const storedListing = useStore(catalog.store, (state) => state.listings.get(source.key));
   const status = useStore(listLoader.statusStore, (statuses) => statuses[source.key]);
   const operations = usePendingOperations();
   useRevalidation(source);
 
-  const listing = useMemo(() => getListing(entryState, source.key), [entryState, source]);
+  const listing = useMemo(
+    () => (storedListing ? resolveListing(catalog.store.getState(), storedListing) : null),
+    [catalog, storedListing],
+  );
   const entries = useMemo(
     () => listing && getVisibleEntries(listing, operations, source.order),
     [listing, operations, source],

@@ -10,6 +10,8 @@ export interface AccountDirectories {
   documents: string;
   /** Files that wait for their upload. */
   uploads: string;
+  /** Offline copies. The system file browser can read them, and the cloud backup skips them. */
+  offline: string;
   /** Below the cache directory. */
   cache: string;
   downloads: string;
@@ -31,6 +33,8 @@ export async function openAccountStorage(
   const directories = getDirectories(platform, account);
   await fileSystem.createDirectory(directories.uploads);
   await fileSystem.excludeFromBackup(directories.documents);
+  await fileSystem.createDirectory(directories.offline);
+  await fileSystem.excludeFromBackup(directories.offline);
   await fileSystem.deleteDirectory(directories.staging);
   await fileSystem.createDirectory(directories.staging);
 
@@ -47,7 +51,8 @@ export async function openAccountStorage(
 export async function deleteAccountStorage(platform: Platform, account: Account): Promise<void> {
   const storage = new JsonStorage(platform.keyValueStorage, getScope(account));
   await storage.removeValues(await storage.listKeys());
-  const { documents, cache } = getDirectories(platform, account);
+  const { offline, documents, cache } = getDirectories(platform, account);
+  await platform.fileSystem.deleteDirectory(offline);
   await platform.fileSystem.deleteDirectory(documents);
   await platform.fileSystem.deleteDirectory(cache);
   await platform.sqlite.deleteDatabase(`${getScope(account)}.db`);
@@ -58,12 +63,13 @@ function getScope({ serverId, id }: Account): string {
   return `${serverId}_${id}`;
 }
 
-function getDirectories({ fileSystem }: Platform, account: Account): AccountDirectories {
+function getDirectories({ fileSystem, sharedDirectory }: Platform, account: Account): AccountDirectories {
   const documents = joinUri(fileSystem.documentDirectory, 'accounts', getScope(account));
   const cache = joinUri(fileSystem.cacheDirectory, 'accounts', getScope(account));
   return {
     documents,
     uploads: joinUri(documents, 'uploads'),
+    offline: joinUri(sharedDirectory, 'offline', getScope(account)),
     cache,
     downloads: joinUri(cache, 'downloads'),
     staging: joinUri(cache, 'staging'),

@@ -37,6 +37,10 @@ export class EntryCatalog {
     return getListing(this.store.getState(), listKey);
   }
 
+  isListingComplete(listKey: string): boolean {
+    return this.store.getState().listings.get(listKey)?.nextCursor === null;
+  }
+
   /** Reads the listing from the metadata cache, unless it is in memory. */
   async loadCachedListing(listKey: string): Promise<void> {
     if (this.hasListing(listKey)) return;
@@ -54,7 +58,7 @@ export class EntryCatalog {
   }
 
   async removeListing(listKey: string): Promise<void> {
-    this.store.setState((state) => removeListing(state, listKey));
+    removeListing(this.store, listKey);
     await this.cache.removeListing(listKey);
   }
 
@@ -70,14 +74,9 @@ export class EntryCatalog {
 
   /** Applies `change` to the listings in memory without notifying `onChange` listeners. */
   updateStore(change: EntryChange): void {
-    const previousState = this.store.getState();
-    const state = applyEntryChange(previousState, change);
     for (const entry of change.updatedEntries ?? []) this.entryTimesMs.set(entry.id, Infinity);
     for (const entryId of change.removedIds ?? []) this.entryTimesMs.set(entryId, Infinity);
-    for (const [listKey, listing] of state.listings) {
-      if (listing !== previousState.listings.get(listKey)) this.markDirty(listKey);
-    }
-    this.store.setState(state);
+    for (const listKey of applyEntryChange(this.store, change)) this.markDirty(listKey);
   }
 
   onChange(listener: (change: EntryChange) => void): Unsubscribe {
@@ -106,7 +105,7 @@ export class EntryCatalog {
   /** `timeMs` is Infinity for data received since launch, which is newer than any cached copy. */
   private mergeListing(listKey: string, listing: Listing, timeMs: number): void {
     const isNewer = ({ id }: FileEntry): boolean => timeMs >= (this.entryTimesMs.get(id) ?? 0);
-    this.store.setState((state) => putListing(state, listKey, listing, isNewer));
+    putListing(this.store, listKey, listing, isNewer);
     const entries = listing.folder ? [listing.folder, ...listing.entries] : listing.entries;
     for (const entry of entries.filter(isNewer)) this.entryTimesMs.set(entry.id, timeMs);
   }

@@ -29,10 +29,11 @@ export class ListLoader {
   /** Shows the cached listing, then fetches as many entries as it has. Returns null on failure. */
   async revalidateList(source: ListSource): Promise<Listing | null> {
     const previousListing = await this.getCurrentListing(source);
+    // A complete listing stays complete in another order, because it can lead to an offline file.
+    const wasComplete = this.catalog.isListingComplete(source.key);
     return this.runLoad(source, async () => {
       const firstPage = await source.fetchPage(this.api, { limit: FIRST_PAGE_SIZE });
-      const entryCount =
-        previousListing?.nextCursor === null ? Infinity : (previousListing?.entries.length ?? 0);
+      const entryCount = wasComplete ? Infinity : (previousListing?.entries.length ?? 0);
       return this.fetchRemainingPages(source, firstPage, entryCount);
     });
   }

@@ -15,8 +15,15 @@ export interface ListSource {
   fetchPage(api: ApiClient, page: PageQuery): Promise<Listing>;
 }
 
+const FOLDER_KEY_PREFIX = 'folder/';
+
 export function getFolderListKey(folderId: string): string {
-  return `folder/${folderId}`;
+  return FOLDER_KEY_PREFIX + folderId;
+}
+
+/** The inverse of `getFolderListKey`. Returns null for the key of any other list. */
+export function parseFolderListKey(listKey: string): string | null {
+  return listKey.startsWith(FOLDER_KEY_PREFIX) ? listKey.slice(FOLDER_KEY_PREFIX.length) : null;
 }
 
 export function createFolderSource(

@@ -1,7 +1,10 @@
 import type { BaseSession } from '../createSession';
+import { OfflineSearch } from '../offline/OfflineSearch';
 
-export type OfflineServices = object;
+export interface OfflineServices {
+  offlineSearch: OfflineSearch;
+}
 
-export async function startOfflineServices(_session: BaseSession): Promise<OfflineServices> {
-  return {};
+export async function startOfflineServices(session: BaseSession): Promise<OfflineServices> {
+  return { offlineSearch: new OfflineSearch(session) };
 }

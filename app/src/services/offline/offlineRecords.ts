@@ -1,0 +1,67 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import type { OfflineRecord } from '@/database/offlineRepository';
+
+/** Sums over offline files. */
+export interface OfflineTotals {
+  fileCount: number;
+  /** Files whose current version is not yet complete on the phone, failed ones included. */
+  pendingCount: number;
+  failedCount: number;
+  /** The size of the current versions. */
+  sizeBytes: number;
+  /** The part of `sizeBytes` that belongs to pending files. */
+  pendingBytes: number;
+  /** The space that the copies and their previews take. */
+  storedBytes: number;
+}
+
+export const EMPTY_TOTALS: OfflineTotals = {
+  fileCount: 0,
+  pendingCount: 0,
+  failedCount: 0,
+  sizeBytes: 0,
+  pendingBytes: 0,
+  storedBytes: 0,
+};
+
+export function createRecord(entry: FileEntry): OfflineRecord {
+  return {
+    entry,
+    isPinned: false,
+    ancestorIds: null,
+    listedTreeVersion: null,
+    copy: null,
+    isUnknownToServer: false,
+    error: null,
+  };
+}
+
+export function needsDownload({ entry, copy }: OfflineRecord): boolean {
+  return !entry.isFolder && (copy?.revision !== entry.revision || copy.preview === 'pending');
+}
+
+/** Returns the revisions for which `record` has a copy, or can have a partial download. */
+export function listRevisions(record: OfflineRecord | null | undefined): string[] {
+  return [record?.entry.revision, record?.copy?.revision].flatMap((revision) => revision ?? []);
+}
+
+export function getFileTotals(record: OfflineRecord): OfflineTotals {
+  const { entry, copy, error } = record;
+  const isPending = needsDownload(record);
+  const previewBytes = typeof copy?.preview === 'object' ? copy.preview.sizeBytes : 0;
+  return {
+    fileCount: 1,
+    pendingCount: isPending ? 1 : 0,
+    failedCount: error ? 1 : 0,
+    sizeBytes: entry.sizeBytes,
+    pendingBytes: isPending ? entry.sizeBytes : 0,
+    storedBytes: (copy?.sizeBytes ?? 0) + previewBytes,
+  };
+}
+
+/** Returns `left + sign * right`. */
+export function addTotals(left: OfflineTotals, right: OfflineTotals, sign: 1 | -1 = 1): OfflineTotals {
+  const sum = { ...left };
+  for (const key of Object.keys(sum) as (keyof OfflineTotals)[]) sum[key] += sign * right[key];
+  return sum;
+}
