@@ -7,6 +7,7 @@ import { useAppTheme } from '@/hooks/useThemedStyles';
 import { OverlayStoreContext, SessionContext } from '@/providers/contexts';
 import type { Session } from '@/services/createSession';
 import { createOverlayStore } from '@/stores/overlayStore';
+import { LockGate } from './LockGate';
 import { TabNavigator } from './TabNavigator';
 
 export function SessionRoot({ session }: { session: Session }): ReactElement {
@@ -22,11 +23,18 @@ export function SessionRoot({ session }: { session: Session }): ReactElement {
     <SessionContext value={session}>
       <OverlayStoreContext value={overlayStore}>
         <NavigationContainer theme={navigationTheme}>
-          <OverlayHost>
-            <TabNavigator />
-          </OverlayHost>
-          <ToastHost />
-          <NotificationTapHandler />
+          <LockGate
+            unlockedContent={
+              <>
+                <ToastHost />
+                <NotificationTapHandler />
+              </>
+            }
+          >
+            <OverlayHost>
+              <TabNavigator />
+            </OverlayHost>
+          </LockGate>
         </NavigationContainer>
       </OverlayStoreContext>
     </SessionContext>

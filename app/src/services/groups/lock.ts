@@ -1,10 +1,15 @@
 import type { BaseSession } from '../createSession';
+import { PasscodeLock } from '../passcode/PasscodeLock';
 import type { OfflineServices } from './offline';
 
-export type LockServices = object;
+export interface LockServices {
+  passcodeLock: PasscodeLock;
+}
 
 export async function startLockServices(
-  _session: BaseSession & OfflineServices,
+  session: BaseSession & OfflineServices,
 ): Promise<LockServices> {
-  return {};
+  const passcodeLock = new PasscodeLock(session.platform, session.account);
+  await passcodeLock.start(session.lifetime);
+  return { passcodeLock };
 }

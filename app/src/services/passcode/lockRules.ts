@@ -10,7 +10,8 @@ const IMMEDIATE_PROVIDER_DURATION_MS = 60_000;
 const IMMEDIATE_RESUME_DURATION_MS = 1000;
 
 /** 0 requires the passcode on every open. */
-export type ReauthMinutes = 0 | 1 | 5 | 15 | 60;
+export const REAUTH_MINUTES = [0, 1, 5, 15, 60] as const;
+export type ReauthMinutes = (typeof REAUTH_MINUTES)[number];
 
 export interface LockTiming {
   reauthMinutes: ReauthMinutes;

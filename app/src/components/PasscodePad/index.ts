@@ -1,0 +1,1 @@
+export { PasscodePad, type PasscodePadProps } from './PasscodePad';

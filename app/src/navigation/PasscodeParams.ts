@@ -1,0 +1,3 @@
+export interface PasscodeParams {
+  action: 'turnOn' | 'change' | 'turnOff';
+}

@@ -1,0 +1,25 @@
+import { ApiClient } from '@/api/ApiClient';
+import { requestToken, revokeToken } from '@/api/auth';
+import { hasErrorCode, logError, UserFacingError } from '@/utils/errors';
+import type { Session } from '../createSession';
+
+/** Removes a forgotten passcode if the server accepts `password` for the session's account. */
+export async function resetPasscode(
+  { platform, account, passcodeLock }: Pick<Session, 'platform' | 'account' | 'passcodeLock'>,
+  password: string,
+): Promise<void> {
+  if (password === '') throw new UserFacingError('Enter your password');
+  // The session's own client would take the 401 for a wrong password as an expired token.
+  const clientOptions = { serverUrl: account.serverUrl, clock: platform.clock };
+  const { token } = await requestToken(new ApiClient(clientOptions), {
+    username: account.username,
+    password,
+    deviceName: platform.deviceName,
+  }).catch((error: unknown) => {
+    throw hasErrorCode(error, 'invalid_credentials')
+      ? new UserFacingError('Wrong password')
+      : error;
+  });
+  await revokeToken(new ApiClient({ ...clientOptions, token })).catch(logError);
+  await passcodeLock.removePasscode();
+}

@@ -1,0 +1,135 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
+import { waitUntil } from '@hayloft/dev/testing/waitUntil';
+import {
+  chooseEntryAction,
+  createUser,
+  fillField,
+  launchApp,
+  pressButton,
+  pressControl,
+  relaunchApp,
+} from './support/app';
+
+const LOCK_TITLE = 'Enter your passcode';
+
+async function launchWithPasscode() {
+  const user = await createUser();
+  await user.createFolder('Taxes');
+  const phone = await launchApp(user);
+  await screen.findByText('Taxes');
+  await act(() => phone.session.passcodeLock.setPasscode('2580'));
+  return phone;
+}
+
+async function reopenAfterMinutes({ platform }, minuteCount: number) {
+  await act(async () => platform.lifecycle.setState('background'));
+  await act(async () => {
+    platform.clock.setTime(platform.clock.getTime() + minuteCount * 60_000);
+    platform.lifecycle.setState('active');
+  });
+}
+
+async function enterDigits(digits: string) {
+  for (const digit of digits) await act(async () => fireEvent.press(screen.getByLabelText(digit)));
+}
+
+async function toggleSwitch(name: string, value: boolean) {
+  await pressControl('tab', 'Settings');
+  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+}
+
+it('asks for the passcode after 2 minutes in the background, with a time of 1 minute', async () => {
+  const phone = await launchApp(await createUser());
+  await toggleSwitch('Passcode', true);
+  await enterDigits('2580');
+  await pressButton('Continue');
+  await enterDigits('2580');
+  await pressButton('Ask for passcode');
+  await pressControl('radio', 'After 1 minute');
+
+  await reopenAfterMinutes(phone, 2);
+
+  expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Files' })).toBeNull();
+});
+
+it('hides an open dialog, and returns to its input after unlocking', async () => {
+  const phone = await launchWithPasscode();
+  await chooseEntryAction('Taxes', 'Rename');
+  await fillField('Name', 'Taxes 2026');
+  await reopenAfterMinutes(phone, 2);
+  expect(screen.queryByDisplayValue('Taxes 2026')).toBeNull();
+
+  await enterDigits('2580');
+
+  expect(await screen.findByDisplayValue('Taxes 2026')).toBeVisible();
+});
+
+it('shows no content in the app switcher', async () => {
+  const { platform } = await launchWithPasscode();
+
+  act(() => platform.lifecycle.setState('inactive'));
+
+  expect(screen.queryByText('Taxes')).toBeNull();
+  expect(platform.appSwitcher.isPreviewHidden).toBe(true);
+});
+
+it('keeps the keypad blocked after five wrong passcodes and a relaunch', async () => {
+  const phone = await launchWithPasscode();
+  await reopenAfterMinutes(phone, 2);
+  await enterDigits('0000'.repeat(5));
+
+  await relaunchApp(phone);
+
+  expect(await screen.findByText(/^Try again in \d+ seconds$/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '2' })).toBeDisabled();
+});
+
+it('keeps the passcode on when a wrong one is entered to turn it off', async () => {
+  await launchWithPasscode();
+  await toggleSwitch('Passcode', false);
+
+  await enterDigits('0000');
+
+  await screen.findByText('Wrong passcode. 4 attempts left.');
+  await pressButton('Back');
+  expect(await screen.findByRole('switch', { name: 'Passcode' })).toBeChecked();
+});
+
+it('changes the passcode after the current one is entered', async () => {
+  const phone = await launchWithPasscode();
+  await pressControl('tab', 'Settings');
+  await pressButton('Change passcode');
+  await enterDigits('2580');
+
+  await enterDigits('13579');
+  await pressButton('Continue');
+  await enterDigits('13579');
+
+  await screen.findByText('Passcode changed');
+  expect(await phone.session.passcodeLock.unlockWithPasscode('13579')).toBe(true);
+});
+
+it('unlocks with biometrics once they are turned on', async () => {
+  const phone = await launchWithPasscode();
+  await toggleSwitch('Unlock with Face ID', true);
+  await waitUntil(() => phone.session.passcodeLock.store.getState().prefs.usesBiometrics);
+  phone.platform.biometrics.recognizesUser = false;
+  await reopenAfterMinutes(phone, 2);
+  phone.platform.biometrics.recognizesUser = true;
+
+  await pressButton('Unlock with Face ID');
+
+  expect(await screen.findByRole('tab', { name: 'Files' })).toBeOnTheScreen();
+});
+
+it("unlocks with the account's password after Forgot passcode", async () => {
+  await reopenAfterMinutes(await launchWithPasscode(), 2);
+  await pressButton('Forgot passcode');
+  await fillField('Account password', TEST_PASSWORD);
+
+  await pressButton('Unlock');
+
+  expect(await screen.findByText('Taxes')).toBeOnTheScreen();
+});
