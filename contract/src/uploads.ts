@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { fileEntrySchema } from './entries';
 import { idSchema } from './ids';
+import { MIB } from './limits';
 import { nameSchema } from './names';
 
 export const TUS_VERSION = '1.0.0';
@@ -37,3 +38,23 @@ export const uploadReceiptSchema = z.object({
   entry: fileEntrySchema.nullable(),
 });
 export type UploadReceipt = z.infer<typeof uploadReceiptSchema>;
+
+export const BATCH_CONTENT_TYPE = 'application/vnd.hayloft.batch';
+export const MAX_BATCH_BYTES = MIB;
+export const MAX_BATCH_FILES = 100;
+
+/** The first line of a `POST /uploads/batch` body. */
+export const batchManifestSchema = z
+  .array(z.object({ metadata: uploadMetadataSchema, sizeBytes: z.int().min(0) }))
+  .min(1)
+  .max(MAX_BATCH_FILES, `must list at most ${MAX_BATCH_FILES} files`)
+  .refine(
+    (files) =>
+      (['fileId', 'revision'] as const).every(
+        (key) => new Set(files.map(({ metadata }) => metadata[key])).size === files.length,
+      ),
+    'Each fileId and revision must be unique within a batch',
+  );
+export type BatchManifest = z.infer<typeof batchManifestSchema>;
+
+export const batchReceiptSchema = z.object({ receipts: z.array(uploadReceiptSchema) });

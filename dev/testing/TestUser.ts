@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { LoginResponse, UserProfile } from '@hayloft/contract/auth';
 import type { FileEntry } from '@hayloft/contract/entries';
 import type { Role } from '@hayloft/contract/roles';
-import { TUS_CONTENT_TYPE, TUS_VERSION, type UploadMetadata } from '@hayloft/contract/uploads';
+import {
+  BATCH_CONTENT_TYPE,
+  TUS_CONTENT_TYPE,
+  TUS_VERSION,
+  type UploadMetadata,
+} from '@hayloft/contract/uploads';
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 
 export const TEST_PASSWORD = 'test-password';
@@ -52,28 +57,30 @@ export class TestUser {
   }
 
   /** Sends a tus creation request with `content` as its body. */
-  sendUpload({
-    content = 'test content',
-    sizeBytes = Buffer.byteLength(content),
-    ...overrides
-  }: TestUpload): Promise<AxiosResponse> {
-    const metadata = {
-      fileId: randomUUID(),
-      revision: randomUUID(),
-      parentId: this.rootFolderId,
-      name: 'upload.txt',
-      ...overrides,
-    };
+  sendUpload(upload: TestUpload): Promise<AxiosResponse> {
+    const { metadata, content, sizeBytes } = this.completeUpload(upload);
     const pairs = Object.entries(metadata).flatMap(([key, value]) =>
       value === undefined ? [] : `${key} ${Buffer.from(value).toString('base64')}`,
     );
-    return this.http.post('/uploads', Buffer.from(content), {
+    return this.http.post('/uploads', content, {
       headers: {
         'Tus-Resumable': TUS_VERSION,
         'Content-Type': TUS_CONTENT_TYPE,
         'Upload-Length': sizeBytes,
         'Upload-Metadata': pairs.join(','),
       },
+    });
+  }
+
+  sendBatch(testUploads: TestUpload[]): Promise<AxiosResponse> {
+    const uploads = testUploads.map((upload) => this.completeUpload(upload));
+    const manifest = uploads.map(({ metadata, sizeBytes }) => ({ metadata, sizeBytes }));
+    const parts = [
+      Buffer.from(`${JSON.stringify(manifest)}\n`),
+      ...uploads.map(({ content }) => content),
+    ];
+    return this.http.post('/uploads/batch', Buffer.concat(parts), {
+      headers: { 'Content-Type': BATCH_CONTENT_TYPE },
     });
   }
 
@@ -104,6 +111,20 @@ export class TestUser {
     return requireSuccess(
       await this.http.post('/test/roles', { entryId, userId: invitee.id, role }),
     ).id;
+  }
+
+  private completeUpload({
+    content = 'test content',
+    sizeBytes = Buffer.byteLength(content),
+    ...overrides
+  }: TestUpload): { metadata: UploadMetadata; content: Buffer; sizeBytes: number } {
+    const defaults = {
+      fileId: randomUUID(),
+      revision: randomUUID(),
+      parentId: this.rootFolderId,
+      name: 'upload.txt',
+    };
+    return { metadata: { ...defaults, ...overrides }, content: Buffer.from(content), sizeBytes };
   }
 }
 

@@ -1,7 +1,14 @@
-import { TUS_CONTENT_TYPE, TUS_VERSION, type UploadMetadata } from '@hayloft/contract/uploads';
+import {
+  BATCH_CONTENT_TYPE,
+  TUS_CONTENT_TYPE,
+  TUS_VERSION,
+  type UploadMetadata,
+} from '@hayloft/contract/uploads';
 import { encode as encodeBase64 } from 'js-base64';
+import { z } from 'zod';
 import type { ApiClient } from './ApiClient';
 import { createConnectionError } from './ApiError';
+import { parseResponse } from './responses';
 
 const TUS_HEADERS = { 'Tus-Resumable': TUS_VERSION };
 
@@ -11,30 +18,67 @@ interface ChunkRequest {
   headers: Record<string, string>;
 }
 
-/** Describes the tus request for the chunk at `offset`. The first chunk also creates the upload. */
-export function createChunkRequest(
+/** Describes the request that creates an upload and sends its first chunk. */
+export function createFirstChunkRequest(
   api: ApiClient,
   metadata: UploadMetadata,
   sizeBytes: number,
-  offset: number,
 ): ChunkRequest {
-  const headers = { ...api.getAuthHeaders(), ...TUS_HEADERS, 'Content-Type': TUS_CONTENT_TYPE };
-  if (offset > 0) {
-    return {
-      method: 'PATCH',
-      url: api.getUrl(`/uploads/${metadata.revision}`),
-      headers: { ...headers, 'Upload-Offset': String(offset) },
-    };
-  }
-
-  const pairs = Object.entries(metadata).flatMap(([key, value]) =>
-    value ? `${key} ${encodeBase64(value)}` : [],
-  );
   return {
     method: 'POST',
     url: api.getUrl('/uploads'),
-    headers: { ...headers, 'Upload-Length': String(sizeBytes), 'Upload-Metadata': pairs.join(',') },
+    headers: {
+      ...api.getAuthHeaders(),
+      ...getCreationHeaders(metadata, sizeBytes),
+      'Content-Type': TUS_CONTENT_TYPE,
+    },
   };
+}
+
+export function createChunkRequest(api: ApiClient, revision: string, offset: number): ChunkRequest {
+  return {
+    method: 'PATCH',
+    url: api.getUrl(`/uploads/${revision}`),
+    headers: {
+      ...api.getAuthHeaders(),
+      ...TUS_HEADERS,
+      'Content-Type': TUS_CONTENT_TYPE,
+      'Upload-Offset': String(offset),
+    },
+  };
+}
+
+export function createBatchRequest(api: ApiClient): ChunkRequest {
+  return {
+    method: 'POST',
+    url: api.getUrl('/uploads/batch'),
+    headers: { ...api.getAuthHeaders(), 'Content-Type': BATCH_CONTENT_TYPE },
+  };
+}
+
+/** Creates an upload without sending content, and throws if the server refuses it. */
+export async function createEmptyUpload(
+  api: ApiClient,
+  metadata: UploadMetadata,
+  sizeBytes: number,
+  signal: AbortSignal,
+): Promise<void> {
+  const headers = { ...getCreationHeaders(metadata, sizeBytes), 'Content-Type': TUS_CONTENT_TYPE };
+  const response = await api.sendRequest({
+    method: 'POST',
+    path: '/uploads',
+    headers,
+    body: new ArrayBuffer(0),
+    signal,
+  });
+  parseResponse(z.unknown(), response);
+}
+
+function getCreationHeaders(metadata: UploadMetadata, sizeBytes: number): Record<string, string> {
+  const pairs = Object.entries(metadata).flatMap(([key, value]) =>
+    value ? `${key} ${encodeBase64(value)}` : [],
+  );
+  return { ...TUS_HEADERS, 'Upload-Length': String(sizeBytes), 'Upload-Metadata': pairs.join(',') };
 }
 
 /** Returns the number of bytes that the server holds for `revision`. */

@@ -21,19 +21,26 @@ function deriveNameColumns(name: string): NameColumns {
   return { name_key: getNameKey(name), search_name: foldText(name) };
 }
 
+export type NewEntry = Omit<Insertable<EntryTables['entries']>, keyof NameColumns>;
+
 /** Insert-only: an id that is taken is refused, so a client cannot overwrite an entry. */
-export async function insertEntry(
-  database: Database,
-  values: Omit<Insertable<EntryTables['entries']>, keyof NameColumns>,
-): Promise<EntryRow> {
-  const row = await database
+export async function insertEntries(database: Database, entries: NewEntry[]): Promise<EntryRow[]> {
+  const rows = await database
     .insertInto('entries')
-    .values({ ...values, ...deriveNameColumns(values.name) })
+    .values(entries.map((entry) => ({ ...entry, ...deriveNameColumns(entry.name) })))
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
-    .executeTakeFirst();
-  if (!row) throw new RequestError('id_taken', `Entry id ${values.id} is already in use`);
-  return row;
+    .execute();
+  const insertedIds = new Set(rows.map((row) => row.id));
+  const refusedEntry = entries.find((entry) => !insertedIds.has(entry.id));
+  if (refusedEntry)
+    throw new RequestError('id_taken', `Entry id ${refusedEntry.id} is already in use`);
+  return rows;
+}
+
+export async function insertEntry(database: Database, entry: NewEntry): Promise<EntryRow> {
+  const [row] = await insertEntries(database, [entry]);
+  return row as EntryRow;
 }
 
 export function insertFolder(

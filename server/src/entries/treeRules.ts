@@ -31,16 +31,40 @@ export async function findAvailableName(
   database: Database,
   parentId: string,
   entry: { name: string; isFolder: boolean },
+  reservedKeys: ReadonlySet<string> = new Set(),
 ): Promise<string> {
   for (let candidateCount = 1; ; candidateCount *= 16) {
     const candidates = Array.from({ length: candidateCount }, (_, index) =>
       index === 0 ? entry.name : addNameSuffix(entry, ` (${index})`),
     );
     const siblings = await listChildrenByName(database, parentId, candidates);
-    const takenKeys = new Set(siblings.map((sibling) => sibling.name_key));
+    const takenKeys = new Set([...reservedKeys, ...siblings.map((sibling) => sibling.name_key)]);
     const name = candidates.find((candidate) => !takenKeys.has(getNameKey(candidate)));
     if (name) return name;
   }
+}
+
+/** Returns `entries` with the names that they can all have in `parentId` together. */
+export async function assignAvailableNames<Entry extends { name: string; isFolder: boolean }>(
+  database: Database,
+  parentId: string,
+  entries: Entry[],
+): Promise<Entry[]> {
+  const siblings = await listChildrenByName(
+    database,
+    parentId,
+    entries.map((entry) => entry.name),
+  );
+  const takenKeys = new Set(siblings.map((sibling) => sibling.name_key));
+  const namedEntries: Entry[] = [];
+  for (const entry of entries) {
+    const name = takenKeys.has(getNameKey(entry.name))
+      ? await findAvailableName(database, parentId, entry, takenKeys)
+      : entry.name;
+    takenKeys.add(getNameKey(name));
+    namedEntries.push({ ...entry, name });
+  }
+  return namedEntries;
 }
 
 /** Throws unless `addedLevels` more folder levels fit below `parent`. */

@@ -21,6 +21,7 @@ import type { ServerContext } from '../context';
 import { registerEntryRoutes } from '../entries/routes';
 import { registerPreviewRoutes } from '../previews/routes';
 import { registerTrashRoutes } from '../trash/routes';
+import { registerBatchUploadRoutes } from '../uploads/batchRoutes';
 import { registerUploadRoutes } from '../uploads/routes';
 import { registerVersionRoutes } from '../versions/routes';
 import type { RoutePlugin } from './types';
@@ -28,6 +29,7 @@ import type { RoutePlugin } from './types';
 const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAccountRoutes,
   registerAuthRoutes,
+  registerBatchUploadRoutes,
   registerEntryRoutes,
   registerPreviewRoutes,
   registerTrashRoutes,

@@ -1,113 +1,118 @@
 import { getMimeType } from '@hayloft/contract/fileTypes';
-import type { UploadMetadata, UploadReceipt } from '@hayloft/contract/uploads';
-import type { Database, Transaction } from '../database/connection';
-import { requireFolderRole, requireRole } from '../entries/access';
+import type { UploadMetadata } from '@hayloft/contract/uploads';
+import type { Transaction } from '../database/connection';
 import { recordTreeChange } from '../entries/changes';
-import { insertEntry, updateEntries } from '../entries/repository';
-import { getFileEntries } from '../entries/serialization';
+import { insertEntries, updateEntries, type NewEntry } from '../entries/repository';
 import type { VersionRow } from '../entries/tables';
 import { lockRoots } from '../entries/treeRepository';
-import { findAvailableName } from '../entries/treeRules';
+import { assignAvailableNames } from '../entries/treeRules';
 import { RequestError } from '../errors';
 import type { StoredContent } from '../storage/ContentStore';
-import { findVersion, insertVersion, supersedeVersion } from '../versions/repository';
+import { supersedeVersion } from '../versions/repository';
+import { insertVersions } from './repository';
+import { checkUploadTargets } from './uploadTargets';
+
+interface StoredUpload extends StoredContent {
+  metadata: UploadMetadata;
+}
 
 /**
- * Checks the role and `baseRevision`, both before an upload starts and when it commits.
- * Returns the existing version if `metadata.revision` is already committed.
+ * Publishes durably stored content as new files or new versions, all or nothing. Every path that
+ * adds content ends here. An upload whose `revision` is already committed is skipped.
+ * Returns the storage keys that the drive now refers to.
  */
-export async function checkUploadTarget(
-  database: Database,
-  userId: string,
-  metadata: UploadMetadata,
-): Promise<VersionRow | undefined> {
-  const version = await findVersion(database, metadata.revision);
-  if (version) {
-    if (version.created_by === userId && version.entry_id === metadata.fileId) return version;
-    throw createRevisionTakenError(metadata.revision);
-  }
-
-  if (metadata.baseRevision) {
-    const { entry } = await requireRole(database, userId, metadata.fileId, 'editor');
-    if (entry.revision !== metadata.baseRevision) {
-      throw new RequestError(
-        'revision_conflict',
-        `“${entry.name}” was changed on the server in the meantime`,
-      );
-    }
-  } else {
-    await requireFolderRole(database, userId, metadata.parentId, 'editor');
-  }
-  return undefined;
-}
-
-/** Publishes durably stored `content` as a new file or a new version. Repeatable by `revision`. */
-export async function commitContent(
+export async function commitUploads(
   transaction: Transaction,
   userId: string,
-  metadata: UploadMetadata,
-  content: StoredContent,
-): Promise<VersionRow> {
-  const { fileId, parentId, baseRevision } = metadata;
-  if (metadata.sha256 && metadata.sha256 !== content.sha256) {
-    throw new RequestError(
-      'hash_mismatch',
-      `“${metadata.name}” changed or was damaged during the upload`,
-    );
+  uploads: StoredUpload[],
+): Promise<string[]> {
+  for (const { metadata, sha256 } of uploads) {
+    if (metadata.sha256 && metadata.sha256 !== sha256) {
+      throw new RequestError(
+        'hash_mismatch',
+        `“${metadata.name}” changed or was damaged during the upload`,
+      );
+    }
   }
-  await lockRoots(transaction, [baseRevision ? fileId : parentId]);
-  const committedVersion = await checkUploadTarget(transaction, userId, metadata);
-  if (committedVersion) {
-    if (committedVersion.sha256 === content.sha256) return committedVersion;
-    throw createRevisionTakenError(metadata.revision);
-  }
+  const targets = uploads.map(({ metadata, sha256 }) => ({ ...metadata, sha256 }));
+  await lockRoots(
+    transaction,
+    targets.map((target) => (target.baseRevision ? target.fileId : target.parentId)),
+  );
+  const committedRevisions = await checkUploadTargets(transaction, userId, targets);
+  const newUploads = uploads.filter(({ metadata }) => !committedRevisions.has(metadata.revision));
+  if (newUploads.length === 0) return [];
 
-  const contentColumns = {
+  await createFiles(
+    transaction,
+    userId,
+    newUploads.filter(({ metadata }) => !metadata.baseRevision),
+  );
+  for (const upload of newUploads) {
+    const { fileId, baseRevision } = upload.metadata;
+    if (!baseRevision) continue;
+    await supersedeVersion(transaction, baseRevision);
+    const entries = await updateEntries(transaction, [fileId], getContentColumns(upload));
+    await recordTreeChange(transaction, { type: 'content_replaced', userId, entries });
+  }
+  await insertVersions(
+    transaction,
+    newUploads.map((upload) => ({
+      entry_id: upload.metadata.fileId,
+      created_by: userId,
+      ...getContentColumns(upload),
+    })),
+  );
+  return newUploads.map((upload) => upload.storageKey);
+}
+
+async function createFiles(
+  transaction: Transaction,
+  userId: string,
+  uploads: StoredUpload[],
+): Promise<void> {
+  if (uploads.length === 0) return;
+  const files = uploads.map((upload) => ({
+    ...upload.metadata,
+    isFolder: false,
+    columns: getContentColumns(upload),
+  }));
+  const rows: NewEntry[] = [];
+  for (const parentId of new Set(files.map((file) => file.parentId))) {
+    const siblings = files.filter((file) => file.parentId === parentId);
+    for (const { fileId, name, columns } of await assignAvailableNames(
+      transaction,
+      parentId,
+      siblings,
+    )) {
+      rows.push({
+        id: fileId,
+        parent_id: parentId,
+        name,
+        is_folder: false,
+        mime: getMimeType(name),
+        ...columns,
+      });
+    }
+  }
+  const entries = await insertEntries(transaction, rows);
+  await recordTreeChange(transaction, { type: 'created', userId, entries });
+}
+
+function getContentColumns({
+  metadata,
+  storageKey,
+  sha256,
+  sizeBytes,
+}: StoredUpload): Pick<
+  VersionRow,
+  'revision' | 'storage_key' | 'sha256' | 'size_bytes' | 'modified_at'
+> {
+  return {
     revision: metadata.revision,
-    storage_key: content.storageKey,
-    sha256: content.sha256,
-    size_bytes: content.sizeBytes,
+    storage_key: storageKey,
+    sha256,
+    size_bytes: sizeBytes,
     modified_at: new Date(metadata.modifiedAt ?? Date.now()),
   };
-  if (baseRevision) {
-    await supersedeVersion(transaction, baseRevision);
-    const entries = await updateEntries(transaction, [fileId], contentColumns);
-    await recordTreeChange(transaction, { type: 'content_replaced', userId, entries });
-  } else {
-    const name = await findAvailableName(transaction, parentId, {
-      name: metadata.name,
-      isFolder: false,
-    });
-    const entry = await insertEntry(transaction, {
-      id: fileId,
-      parent_id: parentId,
-      name,
-      is_folder: false,
-      mime: getMimeType(name),
-      ...contentColumns,
-    });
-    await recordTreeChange(transaction, { type: 'created', userId, entries: [entry] });
-  }
-  return insertVersion(transaction, { entry_id: fileId, created_by: userId, ...contentColumns });
-}
-
-export async function findCommittedUpload(
-  database: Database,
-  userId: string,
-  revision: string,
-): Promise<VersionRow | undefined> {
-  const version = await findVersion(database, revision);
-  return version?.created_by === userId ? version : undefined;
-}
-
-export async function createReceipt(
-  database: Database,
-  version: VersionRow,
-): Promise<UploadReceipt> {
-  const [entry = null] = await getFileEntries(database, version.created_by, [version.entry_id]);
-  return { revision: version.revision, sha256: version.sha256, entry };
-}
-
-function createRevisionTakenError(revision: string): RequestError {
-  return new RequestError('id_taken', `revision ${revision} is already in use`);
 }

@@ -2,7 +2,7 @@ import { idParamsSchema } from '@hayloft/contract/ids';
 import { TUS_CONTENT_TYPE, TUS_VERSION } from '@hayloft/contract/uploads';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { RoutePlugin } from '../http/types';
-import { createReceipt, findCommittedUpload } from './commitService';
+import { findCommittedUpload } from './service';
 import { createTusHandler } from './tusServer';
 
 export const registerUploadRoutes: RoutePlugin = async (server, context) => {
@@ -28,21 +28,21 @@ export const registerUploadRoutes: RoutePlugin = async (server, context) => {
     url: '/uploads/:id',
     schema: { params: idParamsSchema },
     async handler(request, reply) {
-      const version = await findCommittedUpload(
+      const upload = await findCommittedUpload(
         context.database,
         request.session.userId,
         request.params.id,
       );
-      if (!version) return forwardToTus(request, reply);
+      if (!upload) return forwardToTus(request, reply);
 
       // The reply to the last chunk was lost: confirm the commit again.
       reply.headers({
         'tus-resumable': TUS_VERSION,
-        'upload-offset': version.size_bytes,
-        'upload-length': version.size_bytes,
+        'upload-offset': upload.sizeBytes,
+        'upload-length': upload.sizeBytes,
         'cache-control': 'no-store',
       });
-      return reply.send(await createReceipt(context.database, version));
+      return reply.send(upload.receipt);
     },
   });
 };

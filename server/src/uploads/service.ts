@@ -1,14 +1,22 @@
 import { GIB, MAX_UPLOAD_BYTES } from '@hayloft/contract/limits';
 import type { UploadMetadata, UploadReceipt } from '@hayloft/contract/uploads';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import { getFileEntries } from '../entries/serialization';
 import { RequestError } from '../errors';
-import { checkUploadTarget, commitContent, createReceipt } from './commitService';
+import { findVersion } from '../versions/repository';
+import { commitUploads } from './commitService';
+import { checkUploadTargets } from './uploadTargets';
 
-export interface StagedFile {
+interface StagedFile {
   /** A path inside the data directory. The file is moved, not copied. */
   path: string;
   sha256: string;
   sizeBytes: number;
+}
+
+export interface StagedUpload extends StagedFile {
+  metadata: UploadMetadata;
 }
 
 /** Refuses an upload that cannot succeed, before its bytes are sent. */
@@ -21,7 +29,7 @@ export async function validateUpload(
   if (sizeBytes > MAX_UPLOAD_BYTES) {
     throw new RequestError('limit_exceeded', `A file can be at most ${MAX_UPLOAD_BYTES / GIB} GiB`);
   }
-  await checkUploadTarget(database, userId, metadata);
+  await checkUploadTargets(database, userId, [metadata]);
   if (sizeBytes > (await contentStore.getDiskSpace()).freeBytes) {
     throw new RequestError(
       'storage_full',
@@ -30,26 +38,44 @@ export async function validateUpload(
   }
 }
 
-/** Stores `file` and commits it. The content is durable before the transaction starts. */
-export async function commitStagedFile(
+/** Stores and commits `uploads`, all or nothing. The content is durable before the transaction. */
+export async function commitStagedUploads(
   { database, contentStore }: ServerContext,
+  userId: string,
+  uploads: StagedUpload[],
+): Promise<void> {
+  const pendingContent = await contentStore.addFiles(uploads);
+  const referencedKeys = await database
+    .transaction()
+    .execute((transaction) => commitUploads(transaction, userId, pendingContent.files))
+    .catch(async (error: unknown) => {
+      // After any other error the transaction may have committed, so the cleanup job decides.
+      if (error instanceof RequestError)
+        await contentStore.resolvePendingContent(pendingContent, []);
+      throw error;
+    });
+  await contentStore.resolvePendingContent(pendingContent, referencedKeys);
+}
+
+/** `commitStagedUploads` for one file. */
+export async function commitStagedFile(
+  context: ServerContext,
   userId: string,
   metadata: UploadMetadata,
   file: StagedFile,
 ): Promise<UploadReceipt> {
-  const storageKey = await contentStore.addFile(file.path);
-  const content = { storageKey, sha256: file.sha256, sizeBytes: file.sizeBytes };
+  await commitStagedUploads(context, userId, [{ ...file, metadata }]);
+  const [entry = null] = await getFileEntries(context.database, userId, [metadata.fileId]);
+  return { revision: metadata.revision, sha256: file.sha256, entry };
+}
 
-  const version = await database
-    .transaction()
-    .execute((transaction) => commitContent(transaction, userId, metadata, content))
-    .catch(async (error: unknown) => {
-      // After any other error the transaction may have committed, so the content must stay.
-      if (error instanceof RequestError) await contentStore.removeFile(storageKey);
-      throw error;
-    });
-
-  const isRepeatedCommit = version.storage_key !== storageKey;
-  if (isRepeatedCommit) await contentStore.removeFile(storageKey);
-  return createReceipt(database, version);
+export async function findCommittedUpload(
+  database: Database,
+  userId: string,
+  revision: string,
+): Promise<{ receipt: UploadReceipt; sizeBytes: number } | null> {
+  const version = await findVersion(database, revision);
+  if (version?.created_by !== userId) return null;
+  const [entry = null] = await getFileEntries(database, userId, [version.entry_id]);
+  return { receipt: { revision, sha256: version.sha256, entry }, sizeBytes: version.size_bytes };
 }

@@ -8,6 +8,7 @@ import { MemoryLocker, Server, type ServerOptions } from '@tus/server';
 import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
 import { createErrorResponse } from '../http/errorResponse';
+import { parseRequestPart } from '../http/parseRequestPart';
 import { HashingFileStore } from './HashingFileStore';
 import { commitStagedFile, validateUpload } from './service';
 
@@ -101,14 +102,7 @@ function getUploadId(request: TusRequest, revision: string): string {
 }
 
 function parseMetadata(metadata: unknown): UploadMetadata {
-  const { data, error } = uploadMetadataSchema.safeParse(metadata ?? {});
-  if (data) return data;
-  const messages = error.issues.map((issue) =>
-    issue.code === 'custom'
-      ? issue.message
-      : `Upload-Metadata ${issue.path.join('.')}: ${issue.message}`,
-  );
-  throw new RequestError('invalid_request', messages.join('; '));
+  return parseRequestPart('Upload-Metadata', uploadMetadataSchema, metadata ?? {});
 }
 
 function convertTusError({

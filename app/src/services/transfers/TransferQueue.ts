@@ -7,6 +7,7 @@ import type { WriteQueue } from '../writes/WriteQueue';
 import { downloadFile, type Download } from './downloadFile';
 import { TransferScheduler, type TransferOrigin } from './TransferScheduler';
 import type { TransferEnvironment } from './transport';
+import { MAX_BATCHED_FILE_BYTES, UploadBatcher } from './UploadBatcher';
 import { Uploader, type Upload } from './Uploader';
 
 interface TransferQueueOptions extends TransferEnvironment {
@@ -32,16 +33,28 @@ export class TransferQueue {
   readonly progressStore: TransferScheduler['progressStore'];
   private readonly scheduler: TransferScheduler;
   private readonly uploader: Uploader;
+  private readonly batcher: UploadBatcher;
 
   constructor(private readonly options: TransferQueueOptions) {
     const { platform, connection, writeQueue, lifetime } = options;
     this.scheduler = new TransferScheduler(platform.clock, connection, lifetime);
     this.progressStore = this.scheduler.progressStore;
     this.uploader = new Uploader(options);
+    this.batcher = new UploadBatcher(options, this.scheduler);
     lifetime.addCleanup(writeQueue.store.subscribe(() => this.scheduler.startWaitingJobs()));
   }
 
-  async uploadFile(
+  async uploadFile(upload: Upload, options: TransferOptions): Promise<UploadReceipt> {
+    const { origin, signal } = options;
+    const isBatched =
+      upload.sizeBytes <= MAX_BATCHED_FILE_BYTES &&
+      !this.scheduler.hasFreeSlot(origin) &&
+      !this.options.writeQueue.isCreationPending(upload.metadata.parentId);
+    const receipt = isBatched ? await this.batcher.uploadFile(upload, origin, signal) : null;
+    return receipt ?? this.uploadSeparately(upload, options);
+  }
+
+  private async uploadSeparately(
     upload: Upload,
     { id, origin, signal }: TransferOptions,
   ): Promise<UploadReceipt> {

@@ -74,6 +74,11 @@ export class TransferScheduler {
     }
   }
 
+  hasFreeSlot(origin: TransferOrigin): boolean {
+    const maxJobCount = origin === 'user' ? MAX_RUNNING_JOBS : MAX_RUNNING_JOBS_FOR_BACKGROUND;
+    return this.connection.isOnline && this.runningOrigins.length < maxJobCount;
+  }
+
   startWaitingJobs(): void {
     for (let job = this.findNextJob(); job; job = this.findNextJob()) {
       this.waitingJobs.delete(job);
@@ -151,14 +156,10 @@ export class TransferScheduler {
   }
 
   private findNextJob(): WaitingJob | undefined {
-    const runningCount = this.runningOrigins.length;
-    if (!this.connection.isOnline || runningCount >= MAX_RUNNING_JOBS) return undefined;
-
     // An origin with no running job goes before the others, so that none of them starves.
     const idleOrigins = ORIGINS.filter((origin) => !this.runningOrigins.includes(origin));
-    const backgroundOrigins =
-      runningCount < MAX_RUNNING_JOBS_FOR_BACKGROUND ? [...idleOrigins, ...ORIGINS] : [];
-    for (const origin of new Set(['user', ...backgroundOrigins])) {
+    for (const origin of new Set<TransferOrigin>(['user', ...idleOrigins, ...ORIGINS])) {
+      if (!this.hasFreeSlot(origin)) continue;
       for (const job of this.waitingJobs) {
         if (job.origin === origin && job.canStart()) return job;
       }
