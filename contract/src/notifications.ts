@@ -31,4 +31,7 @@ export type NotificationPage = z.infer<typeof notificationPageSchema>;
 /** Without `notificationIds`, the request covers all of the caller's notifications. */
 export const markReadRequestSchema = z.object({ notificationIds: idListSchema.optional() });
 
-export const pushTokenRequestSchema = z.object({ pushToken: printableTextSchema.min(1).max(200) });
+/** A null `pushToken` unsubscribes the session. */
+export const pushTokenRequestSchema = z.object({
+  pushToken: printableTextSchema.min(1).max(200).nullable(),
+});

@@ -3,11 +3,30 @@ import type { Database } from '../database/connection';
 
 export const EVENT_CHANNEL = 'hayloft_events';
 
-export type ServerEvent =
-  /** At least one session of `userId` has ended, so its sockets must be checked again. */
-  { type: 'sessions_ended'; userId: string };
+/** Keeps an event's JSON under PostgreSQL's limit of 8,000 bytes. */
+const MAX_IDS_PER_EVENT = 200;
 
-/** Inside a transaction, the event is delivered on commit. Its JSON must stay under 8,000 bytes. */
+export type ServerEvent =
+  | { type: 'folders_changed' | 'notifications_added'; ids: string[] }
+  /** `ids` holds the affected users. */
+  | { type: 'shares_changed' | 'notifications_changed'; ids: string[] }
+  | { type: 'comments_changed'; fileId: string }
+  /** At least one session of `userId` has ended, so its sockets must be checked again. */
+  | { type: 'sessions_ended'; userId: string };
+
+/** Runs at most one statement. Inside a transaction, the event is delivered on commit. */
 export async function publishEvent(database: Database, event: ServerEvent): Promise<void> {
-  await sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(database);
+  const payloads = splitEvent(event).map((part) => JSON.stringify(part));
+  if (payloads.length === 0) return;
+  await sql`
+    select pg_notify(${EVENT_CHANNEL}, payload) from unnest(${payloads}::text[]) payload
+  `.execute(database);
+}
+
+function splitEvent(event: ServerEvent): ServerEvent[] {
+  if (!('ids' in event)) return [event];
+  return Array.from({ length: Math.ceil(event.ids.length / MAX_IDS_PER_EVENT) }, (_, index) => ({
+    type: event.type,
+    ids: event.ids.slice(index * MAX_IDS_PER_EVENT, (index + 1) * MAX_IDS_PER_EVENT),
+  }));
 }

@@ -1,3 +1,29 @@
+import { emptyResponseSchema } from '@hayloft/contract/entries';
+import { idParamsSchema } from '@hayloft/contract/ids';
+import { linkLookupSchema, linkSchema, linkSettingsSchema } from '@hayloft/contract/links';
 import type { RoutePlugin } from '../http/types';
+import { disableLink, getLink, saveLink } from './service';
 
-export const registerLinkRoutes: RoutePlugin = async () => {};
+export const registerLinkRoutes: RoutePlugin = async (server, context) => {
+  server.get(
+    '/files/:id/link',
+    { schema: { params: idParamsSchema, response: { 200: linkLookupSchema } } },
+    async ({ session, params }) => ({ link: await getLink(context, session.userId, params.id) }),
+  );
+
+  // `runWrite` would store a fast hash of the body, and so of the password.
+  server.put(
+    '/files/:id/link',
+    { schema: { params: idParamsSchema, body: linkSettingsSchema, response: { 200: linkSchema } } },
+    ({ session, params, body }) => saveLink(context, session.userId, params.id, body),
+  );
+
+  server.delete(
+    '/files/:id/link',
+    { schema: { params: idParamsSchema, response: { 200: emptyResponseSchema } } },
+    async ({ session, params }) => {
+      await disableLink(context.database, session.userId, params.id);
+      return {};
+    },
+  );
+};

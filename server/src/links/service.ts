@@ -1,0 +1,70 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { Link, LinkSettings } from '@hayloft/contract/links';
+import { hashPassword } from '../auth/passwords';
+import type { Config } from '../config';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import { requireRole } from '../entries/access';
+import { requireShareableEntries } from '../shares/service';
+import type { LinkRow } from '../shares/tables';
+import { deleteLink, findLink, upsertLink } from './repository';
+
+const TOKEN_BYTES = 18;
+
+export function getLinkUrl(config: Config, link: LinkRow): string {
+  return `${config.publicUrl}/s/${link.link_token}`;
+}
+
+export async function getLink(
+  { database, config }: ServerContext,
+  userId: string,
+  entryId: string,
+): Promise<Link | null> {
+  await requireRole(database, userId, entryId, 'owner');
+  const link = await findLink(database, 'entry_id', entryId);
+  return link ? serializeLink(config, link) : null;
+}
+
+/** Creates the entry's link, or changes its settings and keeps its URL. */
+export async function saveLink(
+  { database, config }: ServerContext,
+  userId: string,
+  entryId: string,
+  { expiresAt, password }: LinkSettings,
+): Promise<Link> {
+  const passwordHash = password && (await hashPassword(password));
+  const link = await database.transaction().execute(async (transaction) => {
+    await requireShareableEntries(transaction, userId, [entryId]);
+    return upsertLink(
+      transaction,
+      {
+        entry_id: entryId,
+        role: 'viewer',
+        created_by: userId,
+        link_token: randomBytes(TOKEN_BYTES).toString('base64url'),
+      },
+      {
+        // Signed URLs name the id, so those issued before the new password stop working.
+        id: password ? randomUUID() : undefined,
+        link_expires_at: expiresAt,
+        link_password_hash: passwordHash,
+      },
+    );
+  });
+  return serializeLink(config, link);
+}
+
+export function disableLink(database: Database, userId: string, entryId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await requireShareableEntries(transaction, userId, [entryId]);
+    await deleteLink(transaction, entryId);
+  });
+}
+
+function serializeLink(config: Config, link: LinkRow): Link {
+  return {
+    url: getLinkUrl(config, link),
+    expiresAt: link.link_expires_at,
+    hasPassword: link.link_password_hash !== null,
+  };
+}
