@@ -10,7 +10,7 @@ import { createNotFoundError, RequestError } from '../errors';
 import { publishEvent } from '../events/publish';
 import { listCommentRecipientIds } from '../notifications/repository';
 import { raiseNotifications } from '../notifications/service';
-import { listAudience } from '../shares/pathRepository';
+import { listAudience } from '../shares/audienceRepository';
 import {
   deleteCommentRow,
   findComment,

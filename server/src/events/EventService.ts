@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
 import { listNotificationsByIds } from '../notifications/repository';
 import { serializeNotification } from '../notifications/serialization';
-import { listAudience } from '../shares/pathRepository';
+import { listAudience } from '../shares/audienceRepository';
 import { ChannelListener } from './ChannelListener';
 import type { ServerEvent } from './publish';
 import { sendToConnections, SocketRegistry, type Connection } from './SocketRegistry';

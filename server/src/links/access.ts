@@ -1,9 +1,10 @@
 import type { PathSegment } from '@hayloft/contract/entries';
 import { hasLinkExpired } from '@hayloft/contract/links';
 import type { Database } from '../database/connection';
+import { listAccessible } from '../entries/access';
 import type { EntryRow } from '../entries/tables';
 import { createNotFoundError } from '../errors';
-import { listPathRows } from '../shares/pathRepository';
+import type { LinkRow } from '../shares/tables';
 import { findLink } from './repository';
 
 export interface LinkAccess {
@@ -12,9 +13,20 @@ export interface LinkAccess {
   path: PathSegment[];
 }
 
+/** A link is active only while its creator has an enabled account and owns the linked entry. */
+export async function findActiveLink(
+  database: Database,
+  entryId: string,
+): Promise<LinkRow | undefined> {
+  const link = await findLink(database, 'entry_id', entryId);
+  if (!link) return undefined;
+  const [access] = await listAccessible(database, link.created_by, [entryId]);
+  return access?.role === 'owner' ? link : undefined;
+}
+
 /**
- * Throws `not_found` unless the link is valid and `entryId` is its entry or a descendant, outside
- * the trash. A link gets a new id when its password changes, which ends earlier signed URLs.
+ * Throws `not_found` unless the link is active, has not expired, and covers `entryId`, which must
+ * be outside the trash. It does not check the link's password.
  */
 export async function requireLinkAccess(
   database: Database,
@@ -24,11 +36,13 @@ export async function requireLinkAccess(
   const link = await findLink(database, 'id', linkId);
   if (!link || hasLinkExpired(link.link_expires_at, Date.now())) throw createNotFoundError();
 
-  const rows = await listPathRows(database, entryId);
-  const linkedIndex = rows.findIndex((row) => row.id === link.entry_id);
-  const entry = rows.at(-1);
-  if (!entry || linkedIndex < 0 || rows.some((row) => row.trashed_at ?? row.purged_at)) {
-    throw createNotFoundError();
-  }
-  return { entry, path: rows.slice(linkedIndex).map(({ id, name }) => ({ id, name })) };
+  const accesses = await listAccessible(database, link.created_by, [link.entry_id, entryId]);
+  const linkedAccess = accesses.find(({ entry }) => entry.id === link.entry_id);
+  const access = accesses.find(({ entry }) => entry.id === entryId);
+  if (linkedAccess?.role !== 'owner' || !access) throw createNotFoundError();
+
+  const path = [...access.visibleAncestors, { id: entryId, name: access.entry.name }];
+  const linkedIndex = path.findIndex(({ id }) => id === link.entry_id);
+  if (linkedIndex < 0) throw createNotFoundError();
+  return { entry: access.entry, path: path.slice(linkedIndex) };
 }

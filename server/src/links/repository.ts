@@ -2,6 +2,7 @@ import type { Insertable, NotNull, Updateable } from 'kysely';
 import type { Database } from '../database/connection';
 import type { LinkRow, ShareTables } from '../shares/tables';
 
+/** Ignores the links of disabled accounts. */
 export function findLink(
   database: Database,
   column: 'id' | 'entry_id' | 'link_token',
@@ -9,10 +10,12 @@ export function findLink(
 ): Promise<LinkRow | undefined> {
   return database
     .selectFrom('shares')
-    .selectAll()
-    .where(column, '=', value)
+    .innerJoin('users', 'users.id', 'created_by')
+    .selectAll('shares')
+    .where(`shares.${column}`, '=', value)
+    .where('disabled_at', 'is', null)
     .where('invitee_id', 'is', null)
-    .$narrowType<{ link_token: NotNull }>()
+    .$narrowType<{ link_token: NotNull; created_by: NotNull }>()
     .executeTakeFirst();
 }
 
@@ -32,7 +35,7 @@ export function upsertLink(
         .doUpdateSet({ ...settings, role: link.role }),
     )
     .returningAll()
-    .$narrowType<{ link_token: NotNull }>()
+    .$narrowType<{ link_token: NotNull; created_by: NotNull }>()
     .executeTakeFirstOrThrow();
 }
 

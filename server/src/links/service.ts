@@ -7,7 +7,8 @@ import type { Database } from '../database/connection';
 import { requireRole } from '../entries/access';
 import { requireShareableEntries } from '../shares/service';
 import type { LinkRow } from '../shares/tables';
-import { deleteLink, findLink, upsertLink } from './repository';
+import { findActiveLink } from './access';
+import { deleteLink, upsertLink } from './repository';
 
 const TOKEN_BYTES = 18;
 
@@ -21,7 +22,7 @@ export async function getLink(
   entryId: string,
 ): Promise<Link | null> {
   await requireRole(database, userId, entryId, 'owner');
-  const link = await findLink(database, 'entry_id', entryId);
+  const link = await findActiveLink(database, entryId);
   return link ? serializeLink(config, link) : null;
 }
 
@@ -35,6 +36,8 @@ export async function saveLink(
   const passwordHash = password && (await hashPassword(password));
   const link = await database.transaction().execute(async (transaction) => {
     await requireShareableEntries(transaction, userId, [entryId]);
+    // The URL that a former owner knows must not become active again.
+    if (!(await findActiveLink(transaction, entryId))) await deleteLink(transaction, entryId);
     return upsertLink(
       transaction,
       {

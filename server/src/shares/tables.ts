@@ -27,4 +27,7 @@ export interface ShareTables {
 }
 
 export type ShareRow = Selectable<ShareTables['shares']> & { invitee_id: string };
-export type LinkRow = Selectable<ShareTables['shares']> & { link_token: string };
+export type LinkRow = Selectable<ShareTables['shares']> & {
+  link_token: string;
+  created_by: string;
+};
