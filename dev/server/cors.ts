@@ -11,6 +11,11 @@ export async function allowPreviewOrigin(
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: '*',
   });
+  // The preview's WebSocket carries its token as the subprotocol. A phone sends the header.
+  httpServer.addHook('onRequest', async ({ raw: { headers } }) => {
+    const token = headers['sec-websocket-protocol'];
+    if (token) headers.authorization = `Bearer ${token}`;
+  });
   // The preview embeds media and pages from another origin. A phone's web view does not.
   httpServer.addHook('onSend', async (_request, reply) => {
     reply.header('cross-origin-resource-policy', 'cross-origin');

@@ -1,6 +1,6 @@
 import type { PageQuery } from '@hayloft/contract/entries';
 import { z } from 'zod';
-import { decodeCursor, encodeCursor } from './cursors';
+import { decodeCursor, encodeCursor } from '../database/cursors';
 
 const cursorSchema = z.object({ sequence: z.int() });
 

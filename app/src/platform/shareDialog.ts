@@ -1,0 +1,3 @@
+export interface ShareDialog {
+  shareUrl(url: string): Promise<void>;
+}

@@ -1,0 +1,68 @@
+import type { Notification } from '@hayloft/contract/notifications';
+import pLimit from 'p-limit';
+import { fetchPushBacklog } from '@/api/notifications';
+import type { Unsubscribe } from '@/platform/device';
+import type { PushHandler, PushService } from '@/platform/push';
+import { logError } from '@/utils/errors';
+import type { SessionCore } from '../createSessionCore';
+import type { EventSocket } from './EventSocket';
+
+const TOKEN_KEY = 'push/token';
+const DELIVERED_IDS_KEY = 'push/deliveredIds';
+/** Far more than the server's backlog holds. */
+const MAX_DELIVERED_IDS = 500;
+
+/** Receives events from the socket, and from the server's backlog after a gap. Delivers each once. */
+export class SocketPushService implements PushService {
+  private readonly handlers = new Set<PushHandler>();
+  private readonly runExclusively = pLimit(1);
+
+  constructor(
+    private readonly session: SessionCore,
+    socket: EventSocket,
+  ) {
+    socket.subscribe((event) => {
+      if (event.type === 'ready') this.deliverBacklog().catch(logError);
+      if (event.type === 'notification_added')
+        this.deliverEvent(event.notification).catch(logError);
+    });
+    session.backgroundWork.addJob((signal) => this.deliverBacklog(signal));
+    // Waits for a running delivery, which would otherwise write to storage after a sign-out.
+    session.lifetime.addCleanup(() => this.runExclusively(() => this.handlers.clear()));
+  }
+
+  async register(): Promise<string> {
+    const { storage, platform } = this.session;
+    const pushToken = (await storage.getValue<string>(TOKEN_KEY)) ?? platform.createUuid();
+    await storage.setValue(TOKEN_KEY, pushToken);
+    return pushToken;
+  }
+
+  onEvent(handler: PushHandler): Unsubscribe {
+    this.handlers.add(handler);
+    return () => this.handlers.delete(handler);
+  }
+
+  unregister(): Promise<void> {
+    return this.session.storage.removeValues([TOKEN_KEY]);
+  }
+
+  private async deliverBacklog(signal?: AbortSignal): Promise<void> {
+    for (const event of await fetchPushBacklog(this.session.api, signal))
+      await this.deliverEvent(event);
+  }
+
+  private deliverEvent(event: Notification): Promise<void> {
+    const { storage, lifetime } = this.session;
+    return this.runExclusively(async () => {
+      if (lifetime.signal.aborted || !(await storage.getValue(TOKEN_KEY))) return;
+      const deliveredIds = (await storage.getValue<string[]>(DELIVERED_IDS_KEY)) ?? [];
+      if (deliveredIds.includes(event.id)) return;
+      for (const handleEvent of this.handlers) await handleEvent(event);
+      await storage.setValue(
+        DELIVERED_IDS_KEY,
+        [...deliveredIds, event.id].slice(-MAX_DELIVERED_IDS),
+      );
+    });
+  }
+}
