@@ -60,7 +60,7 @@ const MIME_PATTERNS: [FileKind, RegExp][] = [
   ['spreadsheet', /spreadsheet|ms-excel|^text\/csv$/],
   ['presentation', /presentation|ms-powerpoint/],
   ['document', /wordprocessing|msword|ms-word|opendocument\.text|hayloft\.document|\/rtf$/],
-  ['text', /^text\/|^application\/(json|xml|toml|sql|x-sh)$/],
+  ['text', /^text\/|^application\/(json|xml|toml|sql|x-sh|x-subrip|x-tex)$/],
   ['archive', /^application\/(zip|gzip|x-tar|x-7z-compressed|vnd\.rar|x-bzip2|x-xz)$/],
 ];
 
@@ -68,6 +68,37 @@ export function getFileKind(mimeType: string): FileKind {
   return MIME_PATTERNS.find(([, pattern]) => pattern.test(mimeType))?.[0] ?? 'other';
 }
 
+/** `page` is the universal viewer, a page that the server renders. */
+export const PREVIEW_TYPES = ['image', 'video', 'audio', 'page'] as const;
+export type PreviewType = (typeof PREVIEW_TYPES)[number];
+
+const DOCUMENT_KINDS: FileKind[] = ['pdf', 'document', 'spreadsheet', 'presentation'];
+const PHOTO_PATTERN = /^image\/(jpeg|a?png|webp|gif|avif|tiff|hei[cf])$/;
+/** Phones and browsers display these, but the server never decodes them. */
+const GRAPHIC_PATTERN = /^image\/(bmp|svg\+xml|vnd\.microsoft\.icon)$/;
+
+/** True for PDF files, documents, spreadsheets and slides. */
+export function isDocument(mimeType: string): boolean {
+  return DOCUMENT_KINDS.includes(getFileKind(mimeType));
+}
+
+/** True for the image formats that some clients cannot decode, and can get as JPEG. */
+export function hasJpegRendition(mimeType: string): boolean {
+  return /^image\/(tiff|hei[cf])$/.test(mimeType);
+}
+
+export function getPreviewType(mimeType: string): PreviewType | null {
+  const kind = getFileKind(mimeType);
+  if (kind === 'video' || kind === 'audio') return kind;
+  if (kind === 'text' || isDocument(mimeType)) return 'page';
+  return PHOTO_PATTERN.test(mimeType) || GRAPHIC_PATTERN.test(mimeType) ? 'image' : null;
+}
+
 export function hasThumbnail(mimeType: string): boolean {
-  return /^image\/(jpeg|png|webp|gif|tiff|avif)$/.test(mimeType);
+  return PHOTO_PATTERN.test(mimeType) || getFileKind(mimeType) === 'video' || isDocument(mimeType);
+}
+
+/** True when viewing the file offline can need a rendered file in addition to its content. */
+export function hasOfflinePreview(mimeType: string): boolean {
+  return getPreviewType(mimeType) === 'page' || hasJpegRendition(mimeType);
 }

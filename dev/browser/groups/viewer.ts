@@ -1,6 +1,7 @@
 import type { ViewerPlatform } from '@/platform/groups/viewer';
 import type { FakePlatform } from '../../fakes/createFakePlatform';
+import { createBrowserMedia } from '../browserMedia';
 
-export function createViewerBrowserAdapters(_platform: FakePlatform): Partial<ViewerPlatform> {
-  return {};
+export function createViewerBrowserAdapters(platform: FakePlatform): Partial<ViewerPlatform> {
+  return createBrowserMedia(platform.fileSystem);
 }

@@ -1,1 +1,7 @@
-export type ViewerPlatform = object;
+import type { AudioPlayback, MediaViews, VideoThumbnails } from '../media';
+
+export interface ViewerPlatform {
+  mediaViews: MediaViews;
+  audioPlayback: AudioPlayback;
+  videoThumbnails: VideoThumbnails;
+}

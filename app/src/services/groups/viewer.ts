@@ -1,7 +1,10 @@
 import type { BaseSession } from '../createSession';
+import { VideoThumbnailCache } from '../previews/VideoThumbnailCache';
 
-export type ViewerServices = object;
+export interface ViewerServices {
+  videoThumbnailCache: VideoThumbnailCache;
+}
 
-export async function startViewerServices(_session: BaseSession): Promise<ViewerServices> {
-  return {};
+export async function startViewerServices(session: BaseSession): Promise<ViewerServices> {
+  return { videoThumbnailCache: new VideoThumbnailCache(session) };
 }

@@ -1,0 +1,59 @@
+import { createVideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import type { AudioPlayback, PlaybackState } from '../media';
+
+const TIME_UPDATE_INTERVAL_SEC = 0.25;
+
+/** Android reports `idle` at the end of the audio. */
+const PLAYBACK_STATUSES: Record<VideoPlayerStatus, PlaybackState['status']> = {
+  idle: 'ready',
+  loading: 'loading',
+  readyToPlay: 'ready',
+  error: 'failed',
+};
+
+export const audioPlayback: AudioPlayback = {
+  createPlayer(uri, onStateChange) {
+    const player = createVideoPlayer(uri);
+    player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
+    player.preservesPitch = true;
+
+    function reportState(): void {
+      onStateChange({
+        status: PLAYBACK_STATUSES[player.status],
+        isPlaying: player.playing,
+        positionSec: player.currentTime,
+        durationSec: player.duration > 0 ? player.duration : 0,
+      });
+    }
+
+    const subscriptions = [
+      player.addListener('statusChange', reportState),
+      player.addListener('playingChange', reportState),
+      player.addListener('timeUpdate', reportState),
+      player.addListener('playToEnd', () => {
+        player.pause();
+        player.currentTime = 0;
+        reportState();
+      }),
+    ];
+
+    return {
+      play: () => player.play(),
+      pause: () => player.pause(),
+      seekTo(positionSec) {
+        player.currentTime = positionSec;
+      },
+      setRate(rate) {
+        const wasPlaying = player.playing;
+        player.playbackRate = rate;
+        // On iOS, setting the rate starts playback.
+        if (!wasPlaying) player.pause();
+      },
+      release() {
+        for (const subscription of subscriptions) subscription.remove();
+        player.pause();
+        player.release();
+      },
+    };
+  },
+};

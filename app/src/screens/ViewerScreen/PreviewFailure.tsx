@@ -1,0 +1,31 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import type { ErrorCode } from '@hayloft/contract/errors';
+import type { ReactElement } from 'react';
+import { LoadFailure } from '@/components/LoadFailure';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getUserMessage, hasErrorCode } from '@/utils/errors';
+import { NoPreview } from './NoPreview';
+
+/** The server has the file, but cannot render it. */
+const RENDER_ERROR_CODES: ErrorCode[] = ['unsupported_content', 'limit_exceeded', 'unavailable'];
+
+interface PreviewFailureProps {
+  entry: FileEntry;
+  /** Unset when a native view failed, because those report no usable cause. */
+  error?: unknown;
+  onRetry(): void;
+}
+
+export function PreviewFailure({ entry, error, onRetry }: PreviewFailureProps): ReactElement {
+  const isReachable = useIsOnline();
+  if (RENDER_ERROR_CODES.some((code) => hasErrorCode(error, code)))
+    return <NoPreview entry={entry} message={getUserMessage(error)} />;
+  if (error || !isReachable) return <LoadFailure error={error} onRetry={onRetry} />;
+  return (
+    <NoPreview
+      entry={entry}
+      message="This file didn't load. It may be in a format that this phone can't open."
+      onRetry={onRetry}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StackHeader } from '@/components/Header';
+import { LoadFailure } from '@/components/LoadFailure';
+import { Screen } from '@/components/Screen';
+import { LoadingIndicator } from '@/components/StatusMessage';
+import { useCloseOnRemoval } from '@/hooks/viewer/useCloseOnRemoval';
+import { useGalleryIndex } from '@/hooks/viewer/useGalleryIndex';
+import { isGalleryEntry } from '@/utils/gallery';
+import { FilePreview } from './FilePreview';
+import { Gallery } from './Gallery';
+import { ViewerHeader } from './ViewerHeader';
+
+/** The next page of a folder loads this many entries before the end. */
+const LOAD_MORE_DISTANCE = 5;
+
+interface ViewerProps {
+  /** One file of any type, or several photos and videos. Empty while they load. */
+  entries: FileEntry[];
+  initialId: string;
+  error: unknown;
+  onRetry(): void;
+  /** Set while the server has more entries. */
+  onLoadMore?(): void;
+  showsComments?: boolean;
+}
+
+export function Viewer({
+  entries,
+  initialId,
+  error,
+  onRetry,
+  onLoadMore,
+  showsComments,
+}: ViewerProps): ReactElement {
+  const [index, selectIndex] = useGalleryIndex(entries, initialId);
+  const entry = entries[index];
+  const isClosing = useCloseOnRemoval(entry !== undefined);
+
+  const loadMore = useEffectEvent(() => onLoadMore?.());
+  useEffect(() => {
+    if (entries.length - index <= LOAD_MORE_DISTANCE) loadMore();
+  }, [entries, index]);
+
+  if (!entry) {
+    return (
+      <Screen>
+        <StackHeader />
+        {!isClosing &&
+          (error ? <LoadFailure error={error} onRetry={onRetry} /> : <LoadingIndicator />)}
+      </Screen>
+    );
+  }
+  if (isGalleryEntry(entry)) {
+    return (
+      <Gallery
+        entries={entries}
+        currentEntry={entry}
+        index={index}
+        hasMore={onLoadMore !== undefined}
+        onIndexChange={selectIndex}
+      />
+    );
+  }
+  return (
+    <Screen>
+      <ViewerHeader entry={entry} showsComments={showsComments} />
+      <FilePreview entry={entry} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { DARK_THEME, MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/themes';
+
+/** The viewer is dark in both themes. */
+const { colors } = DARK_THEME;
+
+export const GALLERY_HEADER_HEIGHT = 56;
+export const GALLERY_FOOTER_HEIGHT = MIN_TOUCH_TARGET;
+
+const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
+
+export const styles = StyleSheet.create({
+  centeredContent: { ...CENTERED, flexGrow: 1 },
+  hidden: { display: 'none' },
+  actionButtons: {
+    ...CENTERED,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.lg,
+  },
+
+  gallery: { flex: 1, overflow: 'hidden', backgroundColor: 'black' },
+  galleryBar: { position: 'absolute', left: 0, right: 0, zIndex: 1, backgroundColor: colors.scrim },
+  galleryFooter: { ...CENTERED, bottom: 0, flexDirection: 'row', gap: SPACING.md },
+
+  audioPlayer: { flexGrow: 1, alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+  audioCoverArea: { ...CENTERED, flexGrow: 1 },
+  audioCover: {
+    ...CENTERED,
+    width: 192,
+    height: 192,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentContainer,
+  },
+  seekBar: { width: '100%', maxWidth: 480, paddingHorizontal: SPACING.sm },
+  slider: { height: MIN_TOUCH_TARGET },
+  playbackTimes: { flexDirection: 'row', justifyContent: 'space-between' },
+  audioControls: { ...CENTERED, flexDirection: 'row', gap: SPACING.xl },
+  playbackToggle: {
+    ...CENTERED,
+    width: 72,
+    height: 72,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accent,
+  },
+  skipButton: { ...CENTERED, minWidth: 56, minHeight: 56 },
+});
