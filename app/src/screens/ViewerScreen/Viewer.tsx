@@ -4,6 +4,7 @@ import { StackHeader } from '@/components/Header';
 import { LoadFailure } from '@/components/LoadFailure';
 import { Screen } from '@/components/Screen';
 import { LoadingIndicator } from '@/components/StatusMessage';
+import { useRecordOpening } from '@/hooks/recent/useRecordOpening';
 import { useCloseOnRemoval } from '@/hooks/viewer/useCloseOnRemoval';
 import { useGalleryIndex } from '@/hooks/viewer/useGalleryIndex';
 import { isGalleryEntry } from '@/utils/gallery';
@@ -36,6 +37,7 @@ export function Viewer({
   const [index, selectIndex] = useGalleryIndex(entries, initialId);
   const entry = entries[index];
   const isClosing = useCloseOnRemoval(entry !== undefined);
+  useRecordOpening(entry);
 
   const loadMore = useEffectEvent(() => onLoadMore?.());
   useEffect(() => {
