@@ -1,6 +1,14 @@
+import { conversionJob } from '../conversion/conversionJob';
 import { cleanupJob } from '../maintenance/cleanupJob';
 import { TRASH_JOBS } from '../trash/jobs';
 import { PREVIEW_JOBS } from '../previews/jobs';
+import { transcriptionJob } from '../transcription/transcriptionJob';
 import type { JobDefinition } from './types';
 
-export const JOB_DEFINITIONS: JobDefinition[] = [cleanupJob, ...PREVIEW_JOBS, ...TRASH_JOBS];
+export const JOB_DEFINITIONS: JobDefinition[] = [
+  cleanupJob,
+  conversionJob,
+  transcriptionJob,
+  ...PREVIEW_JOBS,
+  ...TRASH_JOBS,
+];

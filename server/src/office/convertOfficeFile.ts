@@ -1,20 +1,16 @@
 import { constants, copyFile, lstat, mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { getFileKind, getMimeType } from '@hayloft/contract/fileTypes';
-import { CONVERSION_TIMEOUT_SECONDS } from '@hayloft/contract/limits';
 import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
-import { requireProgram } from '../programs/prerequisites';
-import { ProgramError, runProgram, type Command } from '../programs/runProgram';
-import type { Sandbox } from '../programs/sandbox';
+import { ProgramError } from '../programs/runProgram';
 import { findImportFilter } from './importFilters';
 import {
   createDamagedFileError,
   diagnoseUnreadableFile,
-  requireSupportedSize,
+  requireOfficeSizeWithinLimit,
 } from './inputErrors';
-import { createProfile } from './profile';
+import { runLibreOffice } from './runLibreOffice';
 
 interface OfficeConversion {
   inputPath: string;
@@ -41,33 +37,25 @@ export async function convertOfficeFile<Result>(
   { inputPath, inputName, targetFilter }: OfficeConversion,
   consumeOutput: (output: OfficeOutput) => Promise<Result>,
 ): Promise<Result> {
-  requireProgram(context, 'soffice');
-  const sandbox = requireSandbox(context);
-  requireSupportedSize((await stat(inputPath)).size);
+  const { size: sizeBytes } = await stat(inputPath);
+  if (sizeBytes === 0) throw new RequestError('unsupported_content', 'This file is empty');
+  requireOfficeSizeWithinLimit(sizeBytes);
   const importFilter = await findImportFilter(inputPath, getFileKind(getMimeType(inputName)));
   if (!importFilter) throw createDamagedFileError();
 
   const jobDirectory = context.contentStore.createTemporaryPath();
   const inputCopyPath = path.join(jobDirectory, 'input');
-  const profileDirectory = path.join(jobDirectory, 'profile');
   const outputDirectory = path.join(jobDirectory, 'output');
-  const command: Command = [
-    'soffice',
-    `-env:UserInstallation=${pathToFileURL(profileDirectory).href}`,
-    ...['--headless', '--norestore', '--nolockcheck', `--infilter=${importFilter}`],
-    ...['--convert-to', targetFilter, '--outdir', outputDirectory, inputCopyPath],
-  ];
   try {
     await mkdir(outputDirectory, { recursive: true });
     await copyFile(inputPath, inputCopyPath, constants.COPYFILE_FICLONE);
-    await createProfile(profileDirectory);
-    const log = await runProgram(context, sandbox(command, jobDirectory), {
-      timeoutMs: CONVERSION_TIMEOUT_SECONDS * 1000,
-      environment: { HOME: jobDirectory, TMPDIR: jobDirectory },
-    });
+    const log = await runLibreOffice(context, jobDirectory, [
+      `--infilter=${importFilter}`,
+      ...['--convert-to', targetFilter, '--outdir', outputDirectory, inputCopyPath],
+    ]);
     const [firstPath, ...otherPaths] = await listRegularFiles(outputDirectory);
     if (!firstPath) throw await diagnoseUnreadableFile(context, inputPath);
-    return await consumeOutput({ outputPaths: [firstPath, ...otherPaths], log: log.toString() });
+    return await consumeOutput({ outputPaths: [firstPath, ...otherPaths], log });
   } catch (error) {
     if (!(error instanceof ProgramError)) throw error;
     context.logger.warn(error.message);
@@ -75,14 +63,6 @@ export async function convertOfficeFile<Result>(
   } finally {
     await rm(jobDirectory, { recursive: true, force: true, maxRetries: 3 });
   }
-}
-
-function requireSandbox({ sandbox }: ServerContext): Sandbox {
-  if (sandbox) return sandbox;
-  throw new RequestError(
-    'unavailable',
-    "Your server can't open office files safely without bubblewrap. Ask its administrator to set it up.",
-  );
 }
 
 /** Omits symbolic links, which the server would resolve outside the sandbox. */

@@ -13,7 +13,7 @@ interface ProgramOptions {
   timeoutMs: number;
   environment?: Record<string, string>;
   /** Receives the standard output line by line, while the program runs. */
-  onOutputLine?: (line: string) => void;
+  onOutputLine?: (line: string) => Promise<void>;
 }
 
 /** The program exited with a non-zero code or crashed. `message` includes its standard error. */
@@ -54,7 +54,14 @@ export async function runProgram(
     stripFinalNewline: false,
     reject: false,
   });
-  if (onOutputLine) createInterface(subprocess.stdout).on('line', onOutputLine);
+  if (onOutputLine) {
+    try {
+      for await (const line of createInterface(subprocess.stdout)) await onOutputLine(line);
+    } catch (error) {
+      subprocess.kill();
+      throw error;
+    }
+  }
   const result = await subprocess;
 
   signal.throwIfAborted();
