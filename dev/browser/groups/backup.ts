@@ -1,6 +1,9 @@
 import type { BackupPlatform } from '@/platform/groups/backup';
+import { logError } from '@/utils/errors';
 import type { FakePlatform } from '../../fakes/createFakePlatform';
+import { addSamplePhotos } from '../samplePhotos';
 
-export function createBackupBrowserAdapters(_platform: FakePlatform): Partial<BackupPlatform> {
+export function createBackupBrowserAdapters(platform: FakePlatform): Partial<BackupPlatform> {
+  addSamplePhotos(platform.photoLibrary).catch(logError);
   return {};
 }

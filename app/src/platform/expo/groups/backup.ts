@@ -1,5 +1,7 @@
 import type { BackupPlatform } from '../../groups/backup';
+import { photoLibrary } from '../photoLibrary';
+import { wakeLock } from '../wakeLock';
 
 export function createBackupAdapters(): BackupPlatform {
-  return {};
+  return { photoLibrary, wakeLock };
 }
