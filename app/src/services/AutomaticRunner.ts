@@ -61,13 +61,15 @@ export class AutomaticRunner {
   }
 
   private async runInBackground(expirationSignal: AbortSignal): Promise<void> {
-    if (expirationSignal.aborted) return;
     const handleExpiration = (): void => {
       if (this.session.platform.lifecycle.getState() !== 'active') this.cancelRun();
     };
     expirationSignal.addEventListener('abort', handleExpiration);
     try {
-      await this.runUntilIdle();
+      const run = this.runUntilIdle();
+      // The session's start can have begun a run before this job was called.
+      if (expirationSignal.aborted) handleExpiration();
+      await run;
     } finally {
       expirationSignal.removeEventListener('abort', handleExpiration);
     }

@@ -1,7 +1,12 @@
+import { PhotoBackup } from '../backup/PhotoBackup';
 import type { BaseSession } from '../createSession';
 
-export type BackupServices = object;
+export interface BackupServices {
+  photoBackup: PhotoBackup;
+}
 
-export async function startBackupServices(_session: BaseSession): Promise<BackupServices> {
-  return {};
+export async function startBackupServices(session: BaseSession): Promise<BackupServices> {
+  const photoBackup = new PhotoBackup(session);
+  await photoBackup.start();
+  return { photoBackup };
 }

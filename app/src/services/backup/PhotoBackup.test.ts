@@ -1,0 +1,182 @@
+import { randomBytes } from 'node:crypto';
+import { MIB } from '@hayloft/contract/limits';
+import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
+import { createTestBackup, type TestBackup } from '@hayloft/dev/testing/TestBackup';
+import { createTestUser } from '@hayloft/dev/testing/TestUser';
+import { waitUntil } from '@hayloft/dev/testing/waitUntil';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+const STORAGE_FULL = { status: 507, body: { code: 'storage_full', message: 'The server is full' } };
+
+const server = await setUpTestServer();
+let backup: TestBackup, library, user, phone;
+
+beforeEach(async () => {
+  backup = await createTestBackup(await createTestUser(server));
+  ({ library, user, phone } = backup);
+});
+
+function getState() {
+  return backup.service.stateStore.getState();
+}
+
+describe('selection', () => {
+  it('uploads into the destination itself with byYear off', async () => {
+    library.addAsset({ name: 'a.jpg' });
+
+    await backup.runBackup({ byYear: false });
+
+    expect(await backup.listPaths()).toEqual(['a.jpg']);
+  });
+
+  it('omits pending videos once includesVideos is off', async () => {
+    library.addAsset({ content: 'photo' });
+    library.addAsset({ content: 'video', isVideo: true });
+    await backup.runBackup({ isPaused: true });
+
+    await backup.runBackup({ isPaused: false, includesVideos: false });
+
+    expect(await backup.listContents()).toEqual(['photo']);
+  });
+
+  it('uploads each asset of the chosen albums once', async () => {
+    library.addAsset({ content: 'in both', albumTitles: ['Hiking', 'Family'] });
+    library.addAsset({ content: 'receipt', albumTitles: ['Receipts'] });
+
+    await backup.runBackup({ albumIds: ['Hiking', 'Family'] });
+
+    expect(await backup.listContents()).toEqual(['in both']);
+  });
+
+  it('reports a deleted album, and backs up the others', async () => {
+    library.addAsset({ albumTitles: ['Hiking'] });
+
+    await backup.runBackup({ albumIds: ['Deleted', 'Hiking'] });
+
+    expect(getState()).toMatchObject({ missingAlbumCount: 1, counts: { uploaded: 1 } });
+  });
+
+  it('misses no asset when a deletion shifts the pages of a scan', async () => {
+    const assets = backup.addAssets(2010);
+    const listAssets = library.listAssets.bind(library);
+    library.listAssets = (query) => {
+      if (query.offset > 0) for (const { id } of assets.slice(0, 5)) library.assets.delete(id);
+      return listAssets(query);
+    };
+
+    await backup.runBackup({ isPaused: true });
+
+    expect(backup.service.getPendingCount()).toBe(2005);
+  });
+});
+
+describe('saved work', () => {
+  it('exports no backed-up asset after a relaunch', async () => {
+    backup.addAssets(3);
+    await backup.runBackup();
+    await phone.relaunchApp();
+
+    await backup.runBackup();
+
+    expect(library.exportCount).toBe(3);
+  });
+
+  it('looks up the hashes of a batch in one request', async () => {
+    backup.addAssets(10);
+
+    await backup.runBackup();
+
+    expect(phone.proxy.requests.filter(({ path }) => path === '/hashes/lookup')).toHaveLength(1);
+  });
+
+  it('stores the content of two identical assets once', async () => {
+    library.addAsset({ content: 'same' });
+    library.addAsset({ content: 'same' });
+
+    await backup.runBackup();
+
+    expect(await backup.listContents()).toEqual(['same']);
+    expect(getState().counts.uploaded).toBe(2);
+  });
+
+  it('resumes a video from the offset that it reached before a relaunch', async () => {
+    library.addAsset({ isVideo: true, content: randomBytes(MIB + 1000) });
+    phone.proxy.setFaults(({ method, bodyBytes }) =>
+      bodyBytes > MIB ? { status: 413, body: 'Too large' } : method === 'PATCH' && 'hang',
+    );
+    backup.startBackup();
+    await waitUntil(() => phone.proxy.requests.some(({ method }) => method === 'PATCH'));
+    const earlierBytes = backup.countUploadedBytes();
+    phone.proxy.clearFaults();
+
+    await phone.relaunchApp();
+    await backup.service.runNow();
+
+    expect(await backup.listFiles()).toMatchObject([{ sizeBytes: MIB + 1000 }]);
+    expect(backup.countUploadedBytes() - earlierBytes).toBe(1000);
+  });
+});
+
+describe('failures', () => {
+  it('continues after an asset that cannot be exported', async () => {
+    library.isCloudReachable = false;
+    backup.addAssets(3)[1].isOnlyInCloud = true;
+
+    await backup.runBackup();
+
+    expect(getState().counts).toEqual({ uploaded: 2, failed: 1, pending: 0 });
+  });
+
+  it('stages a video alone when it does not fit beside other assets', async () => {
+    library.addAsset({ isVideo: true, content: randomBytes(80_000) });
+    library.addAsset({ content: randomBytes(30_000) });
+    phone.platform.fileSystem.capacityBytes = 100_000;
+
+    await backup.runBackup();
+
+    expect(getState().counts.uploaded).toBe(2);
+  });
+
+  it('records no success while an asset has failed', async () => {
+    library.addAsset();
+    phone.proxy.setFaults(({ path }) => path === '/uploads' && STORAGE_FULL);
+
+    await backup.runBackup();
+
+    expect(backup.service.getStatus()).toBe('incomplete');
+    expect(backup.service.configStore.getState().lastSuccessAtMs).toBeNull();
+  });
+
+  it('stops when every upload fails, and keeps the rest pending', async () => {
+    backup.addAssets(100);
+    phone.proxy.setFaults(({ path }) => path === '/uploads' && STORAGE_FULL);
+
+    await backup.runBackup();
+
+    expect(getState()).toMatchObject({
+      errorMessage: 'The server is full',
+      counts: { failed: 48, pending: 52 },
+    });
+  });
+
+  it('names a deleted destination as the cause', async () => {
+    library.addAsset();
+    await user.trashEntry(backup.destination.id);
+
+    await backup.runBackup();
+
+    expect(getState().errorMessage).toContain('The destination folder is gone');
+  });
+
+  it('waits for the queued creation of its destination', async () => {
+    library.addAsset();
+    phone.disconnectNetwork();
+    const folder = await phone.session.entryCommands.createFolder(backup.destination, 'Phone');
+    await backup.runBackup({ destFolderId: folder.id });
+
+    phone.reconnectNetwork();
+    await backup.waitForStatus('upToDate');
+
+    expect(await backup.listPaths()).toEqual(['Phone/2024/IMG_0001.JPG']);
+  });
+});
