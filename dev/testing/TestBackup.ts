@@ -38,7 +38,7 @@ export class TestBackup {
 
   /** Starts a run whose uploads get no reply, and resolves when the first one was sent. */
   async startStalledBackup(settings?: Partial<BackupSettings>): Promise<void> {
-    this.phone.proxy.setFaults(({ path }) => path === '/uploads' && 'hang');
+    this.phone.proxy.setFaults(({ path }) => path.startsWith('/uploads') && 'hang');
     this.startBackup(settings);
     await waitUntil(() => this.countUploadedBytes() > 0);
   }

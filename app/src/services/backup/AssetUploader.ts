@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createCancelledError, isSessionError } from '@/api/ApiError';
 import { listPendingAssets, markAssetFailed } from '@/database/backupAssetRepository';
 import type { PhotoAsset } from '@/platform/photoLibrary';
@@ -11,6 +12,8 @@ import { TimeEstimator } from './TimeEstimator';
 import { UploadBatch } from './UploadBatch';
 
 const BATCH_SIZE = 24;
+/** Enough to fill the transfer queue's slots, with the next uploads ready behind them. */
+const MAX_SUBMITTED_ASSETS = 8;
 /** Stops a run in which every upload fails, as on a full server. The other assets stay pending. */
 const MAX_CONSECUTIVE_FAILURES = 48;
 const STAGING_FAILURE_MESSAGE =
@@ -58,10 +61,11 @@ export class AssetUploader {
     await batch.findKnownContents(stagedAssets);
 
     const unfinishedAssets = new Set(stagedAssets.map(({ asset }) => asset));
+    const runLimited = pLimit(MAX_SUBMITTED_ASSETS);
     // Every upload must settle before the caller deletes the staged files.
     const results = await Promise.allSettled(
       stagedAssets.map(async (stagedAsset) => {
-        await this.uploadAsset(batch, stagedAsset);
+        await runLimited(() => this.uploadAsset(batch, stagedAsset));
         unfinishedAssets.delete(stagedAsset.asset);
         const [currentAsset] = unfinishedAssets;
         if (currentAsset) stateStore.setState({ currentAsset });
@@ -72,6 +76,7 @@ export class AssetUploader {
   }
 
   private async uploadAsset(batch: UploadBatch, stagedAsset: StagedAsset): Promise<void> {
+    if (this.signal.aborted) throw createCancelledError();
     try {
       await batch.uploadAsset(stagedAsset);
       this.consecutiveFailureCount = 0;

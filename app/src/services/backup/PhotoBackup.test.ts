@@ -139,7 +139,7 @@ describe('failures', () => {
 
   it('records no success while an asset has failed', async () => {
     library.addAsset();
-    phone.proxy.setFaults(({ path }) => path === '/uploads' && STORAGE_FULL);
+    phone.proxy.setFaults(({ path }) => path.startsWith('/uploads') && STORAGE_FULL);
 
     await backup.runBackup();
 
@@ -149,7 +149,7 @@ describe('failures', () => {
 
   it('stops when every upload fails, and keeps the rest pending', async () => {
     backup.addAssets(100);
-    phone.proxy.setFaults(({ path }) => path === '/uploads' && STORAGE_FULL);
+    phone.proxy.setFaults(({ path }) => path.startsWith('/uploads') && STORAGE_FULL);
 
     await backup.runBackup();
 
