@@ -1,13 +1,17 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { parseConfig } from '@hayloft/server/config';
+import type { ServerContext } from '@hayloft/server/context';
 import { exitWithError } from '@hayloft/server/errors';
+import { listPrerequisiteWarnings } from '@hayloft/server/programs/prerequisites';
 import { startServer } from '@hayloft/server/startServer';
 import { execa } from 'execa';
 import { DEV_PASSWORD, DEV_USERS } from '../seed/logins';
 import { seedDrive } from '../seed/seedDrive';
 import { allowPreviewOrigin } from './cors';
 import { createDatabase, dropDatabase, getDatabaseUrl } from './databases';
+import { runWithoutSandbox } from './runWithoutSandbox';
 
 const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
@@ -30,7 +34,16 @@ async function startMetro(project: string, port: string, isLoopback: boolean): P
   });
 }
 
-async function main(): Promise<void> {
+/** Without the model, the server still starts, and reports what is missing. */
+async function prepareSpeechModel(): Promise<void> {
+  await execa('npm', ['run', '--silent', 'speech-model'], {
+    cwd: REPOSITORY_DIRECTORY,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    reject: false,
+  });
+}
+
+async function startSeededServer(): Promise<ServerContext> {
   if (options.reset) await dropDatabase(options.database);
   const isNewDatabase = await createDatabase(options.database);
   const config = parseConfig({
@@ -39,17 +52,26 @@ async function main(): Promise<void> {
     DATABASE_URL: getDatabaseUrl(options.database),
     DATA_DIRECTORY: path.join(REPOSITORY_DIRECTORY, 'dev/.data', options.database),
   });
+  if (isNewDatabase) await rm(config.dataDirectory, { recursive: true, force: true });
 
   try {
     const { context } = await startServer(config, {
+      fallbackSandbox: runWithoutSandbox,
       extendHttpServer: (httpServer) => allowPreviewOrigin(httpServer, options['preview-port']),
     });
     if (isNewDatabase) await seedDrive(context);
+    return context;
   } catch (error) {
     // The next start would take a partly seeded database for a complete one.
     if (isNewDatabase) await dropDatabase(options.database);
     throw error;
   }
+}
+
+async function main(): Promise<void> {
+  await prepareSpeechModel();
+  const context = await startSeededServer();
+  const { config } = context;
 
   console.log(`
 Server address   ${config.publicUrl}
@@ -57,6 +79,9 @@ Browser preview  http://localhost:${options['preview-port']}
 Phone app        npm run ios, or npm run android
 Test logins      ${Object.keys(DEV_USERS).join(', ')} (password: ${DEV_PASSWORD})
 `);
+  for (const warning of listPrerequisiteWarnings(context)) console.warn(`Warning: ${warning}`);
+  if (context.sandbox === runWithoutSandbox)
+    console.warn('Warning: bubblewrap cannot run here, so LibreOffice runs without a sandbox');
 
   const bundlers = [startMetro('dev', options['preview-port'], true)];
   if (!options['preview-only'])

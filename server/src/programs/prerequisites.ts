@@ -1,6 +1,7 @@
 import which from 'which';
 import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
+import { findSpeechModel } from '../transcription/speechModel';
 
 const PREREQUISITES = [
   { name: 'LibreOffice', programs: ['soffice'], features: 'conversion and office previews' },
@@ -34,7 +35,11 @@ export function requireProgram({ missingPrograms }: ServerContext, program: stri
 }
 
 /** Returns one line for the administrator per prerequisite that is missing or unusable. */
-export function listPrerequisiteWarnings({ missingPrograms, sandbox }: ServerContext): string[] {
+export function listPrerequisiteWarnings({
+  config,
+  missingPrograms,
+  sandbox,
+}: ServerContext): string[] {
   const warnings = PREREQUISITES.flatMap(({ name, programs, features }) => {
     const program = programs.find((candidate) => missingPrograms.includes(candidate));
     return program ? `${name} is missing (${program} is not on PATH): no ${features}` : [];
@@ -42,6 +47,11 @@ export function listPrerequisiteWarnings({ missingPrograms, sandbox }: ServerCon
   if (!sandbox) {
     warnings.push(
       'bubblewrap is missing or cannot create namespaces: no conversion and office previews',
+    );
+  }
+  if (!findSpeechModel(config.speechModelDirectory)) {
+    warnings.push(
+      'The speech model is missing (run `npm run speech-model`, and check SPEECH_MODEL_DIRECTORY if it is set): no transcription',
     );
   }
   return warnings;

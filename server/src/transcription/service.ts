@@ -68,7 +68,7 @@ export async function getTranscriptionState(
 ): Promise<TranscriptionState> {
   const { revision, storageKey } = await getAudioContent(context.database, userId, fileId);
   const job = await findNewestTranscriptionJob(context.database, revision);
-  const model = await findSpeechModel(context.config.speechModelDirectory);
+  const model = findSpeechModel(context.config.speechModelDirectory);
   return {
     durationSec: job?.duration_seconds ?? (await probeDurationSeconds(context, storageKey)),
     language: model?.language ?? null,

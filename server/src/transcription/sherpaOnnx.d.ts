@@ -12,7 +12,6 @@ declare module 'sherpa-onnx-node' {
   interface Vad {
     acceptWaveform(samples: Float32Array): void;
     isDetected(): boolean;
-    flush(): void;
     clear(): void;
   }
 

@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { DEFAULT_MODEL_DIRECTORY } from '../paths';
 
@@ -11,11 +11,10 @@ interface SpeechModel {
 }
 
 /** Recognizes a Moonshine, Parakeet or Whisper export for sherpa-onnx by its file names. */
-export async function findSpeechModel(
-  directory = DEFAULT_MODEL_DIRECTORY,
-): Promise<SpeechModel | undefined> {
+export function findSpeechModel(directory = DEFAULT_MODEL_DIRECTORY): SpeechModel | undefined {
+  if (!existsSync(VOICE_DETECTOR_PATH) || !existsSync(directory)) return undefined;
   // Sorting puts "encoder.int8.onnx" before the slower "encoder.onnx".
-  const fileNames = (await readdir(directory).catch(() => [])).sort();
+  const fileNames = readdirSync(directory).sort();
   function findFile(pattern: RegExp): string | undefined {
     const fileName = fileNames.find((candidate) => pattern.test(candidate));
     return fileName && path.join(directory, fileName);
@@ -34,7 +33,7 @@ export async function findSpeechModel(
     };
   }
   if (joiner) {
-    const hasCyrillicTokens = /\p{Script=Cyrillic}/u.test(await readFile(tokens, 'utf8'));
+    const hasCyrillicTokens = /\p{Script=Cyrillic}/u.test(readFileSync(tokens, 'utf8'));
     return {
       language: hasCyrillicTokens ? 'Multilingual' : 'English',
       modelConfig: {

@@ -5,10 +5,10 @@ import { VOICE_DETECTOR_PATH } from './speechModel';
 const WINDOWS_PER_SECOND = SAMPLE_RATE / WINDOW_SAMPLE_COUNT;
 /** The detector reports the start and the end of speech about this much too late. */
 const DELAY_WINDOW_COUNT = countWindows(0.6);
-/** An utterance outlasts shorter gaps in detection, such as the one that follows `flush`. */
+/** An utterance outlasts shorter gaps in detection, which can hide quiet words. */
 const HOLD_WINDOW_COUNT = countWindows(0.6);
 /** Bounds the recognizer's time and memory for speech without a long pause. */
-const MAX_UTTERANCE_WINDOW_COUNT = countWindows(16);
+const MAX_UTTERANCE_WINDOW_COUNT = countWindows(20);
 const PAUSE_WINDOW_COUNT = countWindows(0.4);
 const SILENCE_MARKER_WINDOW_COUNT = countWindows(30);
 const DETECTOR_BUFFER_SECONDS = 60;
@@ -22,7 +22,7 @@ const DETECTOR_CONFIG = {
     threshold: 0.3,
     minSpeechDuration: 0.25,
     minSilenceDuration: 0.4,
-    maxSpeechDuration: DETECTOR_BUFFER_SECONDS,
+    maxSpeechDuration: DETECTOR_BUFFER_SECONDS / 2,
   },
 };
 
@@ -44,7 +44,6 @@ export async function* splitUtterances(
 
   function takeUtterance(windowCount: number): AudioSegment {
     // Discards the detector's own copy of the audio.
-    detector.flush();
     detector.clear();
     const startSeconds = (readWindowCount - windows.length) / WINDOWS_PER_SECOND;
     const samples = joinWindows(windows.splice(0, windowCount));

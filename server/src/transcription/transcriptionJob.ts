@@ -30,7 +30,7 @@ async function transcribeAudio(context: ServerContext, jobId: string): Promise<v
 
   const segments: RecognizedSegment[] = [];
   let processedSeconds = 0;
-  await runProgram(context, await getRecognitionCommand(context, job.storage_key), {
+  await runProgram(context, getRecognitionCommand(context, job.storage_key), {
     timeoutMs: BASE_TIMEOUT_MS + job.duration_seconds * TIMEOUT_MS_PER_AUDIO_SECOND,
     environment: { ORT_DISABLE_TELEMETRY: '1' },
     async onOutputLine(line) {
@@ -54,9 +54,9 @@ async function transcribeAudio(context: ServerContext, jobId: string): Promise<v
   await indexContentText(database, job.storage_key, text.split('\n'));
 }
 
-async function getRecognitionCommand(context: ServerContext, storageKey: string): Promise<Command> {
+function getRecognitionCommand(context: ServerContext, storageKey: string): Command {
   requireProgram(context, 'ffmpeg');
-  const model = await findSpeechModel(context.config.speechModelDirectory);
+  const model = findSpeechModel(context.config.speechModelDirectory);
   if (!model) {
     throw new RequestError(
       'unavailable',
