@@ -1,6 +1,76 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { FileEntry } from '@hayloft/contract/entries';
+import { hasRole } from '@hayloft/contract/roles';
 import type { ReactElement } from 'react';
+import { useComments } from '@/hooks/comments/useComments';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { VisibleComment } from '@/services/comments/visibleComments';
+import { getDisplayName } from '@/utils/formatting';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ErrorText } from '../ErrorText';
+import { LoadFailure } from '../LoadFailure';
+import { RetryBanner } from '../RetryBanner';
+import { Sheet } from '../Sheet';
+import { LoadingIndicator, StatusMessage } from '../StatusMessage';
+import { CommentCard } from './CommentCard';
+import { CommentField } from './CommentField';
 
-export function CommentsSheet(_props: { entry: FileEntry }): ReactElement | null {
-  return null;
+/** Open it with `useOpenOverlay`. */
+export function CommentsSheet({ entry }: { entry: FileEntry }): ReactElement {
+  const {
+    comments,
+    isLoaded,
+    hasMore,
+    error,
+    reloadComments,
+    loadNextPage,
+    addComment,
+    deleteComment,
+  } = useComments(entry);
+  const nextPage = useAsyncAction(loadNextPage);
+
+  function renderFooter(): ReactElement | null {
+    if (!isLoaded)
+      return error ? <LoadFailure error={error} onRetry={reloadComments} /> : <LoadingIndicator />;
+    if (hasMore) {
+      return (
+        <>
+          <ErrorText message={nextPage.errorMessage} />
+          <Button
+            variant="text"
+            label="Show earlier comments"
+            isBusy={nextPage.isPending}
+            onPress={nextPage.runAction}
+          />
+        </>
+      );
+    }
+    return comments.length === 0 ? (
+      <StatusMessage icon="chatbubbles-outline" title="No comments yet" />
+    ) : null;
+  }
+
+  return (
+    <Sheet title="Comments" subtitle={getDisplayName(entry)} isTall>
+      {hasRole(entry.permission, 'commenter') ? (
+        <CommentField fileId={entry.id} onSubmit={addComment} />
+      ) : (
+        <Banner
+          icon="eye-outline"
+          message="You can read comments. To add one, ask the owner to make you a commenter."
+        />
+      )}
+      {isLoaded && <RetryBanner error={error} onRetry={reloadComments} />}
+      <BottomSheetFlatList<VisibleComment>
+        data={comments}
+        keyExtractor={(comment) => comment.id}
+        renderItem={({ item }) => (
+          <CommentCard comment={item} onDelete={() => deleteComment(item)} />
+        )}
+        ListFooterComponent={renderFooter()}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Sheet>
+  );
 }

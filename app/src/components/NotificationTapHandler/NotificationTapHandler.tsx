@@ -1,5 +1,30 @@
-import type { ReactElement } from 'react';
+import { useEffect } from 'react';
+import { useOpenNotification } from '@/hooks/notifications/useOpenNotification';
+import { useResumeEffect } from '@/hooks/notifications/useResumeEffect';
+import { useOverlayStore } from '@/hooks/useOverlays';
+import { useSession } from '@/hooks/useSession';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
-export function NotificationTapHandler(): ReactElement | null {
+/**
+ * Registers for system notifications, and opens the file of a tapped one. A tap waits until this
+ * component is mounted, so it survives a cold start and the passcode lock.
+ */
+export function NotificationTapHandler(): null {
+  const { platform, pushRegistration } = useSession();
+  const overlayStore = useOverlayStore();
+  const openNotification = useStableCallback(useOpenNotification());
+  useResumeEffect(() => pushRegistration.updateRegistration());
+
+  useEffect(() => {
+    function handleTap(): void {
+      const target = platform.systemNotifications.takeTap();
+      if (!target) return;
+      overlayStore.setState({ overlays: [] });
+      void openNotification(target);
+    }
+    handleTap();
+    return platform.systemNotifications.onTap(handleTap);
+  }, [platform, overlayStore, openNotification]);
+
   return null;
 }

@@ -1,5 +1,23 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import { ShareSheet } from '@/components/ShareSheet';
+import { useOpenOverlay } from '../useOverlays';
 import type { GetEntryActions } from './EntryAction';
 
+function canShareEntry(entry: FileEntry): boolean {
+  return entry.permission === 'owner' && entry.parentId !== null;
+}
+
 export function useShareActions(): GetEntryActions {
-  return () => [];
+  const openOverlay = useOpenOverlay();
+  return (entries) => {
+    if (!entries.every(canShareEntry)) return [];
+    return [
+      {
+        label: 'Share',
+        icon: 'person-add-outline',
+        requiresConnection: true,
+        onPress: () => openOverlay(<ShareSheet entries={entries} />),
+      },
+    ];
+  };
 }

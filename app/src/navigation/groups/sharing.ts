@@ -1,4 +1,6 @@
-export type SharingParamList = Record<never, never>;
+import { NotificationsScreen } from '@/screens/NotificationsScreen';
+
+export type SharingParamList = { Notifications: undefined };
 
 /** Maps each route name of SharingParamList to its screen component. */
-export const SHARING_SCREENS = {};
+export const SHARING_SCREENS = { Notifications: NotificationsScreen };

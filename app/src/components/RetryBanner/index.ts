@@ -1,0 +1,1 @@
+export { RetryBanner } from './RetryBanner';

@@ -1,0 +1,39 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import type { Person } from '@hayloft/contract/shares';
+import { useState, type ReactElement } from 'react';
+import { getSingleEntry } from '@/hooks/entryActions/EntryAction';
+import { useAccessSummaries } from '@/hooks/shares/useAccessSummaries';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { formatCount, getDisplayName } from '@/utils/formatting';
+import { Banner } from '../Banner';
+import { Sheet } from '../Sheet';
+import { AccessList } from './AccessList';
+import { InviteForm } from './InviteForm';
+import { LinkCard } from './LinkCard';
+
+export function ShareSheet({ entries }: { entries: FileEntry[] }): ReactElement {
+  const isOnline = useIsOnline();
+  const access = useAccessSummaries(entries);
+  const [invitees, setInvitees] = useState<Person[]>([]);
+  const entry = getSingleEntry(entries);
+
+  return (
+    <Sheet
+      title="Share"
+      subtitle={entry ? getDisplayName(entry) : formatCount(entries.length, 'item')}
+      hasUnsavedInput={invitees.length > 0}
+    >
+      {!isOnline && (
+        <Banner icon="cloud-offline-outline" message="Sharing is unavailable offline." />
+      )}
+      <InviteForm
+        entries={entries}
+        invitees={invitees}
+        onChangeInvitees={setInvitees}
+        onShared={access.reloadData}
+      />
+      <AccessList access={access} entryCount={entries.length} />
+      {entry && <LinkCard entry={entry} />}
+    </Sheet>
+  );
+}
