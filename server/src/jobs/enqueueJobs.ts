@@ -4,10 +4,6 @@ import type { JobDefinition } from './types';
 
 export const MAX_JOB_ATTEMPTS = 5;
 
-export function getQueueName(job: JobDefinition): string {
-  return job.queue ?? 'maintenance';
-}
-
 /** Adds one job per payload, in one statement. In a transaction, the jobs commit with it. */
 export async function enqueueJobs<Payload extends object>(
   database: Database,
@@ -18,7 +14,6 @@ export async function enqueueJobs<Payload extends object>(
   const specs = payloads.map((payload) => ({
     identifier: job.name,
     payload,
-    queue_name: getQueueName(job),
     priority: job.priority,
     max_attempts: MAX_JOB_ATTEMPTS,
   }));

@@ -2,13 +2,12 @@ import { constants, copyFile, lstat, mkdir, readdir, rm, stat } from 'node:fs/pr
 import path from 'node:path';
 import { getFileKind, getMimeType } from '@hayloft/contract/fileTypes';
 import type { ServerContext } from '../context';
-import { RequestError } from '../errors';
 import { ProgramError } from '../programs/runProgram';
 import { findImportFilter } from './importFilters';
 import {
   createDamagedFileError,
   diagnoseUnreadableFile,
-  requireOfficeSizeWithinLimit,
+  requireSupportedSize,
 } from './inputErrors';
 import { runLibreOffice } from './runLibreOffice';
 
@@ -37,9 +36,7 @@ export async function convertOfficeFile<Result>(
   { inputPath, inputName, targetFilter }: OfficeConversion,
   consumeOutput: (output: OfficeOutput) => Promise<Result>,
 ): Promise<Result> {
-  const { size: sizeBytes } = await stat(inputPath);
-  if (sizeBytes === 0) throw new RequestError('unsupported_content', 'This file is empty');
-  requireOfficeSizeWithinLimit(sizeBytes);
+  requireSupportedSize((await stat(inputPath)).size);
   const importFilter = await findImportFilter(inputPath, getFileKind(getMimeType(inputName)));
   if (!importFilter) throw createDamagedFileError();
 

@@ -6,6 +6,11 @@ import { runProgram } from '../programs/runProgram';
 
 const DETECTION_TIMEOUT_MS = 60_000;
 
+export function requireSupportedSize(sizeBytes: number): void {
+  if (sizeBytes === 0) throw createEmptyFileError();
+  requireOfficeSizeWithinLimit(sizeBytes);
+}
+
 export function requireOfficeSizeWithinLimit(sizeBytes: number): void {
   if (sizeBytes > MAX_OFFICE_INPUT_BYTES) {
     throw new RequestError(
@@ -13,6 +18,10 @@ export function requireOfficeSizeWithinLimit(sizeBytes: number): void {
       `This file is larger than ${MAX_OFFICE_INPUT_BYTES / MIB} MiB, the limit for office files`,
     );
   }
+}
+
+export function createEmptyFileError(): RequestError {
+  return new RequestError('unsupported_content', 'This file is empty');
 }
 
 export function createDamagedFileError(): RequestError {
