@@ -17,5 +17,8 @@ export const revisionLookupRequestSchema = z.object({ revisions: idListSchema })
 /** `statuses` is in the order of the request's `revisions`. */
 export const revisionLookupResponseSchema = z.object({ statuses: z.array(revisionStatusSchema) });
 
-export const getOrCreateFolderRequestSchema = z.object({ parentId: idSchema, name: nameSchema });
-export type GetOrCreateFolderRequest = z.infer<typeof getOrCreateFolderRequestSchema>;
+export const entryLocationSchema = z.object({ parentId: idSchema, name: nameSchema });
+export type EntryLocation = z.infer<typeof entryLocationSchema>;
+
+/** `version` is the `revision` of a file, or the `treeVersion` of a folder. */
+export const conditionalTrashRequestSchema = z.object({ version: idSchema });

@@ -1,8 +1,8 @@
-import { fileEntrySchema, type FileEntry } from '@hayloft/contract/entries';
+import { emptyResponseSchema, fileEntrySchema, type FileEntry } from '@hayloft/contract/entries';
 import { MAX_IDS_PER_REQUEST } from '@hayloft/contract/limits';
 import {
   revisionLookupResponseSchema,
-  type GetOrCreateFolderRequest,
+  type EntryLocation,
   type RevisionStatus,
 } from '@hayloft/contract/sync';
 import { splitIntoChunks } from '@/utils/arrays';
@@ -28,9 +28,27 @@ export async function fetchRevisionStatuses(
 }
 
 /** Safe to repeat. Matches the name ignoring case, and throws `name_taken` if a file has it. */
-export function getOrCreateFolder(
-  api: ApiClient,
-  body: GetOrCreateFolderRequest,
-): Promise<FileEntry> {
+export function getOrCreateFolder(api: ApiClient, body: EntryLocation): Promise<FileEntry> {
   return api.request(fileEntrySchema, { method: 'POST', path: '/folders/get-or-create', body });
+}
+
+export function relocateEntry(
+  api: ApiClient,
+  entryId: string,
+  body: EntryLocation,
+): Promise<FileEntry> {
+  return api.request(fileEntrySchema, { method: 'POST', path: `/files/${entryId}/relocate`, body });
+}
+
+/** Throws `revision_conflict` unless `version` is the entry's `revision` or `treeVersion`. */
+export async function trashUnchangedEntry(
+  api: ApiClient,
+  entryId: string,
+  version: string,
+): Promise<void> {
+  await api.request(emptyResponseSchema, {
+    method: 'POST',
+    path: `/files/${entryId}/trash-if-unchanged`,
+    body: { version },
+  });
 }

@@ -1,5 +1,6 @@
+import { FakeDirectoryAccess } from '../FakeDirectoryAccess';
 import type { BaseFakes } from './BaseFakes';
 
-export function createSyncFakes(_base: BaseFakes) {
-  return {};
+export function createSyncFakes({ fileSystem, clock }: BaseFakes) {
+  return { directoryAccess: new FakeDirectoryAccess(fileSystem, clock) };
 }

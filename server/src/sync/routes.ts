@@ -1,13 +1,15 @@
-import { fileEntrySchema } from '@hayloft/contract/entries';
+import { emptyResponseSchema, fileEntrySchema } from '@hayloft/contract/entries';
+import { idParamsSchema } from '@hayloft/contract/ids';
 import {
-  getOrCreateFolderRequestSchema,
+  conditionalTrashRequestSchema,
+  entryLocationSchema,
   revisionLookupRequestSchema,
   revisionLookupResponseSchema,
 } from '@hayloft/contract/sync';
 import { runWrite } from '../http/runWrite';
 import type { RoutePlugin } from '../http/types';
-import { getOrCreateFolder } from './folderService';
 import { getRevisionStatuses } from './revisionService';
+import { getOrCreateFolder, relocateEntry, trashUnchangedEntry } from './writeService';
 
 export const registerSyncRoutes: RoutePlugin = async (server, { database }) => {
   server.post(
@@ -25,10 +27,41 @@ export const registerSyncRoutes: RoutePlugin = async (server, { database }) => {
 
   server.post(
     '/folders/get-or-create',
-    { schema: { body: getOrCreateFolderRequestSchema, response: { 200: fileEntrySchema } } },
+    { schema: { body: entryLocationSchema, response: { 200: fileEntrySchema } } },
     (request) =>
       runWrite(database, request, (transaction, userId) =>
         getOrCreateFolder(transaction, userId, request.body),
       ),
+  );
+
+  server.post(
+    '/files/:id/relocate',
+    {
+      schema: {
+        params: idParamsSchema,
+        body: entryLocationSchema,
+        response: { 200: fileEntrySchema },
+      },
+    },
+    (request) =>
+      runWrite(database, request, (transaction, userId) =>
+        relocateEntry(transaction, userId, request.params.id, request.body),
+      ),
+  );
+
+  server.post(
+    '/files/:id/trash-if-unchanged',
+    {
+      schema: {
+        params: idParamsSchema,
+        body: conditionalTrashRequestSchema,
+        response: { 200: emptyResponseSchema },
+      },
+    },
+    (request) =>
+      runWrite(database, request, async (transaction, userId) => {
+        await trashUnchangedEntry(transaction, userId, request.params.id, request.body.version);
+        return {};
+      }),
   );
 };

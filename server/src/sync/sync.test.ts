@@ -66,3 +66,53 @@ describe('POST /folders/get-or-create', () => {
     expect((await getOrCreateFolder(otherUser, 'Trips')).status).toBe(404);
   });
 });
+
+describe('POST /files/:id/relocate', () => {
+  it('succeeds when both intermediate names are taken', async () => {
+    const archive = await owner.createFolder('Archive', folder.id);
+    await owner.createFile('notes.txt', { parentId: archive.id });
+    await owner.createFile('old.txt', { parentId: folder.id });
+    const location = { parentId: archive.id, name: 'old.txt' };
+
+    await owner.http.post(`/files/${file.id}/relocate`, location);
+
+    expect(await owner.getEntry(file.id)).toMatchObject(location);
+  });
+
+  it('changes nothing when the destination belongs to another user', async () => {
+    const location = { parentId: otherUser.rootFolderId, name: 'old.txt' };
+
+    const { status } = await owner.http.post(`/files/${file.id}/relocate`, location);
+
+    expect(status).toBe(404);
+    expect(await owner.getEntry(file.id)).toEqual(file);
+  });
+});
+
+describe('POST /files/:id/trash-if-unchanged', () => {
+  function trashIfUnchanged(user, { id, revision, treeVersion }) {
+    return user.http.post(`/files/${id}/trash-if-unchanged`, { version: revision ?? treeVersion });
+  }
+
+  it('trashes an unchanged file', async () => {
+    await trashIfUnchanged(owner, file);
+
+    expect(await owner.listNames(folder.id)).toEqual([]);
+  });
+
+  it('refuses a file that has a newer revision', async () => {
+    await owner.replaceContent(file, 'edited');
+
+    expect((await trashIfUnchanged(owner, file)).data.code).toBe('revision_conflict');
+  });
+
+  it('refuses a folder that has gained a file', async () => {
+    expect((await trashIfUnchanged(owner, folder)).data.code).toBe('revision_conflict');
+  });
+
+  it('refuses a viewer', async () => {
+    await owner.grantRole(folder.id, otherUser, 'viewer');
+
+    expect((await trashIfUnchanged(otherUser, file)).status).toBe(403);
+  });
+});

@@ -1,10 +1,25 @@
 import { requireNativeModule } from 'expo';
+import type { DirectoryEntry } from '../directories';
 
-/** The local Expo module in `modules/hayloft-files`. */
+/** The local Expo module in `modules/hayloft-files`. `PickedDirectory` describes its operations. */
 interface HayloftFilesModule {
   computeSha256(uri: string): Promise<string>;
   /** iOS only. */
   excludeFromBackup(uri: string): Promise<void>;
+  /** Returns null for a directory of a provider that does not offer the operations below. */
+  createBookmark(pickedUri: string): Promise<string | null>;
+  openBookmark(
+    bookmark: string,
+  ): Promise<{ rootUri: string; bookmark: string; location: string; name: string }>;
+  releaseBookmark(bookmark: string): Promise<void>;
+  listDirectory(rootUri: string): Promise<DirectoryEntry[]>;
+  getEntry(rootUri: string, path: string): Promise<DirectoryEntry | null>;
+  getFileUri(rootUri: string, path: string): Promise<string>;
+  importFile(rootUri: string, sourceUri: string, path: string): Promise<void>;
+  createDirectory(rootUri: string, path: string): Promise<void>;
+  renameEntry(rootUri: string, path: string, name: string): Promise<void>;
+  moveEntry(rootUri: string, path: string, parentPath: string): Promise<void>;
+  deleteEntry(rootUri: string, path: string): Promise<void>;
 }
 
 export const hayloftFiles = requireNativeModule<HayloftFilesModule>('HayloftFiles');

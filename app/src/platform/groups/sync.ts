@@ -1,1 +1,5 @@
-export type SyncPlatform = object;
+import type { DirectoryAccess } from '../directories';
+
+export interface SyncPlatform {
+  directoryAccess: DirectoryAccess;
+}

@@ -1,7 +1,12 @@
 import type { BaseSession } from '../createSession';
+import { FolderSync } from '../sync/FolderSync';
 
-export type SyncServices = object;
+export interface SyncServices {
+  folderSync: FolderSync;
+}
 
-export async function startSyncServices(_session: BaseSession): Promise<SyncServices> {
-  return {};
+export async function startSyncServices(session: BaseSession): Promise<SyncServices> {
+  const folderSync = new FolderSync(session);
+  await folderSync.start();
+  return { folderSync };
 }

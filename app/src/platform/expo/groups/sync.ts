@@ -1,5 +1,6 @@
 import type { SyncPlatform } from '../../groups/sync';
+import { directoryAccess } from '../directoryAccess';
 
 export function createSyncAdapters(): SyncPlatform {
-  return {};
+  return { directoryAccess };
 }

@@ -1,0 +1,353 @@
+import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
+import { createSyncedPair, isTransferRequest } from '@hayloft/dev/testing/TestSyncTask';
+import { createTestUser } from '@hayloft/dev/testing/TestUser';
+import { waitUntil } from '@hayloft/dev/testing/waitUntil';
+import { describe, expect, it } from 'vitest';
+
+const HOUR_MS = 3_600_000;
+const NOTES = { 'notes.txt': 'original' };
+
+const server = await setUpTestServer();
+const user = await createTestUser(server);
+
+describe('lost access', () => {
+  it('stops with an error when the directory lists as empty without permission', async () => {
+    const { phone, local, remote } = await createSyncedPair(user, { localFiles: NOTES });
+    phone.platform.directoryAccess.hasStoragePermission = false;
+
+    await local.runSync();
+
+    expect(local.state.status).toBe('error');
+    expect(await remote.readFiles()).toEqual(NOTES);
+  });
+
+  it('deletes nothing when an empty directory is chosen in place of a lost one', async () => {
+    const { phone, local, remote } = await createSyncedPair(user, { localFiles: NOTES });
+    const { directoryAccess } = phone.platform;
+
+    await phone.session.folderSync.replaceDirectory(
+      local.id,
+      await directoryAccess.grantDirectory('Other'),
+    );
+    await local.runSync();
+
+    expect(await remote.readFiles()).toEqual(NOTES);
+    expect(directoryAccess.storage.readText('Other/notes.txt')).toBe('original');
+  });
+
+  it('keeps the local files when the remote folder answers 404', async () => {
+    const { local, remote } = await createSyncedPair(user, { localFiles: NOTES });
+    await user.trashEntry(remote.folder.id);
+
+    await local.runSync();
+
+    expect(local.state.errorMessage).toMatch('The folder on your server was deleted');
+    expect(local.readFiles()).toEqual(NOTES);
+  });
+});
+
+describe.each(['local', 'remote'])('when 16 of 20 %s files disappear', (side) => {
+  const paths = Array.from(
+    { length: 20 },
+    (_, index) => `${index < 16 ? 'old' : 'new'}/${index}.txt`,
+  );
+  const files = Object.fromEntries(paths.map((path) => [path, path]));
+
+  async function createPausedPair() {
+    const pair = await createSyncedPair(user, { localFiles: files });
+    await pair[side].deleteEntry('old');
+    await pair.local.runSync();
+    return { ...pair, otherSide: side === 'local' ? pair.remote : pair.local };
+  }
+
+  it('pauses and deletes nothing', async () => {
+    const { local, otherSide } = await createPausedPair();
+
+    expect(local.state).toMatchObject({ status: 'paused', deletionRequest: { totalCount: 20 } });
+    expect(await otherSide.listPaths()).toEqual(expect.arrayContaining(paths));
+  });
+
+  it('deletes them on the other side after Delete', async () => {
+    const { phone, local, otherSide } = await createPausedPair();
+
+    await phone.session.folderSync.answerDeletionRequest(local.id, 'delete');
+    await local.runSync();
+
+    expect(await otherSide.listPaths()).toEqual(['new', ...paths.slice(16)]);
+  });
+
+  it('copies them back after Restore', async () => {
+    const pair = await createPausedPair();
+
+    await pair.phone.session.folderSync.answerDeletionRequest(pair.local.id, 'restore');
+    await pair.local.runSync();
+
+    expect(await pair[side].readFiles()).toEqual(files);
+  });
+
+  it('asks again when more files are gone than the user approved', async () => {
+    const pair = await createPausedPair();
+    await pair[side].deleteEntry('new');
+
+    await pair.phone.session.folderSync.answerDeletionRequest(pair.local.id, 'delete');
+    await pair.local.runSync();
+
+    expect(pair.local.state.status).toBe('paused');
+  });
+});
+
+describe('a server that is restored from an older backup', () => {
+  /** Returns a function that takes the files of `folderId` back to their present state. */
+  async function backUpFolder(folderId) {
+    const { pool } = server.context;
+    const { rows } = await pool.query('select * from entries where $1 in (id, parent_id)', [
+      folderId,
+    ]);
+    return async () => {
+      // Newer entries leave the folder, and the record of every newer revision is lost.
+      await pool.query(
+        `delete from versions where revision <> all($2)
+         and entry_id in (select id from entries where parent_id = $1)`,
+        [folderId, rows.flatMap((row) => row.revision ?? [])],
+      );
+      await pool.query('update entries set parent_id = null where parent_id = $1', [folderId]);
+      for (const row of rows) {
+        await pool.query(
+          `update entries set (parent_id, revision, storage_key, sha256, size_bytes, tree_version)
+           = ($2, $3, $4, $5, $6, $7) where id = $1`,
+          [
+            row.id,
+            row.parent_id,
+            row.revision,
+            row.storage_key,
+            row.sha256,
+            row.size_bytes,
+            row.tree_version,
+          ],
+        );
+      }
+    };
+  }
+
+  async function syncAfterRestore(direction, newerFiles) {
+    const pair = await createSyncedPair(user, { localFiles: NOTES, remoteFiles: NOTES, direction });
+    const restoreFolder = await backUpFolder(pair.remote.folder.id);
+    await (direction === 'download' ? pair.remote : pair.local).writeFiles(newerFiles);
+    await pair.local.runSync();
+    await restoreFolder();
+    await pair.local.runSync();
+    return pair;
+  }
+
+  it.each(['two_way', 'download'])('deletes no local file in a %s task', async (direction) => {
+    const { local } = await syncAfterRestore(direction, { 'new.txt': 'newer' });
+
+    expect(local.readFiles()).toEqual({ ...NOTES, 'new.txt': 'newer' });
+  });
+
+  it.each(['two_way', 'download'])('overwrites no local file in a %s task', async (direction) => {
+    const { local } = await syncAfterRestore(direction, { 'notes.txt': 'newer' });
+
+    expect(Object.values(local.readFiles()).sort()).toEqual(['newer', 'original']);
+  });
+
+  it.each(['two_way', 'upload'])('gets the lost file again from a %s task', async (direction) => {
+    const { remote } = await syncAfterRestore(direction, { 'new.txt': 'newer' });
+
+    expect(await remote.readFiles()).toEqual({ ...NOTES, 'new.txt': 'newer' });
+  });
+});
+
+describe('change detection', () => {
+  it('downloads all files of a folder that is moved into the remote folder', async () => {
+    const trip = await user.createFolder('Trip');
+    const day = await user.createFolder('Day 1', trip.id);
+    await user.createFile('route.txt', { parentId: day.id, content: 'north' });
+    const { local, remote } = await createSyncedPair(user);
+
+    await user.http.post('/files/move', { fileIds: [trip.id], destinationId: remote.folder.id });
+    await local.runSync();
+
+    expect(local.readFiles()).toEqual({ 'Trip/Day 1/route.txt': 'north' });
+  });
+
+  it('treats equal bytes with no previous state as in sync', async () => {
+    const { phone, local, remote } = await createSyncedPair(user);
+    local.writeFiles(NOTES);
+    await remote.writeFiles(NOTES);
+
+    await local.runSync();
+
+    expect(phone.proxy.requests.filter(isTransferRequest)).toEqual([]);
+    expect(local.state).toMatchObject({ status: 'idle', pendingCount: 0, conflictCount: 0 });
+  });
+
+  it('rehashes and transfers nothing when modification times shift by 4 hours', async () => {
+    const { phone, local } = await createSyncedPair(user, { localFiles: NOTES });
+    const { directoryAccess } = phone.platform;
+    const { modifiedAtMs } = directoryAccess.storage.findEntry('Notes/notes.txt');
+    directoryAccess.storage.writeFile('Notes/notes.txt', 'original', modifiedAtMs + 4 * HOUR_MS);
+    const readPaths = [];
+    directoryAccess.beforeOperation = (name, path) => name === 'getFileUri' && readPaths.push(path);
+
+    await local.runSync();
+
+    expect(readPaths).toEqual(['notes.txt']);
+    expect(phone.proxy.requests.filter(isTransferRequest)).toEqual([]);
+  });
+
+  it('uploads a file that grows during its upload once it is stable', async () => {
+    const { phone, local, remote } = await createSyncedPair(user);
+    const { directoryAccess, clock } = phone.platform;
+    local.writeFiles({ 'video.bin': 'start' });
+    const unsubscribe = phone.session.transferQueue.progressStore.subscribe(() => {
+      unsubscribe();
+      directoryAccess.storage.writeFile('Notes/video.bin', 'start and end');
+    });
+    await local.runSync();
+    expect(await remote.readFiles()).toEqual({});
+
+    clock.advanceTime(5000);
+    await waitUntil(() => local.state.syncedTreeVersion);
+
+    expect(await remote.readFiles()).toEqual({ 'video.bin': 'start and end' });
+  });
+
+  it('ignores temporary files', async () => {
+    const { local, remote } = await createSyncedPair(user, {
+      localFiles: { '.pending-1.mp4': 'partial', ...NOTES },
+    });
+
+    expect(await remote.readFiles()).toEqual(NOTES);
+    expect(local.state).toMatchObject({ pendingCount: 0, skippedCount: 0 });
+  });
+});
+
+describe('concurrent changes', () => {
+  it.each([-24, 24])('keeps both edits when the clock is %d hours off', async (offsetHours) => {
+    const { phone, local, remote } = await createSyncedPair(user, { localFiles: NOTES });
+    const phoneTimeMs = Date.now() + offsetHours * HOUR_MS;
+    phone.platform.clock.setTime(phoneTimeMs);
+    phone.platform.directoryAccess.storage.writeFile(
+      'Notes/notes.txt',
+      'phone',
+      phoneTimeMs - 5000,
+    );
+    await remote.writeFiles({ 'notes.txt': 'server' });
+
+    await local.runSync();
+
+    const conflictName = `notes (conflict ${new Date(phoneTimeMs).toLocaleDateString('sv')}).txt`;
+    expect(local.readFiles()).toEqual({ 'notes.txt': 'server', [conflictName]: 'phone' });
+    expect(await remote.readFiles()).toEqual(local.readFiles());
+  });
+
+  it.each([
+    ['local', 'remote'],
+    ['remote', 'local'],
+  ])('keeps a %s edit of a file that the %s side deleted', async (editingSide, deletingSide) => {
+    const pair = await createSyncedPair(user, { localFiles: NOTES });
+    await pair[editingSide].writeFiles({ 'notes.txt': 'edited' });
+    await pair[deletingSide].deleteEntry('notes.txt');
+
+    await pair.local.runSync();
+
+    expect(pair.local.readFiles()).toEqual({ 'notes.txt': 'edited' });
+    expect(await pair.remote.readFiles()).toEqual({ 'notes.txt': 'edited' });
+  });
+
+  it.each(['importFile', 'renameEntry'])(
+    'keeps an edit that is saved just before %s of a download',
+    async (operationName) => {
+      const { phone, local, remote } = await createSyncedPair(user, { localFiles: NOTES });
+      const { directoryAccess } = phone.platform;
+      await remote.writeFiles({ 'notes.txt': 'server' });
+      directoryAccess.beforeOperation = (name) => {
+        if (name !== operationName) return;
+        directoryAccess.beforeOperation = null;
+        local.writeFiles({ 'notes.txt': 'phone' });
+      };
+
+      await local.runSync();
+
+      expect(Object.values(await remote.readFiles()).sort()).toEqual(['phone', 'server']);
+    },
+  );
+
+  it('keeps an edit that changed neither the size nor the modification time', async () => {
+    const { phone, local, remote } = await createSyncedPair(user, { localFiles: NOTES });
+    const { storage } = phone.platform.directoryAccess;
+    storage.writeFile(
+      'Notes/notes.txt',
+      'ORIGINAL',
+      storage.findEntry('Notes/notes.txt').modifiedAtMs,
+    );
+    await remote.deleteEntry('notes.txt');
+
+    await local.runSync();
+
+    expect(await remote.readFiles()).toEqual({ 'notes.txt': 'ORIGINAL' });
+  });
+});
+
+describe('names', () => {
+  it('matches a composed name on the server with a decomposed one on the phone', async () => {
+    const path = 'Café/Crème.txt';
+    const { phone, local, remote } = await createSyncedPair(user, {
+      localFiles: { [path.normalize('NFD')]: 'recipe' },
+      remoteFiles: { [path]: 'recipe' },
+    });
+
+    await phone.session.folderSync.triggers.runAllTasks();
+
+    expect(local.readFiles()).toEqual({ [path.normalize('NFD')]: 'recipe' });
+    expect(await remote.readFiles()).toEqual({ [path]: 'recipe' });
+    expect(phone.proxy.requests.map((request) => request.path)).toEqual(['/files/lookup']);
+  });
+
+  it.each(['local', 'remote'])(
+    'repeats a %s change of case on storage that ignores case',
+    async (side) => {
+      const pair = await createSyncedPair(user, { localFiles: { 'foo.txt': 'intact' } });
+      await pair[side].moveEntry('foo.txt', 'FOO.txt');
+
+      await pair.local.runSync();
+
+      expect(pair.local.readFiles()).toEqual({ 'FOO.txt': 'intact' });
+      expect(await pair.remote.readFiles()).toEqual({ 'FOO.txt': 'intact' });
+    },
+  );
+
+  it.each(['10:30.txt', 'why?.txt'])(
+    'reports %s with the reason, and syncs the rest',
+    async (path) => {
+      const { local, remote } = await createSyncedPair(user, {
+        localFiles: { [path]: 'text', ...NOTES },
+      });
+
+      expect((await local.getIssues()).skippedFiles).toEqual([
+        { path, reason: expect.stringContaining("A name can't contain") },
+      ]);
+      expect(await remote.readFiles()).toEqual(NOTES);
+    },
+  );
+
+  it('reports a remote name of more than 255 bytes', async () => {
+    const path = `${'語'.repeat(100)}.txt`;
+    const { local } = await createSyncedPair(user, { remoteFiles: { [path]: 'text' } });
+
+    expect((await local.getIssues()).skippedFiles).toEqual([
+      { path, reason: 'The name is too long for this phone' },
+    ]);
+  });
+
+  it('does not take a file that iOS has offloaded to iCloud for deleted', async () => {
+    const { local, remote } = await createSyncedPair(user, { localFiles: NOTES });
+    local.deleteEntry('notes.txt');
+    local.writeFiles({ '.notes.txt.icloud': 'placeholder' });
+
+    await local.runSync();
+
+    expect(await remote.readFiles()).toEqual(NOTES);
+  });
+});
