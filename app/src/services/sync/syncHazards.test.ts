@@ -110,7 +110,11 @@ describe('a server that is restored from an older backup', () => {
          and entry_id in (select id from entries where parent_id = $1)`,
         [folderId, rows.flatMap((row) => row.revision ?? [])],
       );
-      await pool.query('update entries set parent_id = null where parent_id = $1', [folderId]);
+      const { id: discardFolderId } = await user.createFolder(`Lost from ${folderId}`);
+      await pool.query('update entries set parent_id = $2 where parent_id = $1', [
+        folderId,
+        discardFolderId,
+      ]);
       for (const row of rows) {
         await pool.query(
           `update entries set (parent_id, revision, storage_key, sha256, size_bytes, tree_version)
