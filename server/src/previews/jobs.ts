@@ -1,3 +1,36 @@
+import type { ServerContext } from '../context';
+import { RequestError } from '../errors';
 import type { JobDefinition } from '../jobs/types';
+import { getDocumentRendition } from './documentRendition';
+import { PdfDocument } from './pdf/PdfDocument';
+import type { RenderInput } from './renditionCache';
+import { listRenderInputs } from './repository';
+import { getThumbnailPath } from './thumbnailService';
 
-export const PREVIEW_JOBS: JobDefinition[] = [];
+/** Fills the cache ahead of the first request. A file that fails here is rendered on request. */
+export const renderPreviewsJob: JobDefinition<{ fileIds: string[] }> = {
+  name: 'render_previews',
+  queue: 'background',
+  async run(context, { fileIds }) {
+    for (const input of await listRenderInputs(context.database, fileIds)) {
+      try {
+        await renderAhead(context, input);
+      } catch (error) {
+        if (!(error instanceof RequestError))
+          context.logger.warn({ err: error }, `Rendering content ${input.storageKey} failed`);
+      }
+      context.shutdown.signal.throwIfAborted();
+    }
+  },
+};
+
+export const PREVIEW_JOBS: JobDefinition[] = [renderPreviewsJob];
+
+async function renderAhead(context: ServerContext, input: RenderInput): Promise<void> {
+  await getThumbnailPath(context, input);
+  const rendition = await getDocumentRendition(context, input, 'background');
+  if (rendition?.type !== 'pdf') return;
+  const document = new PdfDocument(context, input, rendition.path);
+  await document.getTextLines(0);
+  await document.getImagePath(0);
+}

@@ -1,1 +1,4 @@
-export type PreviewTables = unknown;
+export interface PreviewTables {
+  /** Has exactly one row. */
+  url_signing_key: { secret: string };
+}

@@ -1,57 +1,48 @@
-import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import { hasThumbnail } from '@hayloft/contract/fileTypes';
-import { MAX_THUMBNAIL_INPUT_PIXELS } from '@hayloft/contract/limits';
+import { writeFile } from 'node:fs/promises';
+import { getFileKind, hasThumbnail } from '@hayloft/contract/fileTypes';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
-import type { ContentStore } from '../storage/ContentStore';
-import type { FileContent } from '../versions/contentService';
+import { getDocumentRendition } from './documentRendition';
+import { writeJpeg } from './imageEncoding';
+import { renderPdfPage } from './pdf/poppler';
+import { getResizedPhotoPath } from './photoRenditions';
+import { findRenditionPath, getRenditionPath, type RenderInput } from './renditionCache';
+import { extractVideoFrame } from './videoFrames';
+import { drawFirstCells } from './workbook/drawFirstCells';
 
-const THUMBNAIL_SIZE_PX = 384;
+/** The length of the longer side. */
+export const THUMBNAIL_SIZE_PX = 500;
+const FILE_NAME = 'thumbnail.jpg';
 
-/** sharp runs on libuv's four threads, which file reads and writes need too. */
-const limitConcurrency = pLimit(2);
+const queue = pLimit(2);
 
-/** Renders the thumbnail on the first request, and returns the cached file afterwards. */
+/** Renders the thumbnail on the first request, and returns the cached JPEG afterwards. */
 export async function getThumbnailPath(
-  contentStore: ContentStore,
-  content: FileContent,
+  context: ServerContext,
+  input: RenderInput,
 ): Promise<string> {
-  if (!hasThumbnail(content.mime))
+  if (!hasThumbnail(input.mime))
     throw new RequestError('unsupported_content', 'This type of file has no thumbnail');
-  const thumbnailPath = path.join(
-    contentStore.getDerivedDirectory(content.storageKey),
-    'thumbnail.jpg',
-  );
-  if (existsSync(thumbnailPath)) return thumbnailPath;
+  const cachedPath = findRenditionPath(context, input, FILE_NAME);
+  if (cachedPath) return cachedPath;
+  if (getFileKind(input.mime) === 'image')
+    return getResizedPhotoPath(context, input, FILE_NAME, THUMBNAIL_SIZE_PX);
 
-  const thumbnail = await limitConcurrency(() =>
-    renderThumbnail(contentStore.getPath(content.storageKey)),
-  );
-  const temporaryPath = contentStore.createTemporaryPath();
-  await writeFile(temporaryPath, thumbnail);
-  await mkdir(path.dirname(thumbnailPath), { recursive: true });
-  await rename(temporaryPath, thumbnailPath);
-  return thumbnailPath;
-}
+  const document = await getDocumentRendition(context, input, 'background');
 
-async function renderThumbnail(imagePath: string): Promise<Buffer> {
-  try {
-    return await sharp(imagePath, {
-      limitInputPixels: MAX_THUMBNAIL_INPUT_PIXELS,
-      autoOrient: true,
-      failOn: 'error',
-    })
-      .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg()
-      .toBuffer();
-  } catch {
-    throw new RequestError(
-      'unsupported_content',
-      `This image is damaged, or larger than ${MAX_THUMBNAIL_INPUT_PIXELS / 1e6} megapixels`,
-    );
+  async function renderThumbnail(outputPath: string): Promise<void> {
+    if (document?.type === 'workbook') {
+      await writeJpeg(await drawFirstCells(document.workbook), outputPath, THUMBNAIL_SIZE_PX);
+    } else if (document?.type === 'pdf') {
+      await writeFile(
+        outputPath,
+        await renderPdfPage(context, document.path, 0, THUMBNAIL_SIZE_PX),
+      );
+    } else {
+      const videoPath = context.contentStore.getPath(input.storageKey);
+      await writeFile(outputPath, await extractVideoFrame(context, videoPath, THUMBNAIL_SIZE_PX));
+    }
   }
+  return getRenditionPath(context, input, { fileName: FILE_NAME, queue, render: renderThumbnail });
 }

@@ -1,3 +1,8 @@
-import type { Kysely } from 'kysely';
+import { randomBytes } from 'node:crypto';
+import { sql, type Kysely } from 'kysely';
 
-export async function up(_database: Kysely<unknown>): Promise<void> {}
+export async function up(database: Kysely<unknown>): Promise<void> {
+  const secret = randomBytes(32).toString('base64url');
+  await sql`create table url_signing_key (secret text not null)`.execute(database);
+  await sql`insert into url_signing_key values (${secret})`.execute(database);
+}
