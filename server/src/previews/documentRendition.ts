@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
 import { convertOfficeFile } from '../office/convertOfficeFile';
-import { createEmptyFileError, requireSupportedSize } from '../office/inputErrors';
+import { requireOfficeSizeWithinLimit } from '../office/inputErrors';
 import { getProcessCommand } from '../paths';
 import { runProgram } from '../programs/runProgram';
 import { getRenditionPath, type RenderInput } from './renditionCache';
@@ -30,7 +30,8 @@ export async function getDocumentRendition(
   const queue = QUEUES[priority];
   switch (getFileKind(input.mime)) {
     case 'pdf':
-      if (input.sizeBytes === 0) throw createEmptyFileError();
+      if (input.sizeBytes === 0)
+        throw new RequestError('unsupported_content', 'This file is empty');
       return { type: 'pdf', path: context.contentStore.getPath(input.storageKey) };
     case 'document':
     case 'presentation': {
@@ -81,7 +82,7 @@ async function renderWorkbook(
     if (refusal.length > 0) throw new RequestError('unsupported_content', refusal.toString());
   }
 
-  requireSupportedSize(input.sizeBytes);
+  requireOfficeSizeWithinLimit(input.sizeBytes);
   if (input.mime === 'text/csv')
     await splitWorkbook('csv', context.contentStore.getPath(input.storageKey));
   else await convertContent(context, input, 'fods', (xmlPath) => splitWorkbook('fods', xmlPath));

@@ -1,17 +1,31 @@
 import type { FileEntry } from '@hayloft/contract/entries';
-import { getFileKind } from '@hayloft/contract/fileTypes';
+import {
+  findSuiteFormat,
+  getFileKind,
+  isDocument,
+  type FileKind,
+} from '@hayloft/contract/fileTypes';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FILE_KIND_APPEARANCES } from '@/constants/fileKinds';
+import type { IconName } from '@/constants/icons';
 import { useThumbnailSource } from '@/hooks/entries/useThumbnailSource';
 import { useAppTheme, useThemedStyles } from '@/hooks/useThemedStyles';
 import { Icon } from '../Icon';
 import { createStyles } from './styles';
 
+/** A suite file has the filled variant of its kind's icon. */
+const SUITE_ICONS: Partial<Record<FileKind, IconName>> = {
+  document: 'document-text',
+  spreadsheet: 'grid',
+  presentation: 'easel',
+};
+
 interface EntryThumbnailProps {
   entry: FileEntry;
-  size?: DimensionValue;
+  /** `100%` fills a grid tile. Only a tile is large enough for a document's first page. */
+  size?: number | '100%';
   iconSize?: number;
 }
 
@@ -24,17 +38,31 @@ export function EntryThumbnail({
   const { scheme } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const source = useThumbnailSource(entry);
-  const appearance = FILE_KIND_APPEARANCES[getFileKind(entry.mime)];
+  const [loadedUri, setLoadedUri] = useState<string>();
+  const kind = getFileKind(entry.mime);
+  const appearance = FILE_KIND_APPEARANCES[kind];
+  const icon = (findSuiteFormat(entry.mime) && SUITE_ICONS[kind]) ?? appearance.icon;
+  const isPage = isDocument(entry.mime);
+
   return (
     <View aria-hidden style={[styles.thumbnail, { width: size }]}>
-      <Icon name={appearance.icon} size={iconSize} tint={appearance[scheme]} />
-      {source && (
+      <Icon name={icon} size={iconSize} tint={appearance[scheme]} />
+      {source && (!isPage || size === '100%') && (
         <Image
           source={source}
           recyclingKey={entry.id}
           cachePolicy="memory-disk"
+          contentPosition={isPage ? 'top left' : 'center'}
+          onLoad={kind === 'image' ? undefined : () => setLoadedUri(source.uri)}
           style={StyleSheet.absoluteFill}
         />
+      )}
+      {source && source.uri === loadedUri && (
+        <View style={[styles.overlay, isPage && styles.pageBorder]}>
+          <View style={styles.badge}>
+            <Icon name={isPage ? icon : 'play'} size={iconSize / 2.4} tint={appearance[scheme]} />
+          </View>
+        </View>
       )}
     </View>
   );

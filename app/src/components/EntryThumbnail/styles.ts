@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { RADII, type Theme } from '@/constants/themes';
+import { RADII, SPACING, type Theme } from '@/constants/themes';
 
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
@@ -11,4 +11,13 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: RADII.sm,
       backgroundColor: colors.surfaceVariant,
     },
+    overlay: {
+      position: 'absolute',
+      inset: 0,
+      alignItems: 'flex-start',
+      justifyContent: 'flex-end',
+      padding: SPACING.xs,
+    },
+    pageBorder: { borderWidth: 1, borderRadius: RADII.sm, borderColor: colors.outline },
+    badge: { padding: SPACING.xs, borderRadius: RADII.sm, backgroundColor: colors.surfaceVariant },
   });

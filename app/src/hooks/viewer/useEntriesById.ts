@@ -3,15 +3,21 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { applyOperations } from '@/services/entries/visibleEntries';
 import { usePendingOperations } from '../entries/usePendingOperations';
+import { useOfflineIndex } from '../offline/useOfflineIndex';
 import { useSession } from '../useSession';
 
 /** Returns the known entries of `entryIds`, with pending writes applied. Memoize `entryIds`. */
 export function useEntriesById(entryIds: string[]): FileEntry[] {
-  const knownEntries = useStore(useSession().catalog.store, (state) => state.entries);
+  const entryState = useStore(useSession().catalog.store);
+  const offlineEntries = useOfflineIndex((offlineIndex) =>
+    entryIds.map((entryId) => offlineIndex.getRecord(entryId)?.entry),
+  );
   const operations = usePendingOperations();
   return useMemo(() => {
-    const entries = entryIds.flatMap((entryId) => knownEntries.get(entryId) ?? []);
+    const entries = entryIds.flatMap(
+      (entryId, index) => entryState.entries.get(entryId) ?? offlineEntries[index] ?? [],
+    );
     const entriesById = applyOperations(entries, operations);
     return entryIds.flatMap((entryId) => entriesById.get(entryId) ?? []);
-  }, [entryIds, knownEntries, operations]);
+  }, [entryIds, entryState, offlineEntries, operations]);
 }

@@ -1,20 +1,27 @@
 import type { FileEntry } from '@hayloft/contract/entries';
+import { getPreviewType } from '@hayloft/contract/fileTypes';
 import { useCallback, useState } from 'react';
 import { fetchPreviewUrl } from '@/api/previews';
 import { getRemoteContent } from '@/services/transfers/remoteContent';
+import { useOfflineCopy } from '../offline/useOfflineCopy';
 import { useRequest } from '../useRequest';
 import { useSession } from '../useSession';
 
-/** Returns the page or the media stream of `entry`. Once set, `uri` never changes. */
+/** Returns the offline copy's URI, or else a signed URL. Once set, `uri` never changes. */
 export function usePreviewUri(entry: FileEntry): { uri: string | undefined; error: unknown } {
   const { api } = useSession();
   const { fileId, revision } = getRemoteContent(entry);
+  const copy = useOfflineCopy(entry);
+  const localUri = getPreviewType(entry.mime) === 'page' ? copy?.previewPath : copy?.localPath;
   const request = useRequest(
-    useCallback(() => fetchPreviewUrl(api, fileId, revision), [api, fileId, revision]),
+    useCallback(
+      async () => localUri ?? fetchPreviewUrl(api, fileId, revision),
+      [localUri, api, fileId, revision],
+    ),
   );
 
   // Another URI for the same content would restart playback, or lose the scroll position.
-  const availableUri = request.data;
+  const availableUri = localUri ?? request.data;
   const [uri, setUri] = useState(availableUri);
   if (!uri && availableUri) setUri(availableUri);
   return { uri, error: uri ? null : request.error };
