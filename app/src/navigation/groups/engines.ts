@@ -1,4 +1,6 @@
-export type EnginesParamList = Record<never, never>;
+import { TranscriptionScreen, type TranscriptionParams } from '@/screens/TranscriptionScreen';
+
+export type EnginesParamList = { Transcription: TranscriptionParams };
 
 /** Maps each route name of EnginesParamList to its screen component. */
-export const ENGINES_SCREENS = {};
+export const ENGINES_SCREENS = { Transcription: TranscriptionScreen };

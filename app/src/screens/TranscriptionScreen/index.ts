@@ -1,0 +1,1 @@
+export { TranscriptionScreen, type TranscriptionParams } from './TranscriptionScreen';
