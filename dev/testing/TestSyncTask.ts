@@ -102,8 +102,6 @@ export async function createSyncedPair(
   await remote.writeFiles(remoteFiles);
   const phone = await createSignedInPhone(user);
   phone.platform.directoryAccess.storage.ignoresCase = ignoresCase;
-  // Change events would start runs while a test is still arranging its files.
-  phone.session.remoteChanges.emitEvent = () => {};
   const local = new TestSyncTask(phone);
   local.writeFiles(localFiles);
 

@@ -9,6 +9,12 @@ export interface DeletionRequest {
   totalCount: number;
 }
 
+/** The reason why a whole run failed. */
+export interface SyncError {
+  message: string;
+  isDirectoryUnavailable: boolean;
+}
+
 export interface StoredSyncTask {
   id: string;
   /** The bookmark of the picked directory. */
@@ -22,7 +28,7 @@ export interface StoredSyncTask {
   isPaused: boolean;
   /** Set while the task waits for the user's answer. */
   deletionRequest: DeletionRequest | null;
-  errorMessage: string | null;
+  error: SyncError | null;
   lastRunAt: number | null;
   pendingCount: number;
   conflictCount: number;

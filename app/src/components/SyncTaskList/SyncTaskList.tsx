@@ -1,5 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSyncTask, useSyncTaskIds } from '@/hooks/sync/useSyncTasks';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { OptionRow } from '../OptionRow';
+import { SectionCard } from '../SectionCard';
+import { styles } from './styles';
+import { SyncTaskRow } from './SyncTaskRow';
 
-export function SyncTaskList(): ReactElement | null {
-  return null;
+/** The scrolling body of the Backup tab: `header`, followed by the sync tasks. */
+export function SyncTaskList({ header }: { header?: ReactElement }): ReactElement {
+  const taskIds = useSyncTaskIds();
+  const { pushScreen } = useAppNavigation();
+  const { contentInset } = useTabBarLayout();
+
+  return (
+    <FlashList
+      data={taskIds}
+      keyExtractor={(taskId) => taskId}
+      renderItem={({ item }) => <SyncTaskItem taskId={item} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ ...styles.list, paddingBottom: contentInset }}
+      ListHeaderComponent={
+        <>
+          {header}
+          <View style={styles.heading}>
+            <AppText role="heading" variant="label" color="onSurfaceVariant">
+              Sync tasks
+            </AppText>
+            <Button variant="text" label="Add task" onPress={() => pushScreen('AddSyncTask')} />
+          </View>
+        </>
+      }
+      ListEmptyComponent={
+        <SectionCard>
+          <OptionRow
+            icon="sync"
+            label="No sync tasks"
+            description="Add a task to keep a folder on this phone in step with one on your server."
+          />
+        </SectionCard>
+      }
+    />
+  );
+}
+
+/** Subscribes to one task, so that its progress renders no other row. */
+function SyncTaskItem({ taskId }: { taskId: string }): ReactElement | null {
+  const task = useSyncTask(taskId);
+  return task ? <SyncTaskRow task={task} /> : null;
 }

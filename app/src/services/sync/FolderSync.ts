@@ -74,7 +74,7 @@ export class FolderSync {
       localName: directory.name,
       isPaused: false,
       deletionRequest: null,
-      errorMessage: null,
+      error: null,
       lastRunAt: null,
       pendingCount: 0,
       conflictCount: 0,
@@ -83,6 +83,11 @@ export class FolderSync {
     });
     void this.runTask(id);
     return id;
+  }
+
+  /** False while the task is paused, the server is unreachable, or the task waits for Wi-Fi. */
+  canRunTask(taskId: string): boolean {
+    return this.scheduler.canRun(taskId);
   }
 
   runTask(taskId: string): Promise<void> {
@@ -123,7 +128,7 @@ export class FolderSync {
     await this.registry.saveTask(taskId, {
       localScope: directory.bookmark,
       localName: directory.name,
-      errorMessage: null,
+      error: null,
       syncedTreeVersion: null,
     });
     await this.resumeTask(taskId);

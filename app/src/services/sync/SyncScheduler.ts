@@ -1,8 +1,9 @@
+import type { SyncError } from '@/database/syncTaskRepository';
 import type { CancelTimer } from '@/platform/clock';
 import { getBackoffDelayMs } from '@/utils/async';
 import { getUserMessage, logError, UserFacingError } from '@/utils/errors';
 import type { SessionCore } from '../createSessionCore';
-import { runSyncTask } from './runSyncTask';
+import { DirectoryUnavailableError, runSyncTask } from './runSyncTask';
 import { STABILITY_WINDOW_MS } from './scanning/scanLocalDirectory';
 import { SlotLease } from './SlotLease';
 import { SlotPool } from './SlotPool';
@@ -93,10 +94,7 @@ export class SyncScheduler {
     } catch (error) {
       if (session.lifetime.signal.aborted) return;
       // A cancelled run is no failure, and saves only its `pendingCount`.
-      await registry.saveTask(
-        taskId,
-        signal.aborted ? {} : { errorMessage: getUserMessage(error) },
-      );
+      await registry.saveTask(taskId, signal.aborted ? {} : { error: describeError(error) });
       if (!signal.aborted && !(error instanceof UserFacingError)) logError(error);
     } finally {
       registry.updateTask(taskId, { activity: 'none' });
@@ -106,7 +104,7 @@ export class SyncScheduler {
 
   private scheduleRetry(taskId: string): void {
     const task = this.registry.findTask(taskId);
-    if (!task || task.isPaused || (task.syncedTreeVersion && !task.errorMessage)) {
+    if (!task || task.isPaused || (task.syncedTreeVersion && !task.error)) {
       this.retries.delete(taskId);
       return;
     }
@@ -118,4 +116,11 @@ export class SyncScheduler {
     );
     this.retries.set(taskId, { attemptCount, cancelTimer });
   }
+}
+
+function describeError(error: unknown): SyncError {
+  return {
+    message: getUserMessage(error),
+    isDirectoryUnavailable: error instanceof DirectoryUnavailableError,
+  };
 }

@@ -67,5 +67,5 @@ export class SyncTaskRegistry {
 function addStatus(task: Omit<SyncTask, 'status'>): SyncTask {
   if (task.isPaused) return { ...task, status: 'paused' };
   if (task.activity === 'running') return { ...task, status: 'running' };
-  return { ...task, status: task.errorMessage ? 'error' : 'idle' };
+  return { ...task, status: task.error ? 'error' : 'idle' };
 }

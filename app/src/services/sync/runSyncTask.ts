@@ -28,8 +28,11 @@ import type { SyncTaskRegistry } from './SyncTaskRegistry';
 /** Ends a run whose files keep changing. The scheduler starts another after a delay. */
 const MAX_PASS_COUNT = 10;
 
-export const DIRECTORY_UNAVAILABLE_MESSAGE =
-  "Hayloft can't open the folder on this phone. Nothing was deleted.";
+export class DirectoryUnavailableError extends UserFacingError {
+  constructor(cause?: unknown) {
+    super("Hayloft can't open the folder on this phone. Nothing was deleted.", { cause });
+  }
+}
 
 interface RunRequest {
   session: SessionCore;
@@ -55,7 +58,7 @@ export async function runSyncTask(request: RunRequest): Promise<void> {
   ) {
     return registry.saveTask(task.id, {
       lastRunAt: session.platform.clock.getTime(),
-      errorMessage: null,
+      error: null,
     });
   }
   // The scan updates the cached listing, so an interrupted run must not look like a finished one.
@@ -96,7 +99,7 @@ async function runPass(
   const operations = planSyncOperations(input);
 
   let pendingCount = operations.filter(isWriteOperation).length + countDeferredEntries(input);
-  await registry.saveTask(task.id, { pendingCount, errorMessage: null });
+  await registry.saveTask(task.id, { pendingCount, error: null });
   const deletionRequest = await requestDeletionApproval(context, operations, baselineEntries);
   if (deletionRequest) {
     await registry.saveTask(task.id, { deletionRequest, isPaused: true });
@@ -146,5 +149,5 @@ async function deleteResumeState({ session, task, baseline, cache }: RunContext)
 }
 
 function throwDirectoryUnavailable(cause?: unknown): never {
-  throw new UserFacingError(DIRECTORY_UNAVAILABLE_MESSAGE, { cause });
+  throw new DirectoryUnavailableError(cause);
 }

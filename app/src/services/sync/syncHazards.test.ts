@@ -41,7 +41,7 @@ describe('lost access', () => {
 
     await local.runSync();
 
-    expect(local.state.errorMessage).toMatch('The folder on your server was deleted');
+    expect(local.state.error.message).toMatch('The folder on your server was deleted');
     expect(local.readFiles()).toEqual(NOTES);
   });
 });

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '@/constants/themes';
+
+export const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: SPACING.sm,
+    marginRight: -SPACING.sm,
+  },
+});

@@ -1,0 +1,52 @@
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import type { SyncTask } from '@/services/sync/SyncTaskRegistry';
+import type { EntryAction } from '../entryActions/EntryAction';
+import { useOpenOverlay } from '../useOverlays';
+import { useSession } from '../useSession';
+import { useToast } from '../useToast';
+
+export function useSyncTaskActions({ id, localName, isPaused }: SyncTask): EntryAction[] {
+  const { folderSync, connection } = useSession();
+  const { showToast, showError } = useToast();
+  const openOverlay = useOpenOverlay();
+
+  async function syncNow(): Promise<void> {
+    const isOnline = connection.isOnline || (await connection.checkConnection());
+    if (!isOnline) showToast('Server unreachable');
+    else if (!folderSync.canRunTask(id)) showToast('This task syncs only on Wi-Fi');
+    else await folderSync.runTask(id);
+  }
+
+  function confirmDeletion(): void {
+    openOverlay(
+      <ConfirmDialog
+        title={`Stop syncing “${localName}”?`}
+        message="The files stay on this phone and on your server."
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={() => folderSync.deleteTask(id)}
+      />,
+    );
+  }
+
+  const runActions: EntryAction[] = isPaused
+    ? [
+        {
+          label: 'Resume',
+          icon: 'play-outline',
+          onPress: () => folderSync.resumeTask(id).catch(showError),
+        },
+      ]
+    : [
+        { label: 'Sync now', icon: 'refresh', onPress: syncNow },
+        {
+          label: 'Pause',
+          icon: 'pause-outline',
+          onPress: () => folderSync.pauseTask(id).catch(showError),
+        },
+      ];
+  return [
+    ...runActions,
+    { label: 'Delete task', icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
+  ];
+}

@@ -1,0 +1,4 @@
+export type SyncParamList = {
+  AddSyncTask: undefined;
+  SyncTask: { taskId: string };
+};
