@@ -1,23 +1,13 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import { findSuiteFormat, getFileKind } from '@hayloft/contract/fileTypes';
 import { splitExtension } from '@hayloft/contract/names';
+import { formatSize } from '@hayloft/contract/sizes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { FILE_KIND_APPEARANCES } from '@/constants/fileKinds';
 
-const SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
-
-/** Uses decimal units, as the storage settings of iOS and Android do. */
-export function formatSize(sizeBytes: number): string {
-  let value = sizeBytes;
-  let unitIndex = 0;
-  while (Math.round(value) >= 1000 && unitIndex < SIZE_UNITS.length - 1) {
-    value /= 1000;
-    unitIndex += 1;
-  }
-  return `${Number(value.toFixed(value < 10 ? 1 : 0))} ${SIZE_UNITS[unitIndex]}`;
-}
+export { formatSize };
 
 export function formatRelativeDate(date: string | number, nowMs: number): string {
   const dayCount = differenceInCalendarDays(nowMs, date);

@@ -2,9 +2,12 @@ import { emptyResponseSchema } from '@hayloft/contract/entries';
 import { idParamsSchema } from '@hayloft/contract/ids';
 import { linkLookupSchema, linkSchema, linkSettingsSchema } from '@hayloft/contract/links';
 import type { RoutePlugin } from '../http/types';
+import { registerPublicLinkRoutes } from './publicRoutes';
 import { disableLink, getLink, saveLink } from './service';
 
 export const registerLinkRoutes: RoutePlugin = async (server, context) => {
+  await server.register(registerPublicLinkRoutes, context);
+
   server.get(
     '/files/:id/link',
     { schema: { params: idParamsSchema, response: { 200: linkLookupSchema } } },

@@ -9,12 +9,9 @@ import { requireShareableEntries } from '../shares/service';
 import type { LinkRow } from '../shares/tables';
 import { findActiveLink } from './access';
 import { deleteLink, upsertLink } from './repository';
+import { getLinkUrl } from './urls';
 
 const TOKEN_BYTES = 18;
-
-export function getLinkUrl(config: Config, link: LinkRow): string {
-  return `${config.publicUrl}/s/${link.link_token}`;
-}
 
 export async function getLink(
   { database, config }: ServerContext,
@@ -66,7 +63,7 @@ export function disableLink(database: Database, userId: string, entryId: string)
 
 function serializeLink(config: Config, link: LinkRow): Link {
   return {
-    url: getLinkUrl(config, link),
+    url: getLinkUrl(config, link.link_token),
     expiresAt: link.link_expires_at,
     hasPassword: link.link_password_hash !== null,
   };
