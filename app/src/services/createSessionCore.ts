@@ -81,7 +81,9 @@ export async function createSessionCore(
   const offlineIndex = new OfflineIndex(database, platform.fileSystem, directories.offline);
   lifetime.addCleanup(() => offlineIndex.waitUntilIdle());
 
-  const metadataCache = new MetadataCache(storage, () => listRetainedKeys({ account, offlineIndex, writeQueue }));
+  const metadataCache = new MetadataCache(storage, () =>
+    listRetainedKeys({ account, offlineIndex, writeQueue }),
+  );
   const catalog = new EntryCatalog(metadataCache, platform.clock);
   lifetime.addCleanup(() => catalog.flushCache());
 

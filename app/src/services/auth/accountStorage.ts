@@ -63,7 +63,10 @@ function getScope({ serverId, id }: Account): string {
   return `${serverId}_${id}`;
 }
 
-function getDirectories({ fileSystem, sharedDirectory }: Platform, account: Account): AccountDirectories {
+function getDirectories(
+  { fileSystem, sharedDirectory }: Platform,
+  account: Account,
+): AccountDirectories {
   const documents = joinUri(fileSystem.documentDirectory, 'accounts', getScope(account));
   const cache = joinUri(fileSystem.cacheDirectory, 'accounts', getScope(account));
   return {

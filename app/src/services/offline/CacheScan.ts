@@ -31,7 +31,9 @@ export class CacheScan {
   ) {
     // A folder that a pending write creates is not yet in its parent's listing.
     this.addEntries(
-      operations.flatMap((operation) => (operation.type === 'createFolder' ? operation.folder : [])),
+      operations.flatMap((operation) =>
+        operation.type === 'createFolder' ? operation.folder : [],
+      ),
     );
   }
 
@@ -47,7 +49,8 @@ export class CacheScan {
       const entry = visibleEntries.get(cachedEntry.id) ?? null;
       this.seenIds.add(cachedEntry.id);
       if (cachedEntry.isFolder) this.foldersById.set(cachedEntry.id, entry);
-      if (entry && this.isMatch(entry)) this.matches.push({ cachedEntry, parentId: entry.parentId });
+      if (entry && this.isMatch(entry))
+        this.matches.push({ cachedEntry, parentId: entry.parentId });
     }
   }
 

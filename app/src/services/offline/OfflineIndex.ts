@@ -28,7 +28,10 @@ export interface OfflineCopy {
 }
 
 /** Returns the next record, `record` itself to change nothing, or undefined to remove it. */
-type RecordUpdate = (record: OfflineRecord | undefined, entryId: string) => OfflineRecord | undefined;
+type RecordUpdate = (
+  record: OfflineRecord | undefined,
+  entryId: string,
+) => OfflineRecord | undefined;
 
 /** The persistent record of what is available offline. It deletes the files that no record needs. */
 export class OfflineIndex {
@@ -78,7 +81,9 @@ export class OfflineIndex {
       sizeBytes,
       localPath: this.directory.getContentUri(revision, fileName),
       previewPath:
-        typeof preview === 'object' ? this.directory.getPreviewUri(revision, preview.fileName) : null,
+        typeof preview === 'object'
+          ? this.directory.getPreviewUri(revision, preview.fileName)
+          : null,
     };
   }
 

@@ -60,7 +60,11 @@ export function getFileTotals(record: OfflineRecord): OfflineTotals {
 }
 
 /** Returns `left + sign * right`. */
-export function addTotals(left: OfflineTotals, right: OfflineTotals, sign: 1 | -1 = 1): OfflineTotals {
+export function addTotals(
+  left: OfflineTotals,
+  right: OfflineTotals,
+  sign: 1 | -1 = 1,
+): OfflineTotals {
   const sum = { ...left };
   for (const key of Object.keys(sum) as (keyof OfflineTotals)[]) sum[key] += sign * right[key];
   return sum;
