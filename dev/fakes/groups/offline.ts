@@ -1,5 +1,6 @@
+import { FakeImageCache } from '../FakeImageCache';
 import type { BaseFakes } from './BaseFakes';
 
-export function createOfflineFakes(_base: BaseFakes) {
-  return {};
+export function createOfflineFakes({ fileSystem, lifecycle }: BaseFakes) {
+  return { imageCache: new FakeImageCache(fileSystem, lifecycle) };
 }

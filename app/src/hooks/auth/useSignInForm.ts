@@ -27,10 +27,10 @@ export interface SignInForm {
 export function useSignInForm(): SignInForm {
   const { auth } = useDependencies();
   const expiry = useStore(auth.store, (state) => state.expiry);
-  const [serverUrl, setServerUrl] = useState(expiry?.account.serverUrl ?? null);
+  const [serverUrl, setServerUrl] = useState(expiry?.account?.serverUrl ?? null);
   const [values, setValues] = useState({
     address: serverUrl ?? '',
-    username: expiry?.account.username ?? '',
+    username: expiry?.account?.username ?? '',
     password: '',
   });
 

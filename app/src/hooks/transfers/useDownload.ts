@@ -6,13 +6,15 @@ import { useToast } from '../useToast';
 
 /** Queues the download of `content`, and returns its transfer. It continues after unmounting. */
 export function useDownload(content: RemoteContent): Transfer | undefined {
-  const { userTransfers } = useSession();
+  const { userTransfers, offlineFiles } = useSession();
   const { showError } = useToast();
   const [transferId, setTransferId] = useState<string>();
 
   useEffect(() => {
-    userTransfers.addDownload(content).then(setTransferId, showError);
-  }, [userTransfers, content, showError]);
+    userTransfers
+      .addDownload(offlineFiles.getAvailableContent(content))
+      .then(setTransferId, showError);
+  }, [userTransfers, offlineFiles, content, showError]);
 
   return useStore(userTransfers.store, (state) =>
     state.transfers.find((transfer) => transfer.id === transferId),

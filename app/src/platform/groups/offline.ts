@@ -1,1 +1,5 @@
-export type OfflinePlatform = object;
+import type { ImageCache } from '../imageCache';
+
+export interface OfflinePlatform {
+  imageCache: ImageCache;
+}

@@ -2,43 +2,49 @@ import { isSupportedVersion } from '@hayloft/contract/version';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { ApiClient } from '@/api/ApiClient';
-import { fetchServerStatus, requestToken, revokeToken } from '@/api/auth';
+import { fetchServerStatus, requestToken } from '@/api/auth';
 import type { JsonStorage } from '@/database/JsonStorage';
 import type { Platform } from '@/platform/Platform';
-import { getUserMessage, logError, UserFacingError } from '@/utils/errors';
+import { getUserMessage, hasErrorCode, logError, UserFacingError } from '@/utils/errors';
 import type { Session } from '../createSession';
 import type { SessionRequest } from '../createSessionCore';
 import { Lifetime } from '../Lifetime';
 import type { Account, Server } from './Account';
-import { deleteAccountStorage } from './accountStorage';
 import { parseServerAddress } from './serverAddress';
-
-const TOKEN_KEY = 'v1.sessionToken';
-const ACCOUNT_KEY = 'account';
+import { StoredSignIn } from './StoredSignIn';
+import { requestRevocation, retryRevocations } from './tokenRevocation';
 
 export interface AuthState {
   session: Session | null;
-  /** Set when the server ended the session. The account's data waits for its next sign-in. */
-  expiry: { account: Account; message: string } | null;
+  /**
+   * Set when the server ended the session. The data of `account` waits for its next sign-in.
+   * `account` is null when the device was removed, and the data with it.
+   */
+  expiry: { account: Account | null; message: string } | null;
 }
 
 export class AuthService {
   readonly store = createStore<AuthState>(() => ({ session: null, expiry: null }));
+  private readonly storedSignIn: StoredSignIn;
   /** A session must be fully closed before the next one opens the same database. */
   private readonly runExclusively = pLimit(1);
 
   constructor(
     private readonly platform: Platform,
-    private readonly deviceStorage: JsonStorage,
+    deviceStorage: JsonStorage,
     private readonly createSession: (request: SessionRequest) => Promise<Session>,
-  ) {}
+  ) {
+    this.storedSignIn = new StoredSignIn(platform, deviceStorage);
+  }
 
   /** Opens the stored session without waiting for the server. */
   restoreSession(): Promise<void> {
+    retryRevocations(this.platform).catch(logError);
     return this.runExclusively(async () => {
-      const account = await this.deviceStorage.getValue<Account>(ACCOUNT_KEY);
+      await this.storedSignIn.finishErasure();
+      const account = await this.storedSignIn.readAccount();
       if (!account) return;
-      const token = await this.platform.secureStorage.getItem(TOKEN_KEY);
+      const token = await this.storedSignIn.readToken();
       if (token) await this.openSession(account, token);
       else this.store.setState({ expiry: { account, message: 'Sign in again to continue.' } });
     });
@@ -53,7 +59,35 @@ export class AuthService {
   }
 
   async signIn(typedAddress: string, username: string, password: string): Promise<void> {
-    const server = await this.connectToServer(typedAddress);
+    await this.signInToServer(await this.connectToServer(typedAddress), username, password);
+  }
+
+  /** Signs the current account in at another address of its server, and keeps all its data. */
+  async changeServerAddress(server: Server, password: string): Promise<void> {
+    const { session } = this.store.getState();
+    if (session?.account.serverId !== server.serverId) {
+      throw new UserFacingError(
+        'A different server answers at this address. To use it, sign out first.',
+      );
+    }
+    await this.signInToServer(server, session.account.username, password);
+    this.revokeToken(server.serverUrl, session.token);
+  }
+
+  /** Stops all running work, revokes the token, and removes the account's data from the app. */
+  signOut(): Promise<void> {
+    return this.runExclusively(async () => {
+      const { session } = this.store.getState();
+      if (!session) return;
+      await this.storedSignIn.startErasure(session.account);
+      await session.lifetime.dispose();
+      this.store.setState({ session: null, expiry: null });
+      this.revokeToken(session.account.serverUrl, session.token);
+      await this.storedSignIn.finishErasure();
+    });
+  }
+
+  private async signInToServer(server: Server, username: string, password: string): Promise<void> {
     const {
       token,
       serverVersion,
@@ -68,27 +102,8 @@ export class AuthService {
     const account: Account = { ...server, ...profile, serverVersion };
     await this.runExclusively(async () => {
       await this.store.getState().session?.lifetime.dispose();
-      // In this order, a crash cannot pair one server's token with another server's address.
-      await this.platform.secureStorage.removeItem(TOKEN_KEY);
-      await this.deviceStorage.setValue(ACCOUNT_KEY, account);
-      await this.platform.secureStorage.setItem(TOKEN_KEY, token);
+      await this.storedSignIn.saveSignIn(account, token);
       await this.openSession(account, token);
-    });
-  }
-
-  /** Revokes the token if the server answers, and removes the account's data from the phone. */
-  signOut(): Promise<void> {
-    return this.runExclusively(async () => {
-      const { session } = this.store.getState();
-      if (!session) return;
-      await session.lifetime.dispose();
-      await this.platform.secureStorage.removeItem(TOKEN_KEY);
-      await deleteAccountStorage(this.platform, session.account);
-      await this.deviceStorage.removeValues([ACCOUNT_KEY]);
-      this.store.setState({ session: null, expiry: null });
-      void Promise.allSettled([
-        revokeToken(this.createClient(session.account.serverUrl, session.token)),
-      ]);
     });
   }
 
@@ -107,16 +122,27 @@ export class AuthService {
   }
 
   private expireSession(account: Account, lifetime: Lifetime, error: unknown): Promise<void> {
+    const isDeviceRemoved = hasErrorCode(error, 'device_removed');
+    const expiry = { account: isDeviceRemoved ? null : account, message: getUserMessage(error) };
     lifetime.abortSignal();
     return this.runExclusively(async () => {
-      this.store.setState({ session: null, expiry: { account, message: getUserMessage(error) } });
-      await this.platform.secureStorage.removeItem(TOKEN_KEY);
+      this.store.setState({ session: null, expiry });
       await lifetime.dispose();
+      if (isDeviceRemoved) {
+        await this.storedSignIn.startErasure(account);
+        await this.storedSignIn.finishErasure();
+      } else {
+        await this.storedSignIn.deleteToken();
+      }
     });
   }
 
-  private createClient(serverUrl: string, token?: string): ApiClient {
-    return new ApiClient({ serverUrl, token, clock: this.platform.clock });
+  private revokeToken(serverUrl: string, token: string): void {
+    requestRevocation(this.platform, { serverUrl, token }).catch(logError);
+  }
+
+  private createClient(serverUrl: string): ApiClient {
+    return new ApiClient({ serverUrl, clock: this.platform.clock });
   }
 }
 

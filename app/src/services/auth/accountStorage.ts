@@ -38,7 +38,7 @@ export async function openAccountStorage(
   await fileSystem.deleteDirectory(directories.staging);
   await fileSystem.createDirectory(directories.staging);
 
-  const database = await platform.sqlite.openDatabase(`${getScope(account)}.db`);
+  const database = await platform.sqlite.openDatabase(getDatabaseName(account));
   await migrateDatabase(database);
   return {
     storage: new JsonStorage(platform.keyValueStorage, getScope(account)),
@@ -47,7 +47,7 @@ export async function openAccountStorage(
   };
 }
 
-/** The account's database must be closed. */
+/** Safe to repeat. The account's database must be closed. */
 export async function deleteAccountStorage(platform: Platform, account: Account): Promise<void> {
   const storage = new JsonStorage(platform.keyValueStorage, getScope(account));
   await storage.removeValues(await storage.listKeys());
@@ -55,12 +55,18 @@ export async function deleteAccountStorage(platform: Platform, account: Account)
   await platform.fileSystem.deleteDirectory(offline);
   await platform.fileSystem.deleteDirectory(documents);
   await platform.fileSystem.deleteDirectory(cache);
-  await platform.sqlite.deleteDatabase(`${getScope(account)}.db`);
+  // deleteDatabase throws for a missing database, and opening one creates it.
+  await (await platform.sqlite.openDatabase(getDatabaseName(account))).close();
+  await platform.sqlite.deleteDatabase(getDatabaseName(account));
 }
 
 /** Independent of `serverUrl`, so that the data survives a change of address. */
 function getScope({ serverId, id }: Account): string {
   return `${serverId}_${id}`;
+}
+
+function getDatabaseName(account: Account): string {
+  return `${getScope(account)}.db`;
 }
 
 function getDirectories(

@@ -18,7 +18,7 @@ interface FolderContents {
 export class OfflineTree {
   readonly records = new Map<string, OfflineRecord>();
   readonly pinnedIds = new Set<string>();
-  /** The files that need a download and have not failed, in the order in which they came to. */
+  /** The files that need a download and have not failed, oldest first. */
   readonly queuedIds = new Set<string>();
   totals = EMPTY_TOTALS;
   private readonly contentsByFolderId = new Map<string, FolderContents>();
@@ -74,6 +74,12 @@ export class OfflineTree {
       for (const childId of contents.folderIds) folderIds.add(childId);
     }
     return totals;
+  }
+
+  /** True when every file of `record` is known and has a current copy. */
+  isComplete(record: OfflineRecord): boolean {
+    if (record.entry.isFolder && record.listedTreeVersion === null) return false;
+    return this.getSubtreeTotals(record).pendingCount === 0;
   }
 
   private removeFromIndexes(entryId: string): void {

@@ -69,3 +69,28 @@ export function addTotals(
   for (const key of Object.keys(sum) as (keyof OfflineTotals)[]) sum[key] += sign * right[key];
   return sum;
 }
+
+/**
+ * Returns the record for a copy that can be the last one in existence. Its entry describes the
+ * copy, so that no download replaces it, and it is pinned, so that only the user removes it.
+ */
+export function markUnknownToServer(record: OfflineRecord): OfflineRecord {
+  if (!record.copy || record.isUnknownToServer) return record;
+  const { revision, sha256, sizeBytes, preview } = record.copy;
+  return {
+    ...record,
+    entry: { ...record.entry, revision, sha256, sizeBytes },
+    copy: { ...record.copy, preview: typeof preview === 'object' ? preview : 'none' },
+    isPinned: true,
+    isUnknownToServer: true,
+    error: null,
+  };
+}
+
+/** Returns `record` itself when `entry` changes nothing that an offline copy depends on. */
+export function mergeRemoteEntry(record: OfflineRecord, entry: FileEntry): OfflineRecord {
+  const fields = ['parentId', 'name', 'revision', 'permission'] as const;
+  if (!record.isUnknownToServer && fields.every((field) => record.entry[field] === entry[field]))
+    return record;
+  return { ...record, entry, isUnknownToServer: false, error: null };
+}

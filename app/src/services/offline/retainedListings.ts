@@ -1,9 +1,11 @@
 import type { SessionCore } from '../createSessionCore';
 import { getFolderListKey } from '../entries/listSources';
+import { SHARED_WITH_ME_SOURCE } from '../shares/sharedSources';
+import { TEAM_FOLDER_SOURCE } from '../teamFolders/teamFolderSource';
 
 /**
- * Returns the keys of the listings that the metadata cache must not evict: My Files, everything
- * that leads to an offline file, and the folders that only a queued write has created so far.
+ * Returns the keys of the listings that the metadata cache must not evict: the top-level lists, every
+ * folder that leads to an offline file, and the folders that only a queued write has created.
  */
 export async function listRetainedKeys({
   account,
@@ -20,5 +22,9 @@ export async function listRetainedKeys({
     if (operation.type === 'createFolder')
       folderIds.push(operation.folder.id, operation.folder.parentId);
   }
-  return new Set(folderIds.map(getFolderListKey));
+  return new Set([
+    TEAM_FOLDER_SOURCE.key,
+    SHARED_WITH_ME_SOURCE.key,
+    ...folderIds.map(getFolderListKey),
+  ]);
 }

@@ -17,7 +17,8 @@ import { getUserMessage, logError } from '@/utils/errors';
 import { joinUri, toLocalFileName } from '@/utils/uris';
 import type { AccountDirectories } from '../auth/accountStorage';
 import type { Lifetime } from '../Lifetime';
-import type { TransferQueue } from './TransferQueue';
+import type { OfflineIndex } from '../offline/OfflineIndex';
+import type { TransferOptions, TransferQueue } from './TransferQueue';
 
 /** A new file in `parentId` or, with the other fields, a new version of a file. */
 export type UploadTarget = Pick<UploadMetadata, 'parentId'> &
@@ -29,6 +30,7 @@ interface UserTransfersOptions {
   database: SqlDatabase;
   directories: AccountDirectories;
   transferQueue: TransferQueue;
+  offlineIndex: OfflineIndex;
   lifetime: Lifetime;
 }
 
@@ -164,10 +166,7 @@ export class UserTransfers {
           options,
         );
       } else {
-        await transferQueue.downloadFile(
-          { content: request, destinationUri: this.getDownloadUri(transfer) },
-          options,
-        );
+        await this.copyOrDownload(request, this.getDownloadUri(transfer), options);
       }
     } catch (error) {
       if (signal.aborted || lifetime.signal.aborted) return;
@@ -176,6 +175,22 @@ export class UserTransfers {
     }
     await this.updateTransfer({ ...transfer, status: 'done', error: null });
     if (request.direction === 'upload') await platform.fileSystem.deleteFile(sourceUri);
+  }
+
+  /** Other apps get a duplicate of an offline copy, so that they cannot change the copy itself. */
+  private async copyOrDownload(
+    content: RemoteContent,
+    destinationUri: string,
+    options: TransferOptions,
+  ): Promise<void> {
+    const { offlineIndex, transferQueue, directories, platform } = this.options;
+    const copy = offlineIndex.getCopy(content.fileId);
+    if (copy?.revision === content.revision) {
+      await platform.fileSystem.createDirectory(joinUri(directories.downloads, options.id));
+      await platform.fileSystem.copyFile(copy.localPath, destinationUri);
+    } else {
+      await transferQueue.downloadFile({ content, destinationUri }, options);
+    }
   }
 
   private async updateTransfer(updatedTransfer: Transfer): Promise<void> {

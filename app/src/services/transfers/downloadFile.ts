@@ -14,14 +14,17 @@ export interface Download {
    * data waits beside it, so two downloads of one revision need different directories.
    */
   destinationUri: string;
+  /** Replaces the URL of the file's own bytes, for a rendered preview that `content` describes. */
+  url?: string;
 }
 
 /** Downloads in ranges, because a native download task cannot resume after the app has ended. */
 export async function downloadFile(
   environment: TransferEnvironment,
-  { content, destinationUri }: Download,
+  download: Download,
   attempt: TransferAttempt,
 ): Promise<void> {
+  const { content, destinationUri } = download;
   const { fileSystem, createUuid } = environment.platform;
   const directoryUri = destinationUri.slice(0, destinationUri.lastIndexOf('/'));
   const partialUri = joinUri(directoryUri, `.${content.revision}.partial`);
@@ -33,7 +36,7 @@ export async function downloadFile(
     while (partialBytes === null || partialBytes < content.sizeBytes) {
       const length = await downloadChunk(
         environment,
-        content,
+        download,
         { offset: partialBytes ?? 0, chunkUri },
         attempt,
       );
@@ -58,14 +61,14 @@ export async function downloadFile(
 /** Returns the number of bytes written to `chunkUri`. */
 async function downloadChunk(
   environment: TransferEnvironment,
-  { fileId, revision, sizeBytes }: RemoteContent,
+  { content: { fileId, revision, sizeBytes }, url }: Download,
   { offset, chunkUri }: { offset: number; chunkUri: string },
   attempt: TransferAttempt,
 ): Promise<number> {
   const { api, platform } = environment;
   const headers = api.getAuthHeaders();
   if (sizeBytes > 0) headers.Range = `bytes=${offset}-${offset + CHUNK_BYTES - 1}`;
-  const request = { url: getContentUrl(api, fileId, revision), fileUri: chunkUri, headers };
+  const request = { url: url ?? getContentUrl(api, fileId, revision), fileUri: chunkUri, headers };
 
   try {
     await runChunkRequest(environment, attempt, offset, (control) =>

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { isConnectionError, isRefusal, isSessionError } from '@/api/ApiError';
+import { JsonCollection } from '@/database/JsonCollection';
 import type { JsonStorage } from '@/database/JsonStorage';
 import type { CancelTimer } from '@/platform/clock';
 import type { Platform } from '@/platform/Platform';
@@ -12,7 +13,6 @@ import type { Lifetime } from '../Lifetime';
 import type { WriteContext } from './OperationHandler';
 import { getOperationHandler, type WriteOperation } from './operations';
 
-const KEY_PREFIX = 'writes/';
 const MAX_SERVER_ERRORS = 3;
 
 export interface QueuedWrite {
@@ -44,17 +44,19 @@ export function selectOperations(writes: QueuedWrite[]): WriteOperation[] {
 /** Persists writes and sends them to the server, one at a time and in order. */
 export class WriteQueue {
   readonly store = createStore<{ writes: QueuedWrite[] }>(() => ({ writes: [] }));
+  private readonly storedWrites: JsonCollection<QueuedWrite>;
   private readonly runExclusively = pLimit(1);
   private lastSequence = 0;
   private serverErrorCount = 0;
   private cancelRetry: CancelTimer | null = null;
 
-  constructor(private readonly options: WriteQueueOptions) {}
+  constructor(private readonly options: WriteQueueOptions) {
+    this.storedWrites = new JsonCollection(options.storage, 'writes');
+  }
 
   async start(): Promise<void> {
-    const { storage, connection, lifetime } = this.options;
-    const storedWrites = await storage.getValues<QueuedWrite>(await storage.listKeys(KEY_PREFIX));
-    this.setWrites(storedWrites.filter((write) => write !== null));
+    const { connection, lifetime } = this.options;
+    this.setWrites(await this.storedWrites.loadItems());
     this.lastSequence = this.getWrites().at(-1)?.sequence ?? 0;
 
     lifetime.addCleanup(connection.onReconnect(() => void this.sendWrites()));
@@ -152,12 +154,12 @@ export class WriteQueue {
   }
 
   private async saveWrite(write: QueuedWrite): Promise<void> {
-    await this.options.storage.setValue(KEY_PREFIX + write.id, write);
+    await this.storedWrites.saveItem(write);
     this.setWrites([...this.getWrites().filter(({ id }) => id !== write.id), write]);
   }
 
   private async removeWrite(write: QueuedWrite): Promise<void> {
-    await this.options.storage.removeValues([KEY_PREFIX + write.id]);
+    await this.storedWrites.removeItem(write.id);
     this.setWrites(this.getWrites().filter(({ id }) => id !== write.id));
   }
 

@@ -1,5 +1,6 @@
 import type { OfflinePlatform } from '../../groups/offline';
+import { imageCache } from '../imageCache';
 
 export function createOfflineAdapters(): OfflinePlatform {
-  return {};
+  return { imageCache };
 }

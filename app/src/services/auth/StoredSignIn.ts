@@ -1,0 +1,73 @@
+import type { JsonStorage } from '@/database/JsonStorage';
+import type { Platform } from '@/platform/Platform';
+import { deleteProviderData } from '../fileProvider/providerStorage';
+import { deletePasscode } from '../passcode/passcodeStorage';
+import type { Account } from './Account';
+import { deleteAccountStorage } from './accountStorage';
+
+const TOKEN_KEY = 'v1.sessionToken';
+const ACCOUNT_KEY = 'account';
+/** Holds the account whose data is being erased, so that the next launch can finish the job. */
+const ERASURE_KEY = 'accountToErase';
+
+/** The account and the token that this phone keeps between launches. */
+export class StoredSignIn {
+  constructor(
+    private readonly platform: Platform,
+    private readonly deviceStorage: JsonStorage,
+  ) {}
+
+  readAccount(): Promise<Account | null> {
+    return this.deviceStorage.getValue<Account>(ACCOUNT_KEY);
+  }
+
+  readToken(): Promise<string | null> {
+    return this.platform.secureStorage.getItem(TOKEN_KEY);
+  }
+
+  /** The storage of an expired account stays, with its unsent work, for its next sign-in. */
+  async saveSignIn(account: Account, token: string): Promise<void> {
+    await this.finishErasure();
+    const previousAccount = await this.readAccount();
+    if (previousAccount && !isSameAccount(previousAccount, account))
+      await this.deleteDeviceWideData(previousAccount);
+
+    // In this order, a crash cannot pair one server's token with another server's address.
+    await this.platform.secureStorage.removeItem(TOKEN_KEY);
+    await this.deviceStorage.setValue(ACCOUNT_KEY, account);
+    await this.deviceStorage.removeValues([ERASURE_KEY]);
+    await this.platform.secureStorage.setItem(TOKEN_KEY, token);
+  }
+
+  /** Also withdraws the drive from the system file browser, which has a copy of the token. */
+  async deleteToken(): Promise<void> {
+    await deleteProviderData(this.platform);
+    await this.platform.secureStorage.removeItem(TOKEN_KEY);
+  }
+
+  /** From here on the account cannot be restored, even if the app ends before `finishErasure`. */
+  startErasure(account: Account): Promise<void> {
+    return this.deviceStorage.setValue(ERASURE_KEY, account);
+  }
+
+  /** Deletes all data of the account given to `startErasure`, whose session must be disposed. */
+  async finishErasure(): Promise<void> {
+    const account = await this.deviceStorage.getValue<Account>(ERASURE_KEY);
+    if (!account) return;
+    await this.deleteToken();
+    await this.deviceStorage.removeValues([ACCOUNT_KEY]);
+    await deleteAccountStorage(this.platform, account);
+    if (await this.deleteDeviceWideData(account))
+      await this.deviceStorage.removeValues([ERASURE_KEY]);
+  }
+
+  /** Returns false when the image cache cannot be cleared until the app is on screen. */
+  private async deleteDeviceWideData(account: Account): Promise<boolean> {
+    await deletePasscode(this.platform, account);
+    return this.platform.imageCache.clearImages();
+  }
+}
+
+function isSameAccount(left: Account, right: Account): boolean {
+  return left.serverId === right.serverId && left.id === right.id;
+}

@@ -1,0 +1,106 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import type { RemoteContent } from '@/database/transferRepository';
+import type { CancelTimer } from '@/platform/clock';
+import type { OfflinePrefsStore } from '@/stores/offlinePrefsStore';
+import { logError } from '@/utils/errors';
+import { AutomaticRunner } from '../AutomaticRunner';
+import type { SessionCore } from '../createSessionCore';
+import { subscribeToRunTriggers } from '../runTriggers';
+import { OfflineDownloader } from './OfflineDownloader';
+import { createRecord } from './offlineRecords';
+import { OfflineRefresh } from './OfflineRefresh';
+
+/** Collects a burst of changes, such as a running photo backup, into one refresh. */
+const REFRESH_DELAY_MS = 3000;
+
+/** Makes files and folders available offline, and keeps their copies current. */
+export class OfflineFiles {
+  readonly downloader: OfflineDownloader;
+  private readonly runner: AutomaticRunner;
+  private cancelRefreshTimer: CancelTimer | null = null;
+
+  constructor(
+    private readonly session: SessionCore,
+    readonly prefsStore: OfflinePrefsStore,
+  ) {
+    this.downloader = new OfflineDownloader(session, prefsStore);
+    this.runner = new AutomaticRunner(session, async (signal) => {
+      await session.offlineIndex.waitUntilLoaded();
+      if (session.connection.isOnline) await new OfflineRefresh(session, signal).refreshIndex();
+    });
+  }
+
+  start(): void {
+    const { backgroundWork, catalog, lifetime, remoteChanges } = this.session;
+    this.downloader.start();
+    this.runner.start();
+    backgroundWork.addJob((signal) => this.updateCopies(signal));
+
+    const retryDownloads = (): void => void this.downloader.retryDownloads().catch(logError);
+    subscribeToRunTriggers(this.session, retryDownloads);
+    retryDownloads();
+
+    lifetime.addCleanup(() => this.cancelRefreshTimer?.());
+    lifetime.addCleanup(remoteChanges.subscribe(() => this.scheduleRefresh()));
+    lifetime.addCleanup(catalog.onChange(() => this.scheduleRefresh()));
+  }
+
+  /** Resolves once the choice is saved. The downloads follow. */
+  async pinEntries(entries: FileEntry[]): Promise<void> {
+    const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+    await this.session.offlineIndex.updateRecords(entriesById.keys(), (record, entryId) => ({
+      ...(record ?? createRecord(entriesById.get(entryId) as FileEntry)),
+      isPinned: true,
+    }));
+    this.runner.requestRun();
+  }
+
+  /** Deletes the copies of `entryIds` and their descendants, unless another pin includes them. */
+  async unpinEntries(entryIds: string[]): Promise<void> {
+    const { offlineIndex } = this.session;
+    const { tree } = offlineIndex;
+    await offlineIndex.waitUntilLoaded();
+
+    // An offline folder above a discarded copy is listed again, to get the server's version.
+    const unknownRecords = offlineIndex
+      .listRecords(entryIds)
+      .filter((record) => record.isUnknownToServer);
+    await offlineIndex.updateRecords(
+      unknownRecords.flatMap(({ entry }) => tree.listPath(entry.id)).map(({ entry }) => entry.id),
+      (record) => (record?.entry.isFolder ? { ...record, listedTreeVersion: null } : undefined),
+    );
+
+    await offlineIndex.updateRecords(
+      entryIds,
+      (record) => record && { ...record, isPinned: false, ancestorIds: null },
+    );
+    const reachableIds = tree.listSubtreeIds(tree.pinnedIds);
+    await offlineIndex.updateRecords(tree.listSubtreeIds(entryIds), (record, entryId) =>
+      reachableIds.has(entryId) || record?.isPinned ? record : undefined,
+    );
+    this.runner.requestRun();
+  }
+
+  /** Compares the copies with the server, and resolves when no download can make progress. */
+  async updateCopies(signal?: AbortSignal): Promise<void> {
+    await this.runner.runUntilIdle();
+    await this.downloader.waitUntilIdle(signal);
+  }
+
+  /** Returns `content` or, while the server is unreachable, the older copy that stands in for it. */
+  getAvailableContent(content: RemoteContent): RemoteContent {
+    const { connection, offlineIndex } = this.session;
+    const record = offlineIndex.getRecord(content.fileId);
+    if (connection.isOnline || !record?.copy || record.entry.revision !== content.revision)
+      return content;
+    const { revision, sha256, sizeBytes } = record.copy;
+    return { ...content, revision, sha256, sizeBytes };
+  }
+
+  private scheduleRefresh(): void {
+    this.cancelRefreshTimer ??= this.session.platform.clock.startTimer(REFRESH_DELAY_MS, () => {
+      this.cancelRefreshTimer = null;
+      this.runner.requestRun();
+    });
+  }
+}

@@ -1,0 +1,148 @@
+import type { FileEntry } from '@hayloft/contract/entries';
+import pLimit from 'p-limit';
+import { fetchEntries } from '@/api/entries';
+import { fetchRevisionStatuses } from '@/api/sync';
+import type { OfflineRecord } from '@/database/offlineRepository';
+import type { SessionCore } from '../createSessionCore';
+import { getFolderListKey } from '../entries/listSources';
+import { SHARED_WITH_ME_SOURCE } from '../shares/sharedSources';
+import { cacheAncestorListings, cacheFolderListing } from './ancestorListings';
+import { createRecord, markUnknownToServer, mergeRemoteEntry } from './offlineRecords';
+
+const MAX_CONCURRENT_LISTINGS = 3;
+
+/**
+ * One comparison of the offline index with the server. It descends only into folders whose
+ * `treeVersion` changed. A copy is replaced or removed only if the server has a record of its
+ * revision, so a server that was restored from a backup never causes a loss on the phone.
+ */
+export class OfflineRefresh {
+  private readonly limitListings = pLimit(MAX_CONCURRENT_LISTINGS);
+
+  constructor(
+    private readonly session: SessionCore,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  async refreshIndex(): Promise<void> {
+    const { api, offlineIndex, writeQueue } = this.session;
+    const pins = offlineIndex
+      .listRecords(offlineIndex.tree.pinnedIds)
+      .filter(({ entry }) => !writeQueue.isCreationPending(entry.id));
+    const pinnedIds = pins.map(({ entry }) => entry.id);
+    const lookupIds = new Set([...pinnedIds, ...pins.flatMap((pin) => pin.ancestorIds ?? [])]);
+    const remoteEntries = await fetchEntries(api, [...lookupIds]);
+    const remoteEntriesById = new Map(remoteEntries.map((entry) => [entry.id, entry]));
+    const pinnedEntries = pinnedIds.flatMap((entryId) => remoteEntriesById.get(entryId) ?? []);
+
+    await this.cacheNewVersions(pinnedEntries);
+    await this.recordEntries(pinnedEntries);
+    await this.refreshFolders(pinnedEntries);
+    if (!this.canContinue()) return;
+    await this.removeUnreachableRecords(
+      new Set(pinnedIds.filter((entryId) => !remoteEntriesById.has(entryId))),
+    );
+    await cacheAncestorListings(this.session, pinnedEntries, remoteEntriesById);
+  }
+
+  /** Keeps the cached lists that show a pinned file at the revision of its copy. */
+  private async cacheNewVersions(entries: FileEntry[]): Promise<void> {
+    const { catalog, offlineIndex } = this.session;
+    const updatedEntries = entries.filter(({ id, revision }) => {
+      const record = offlineIndex.getRecord(id);
+      return record && !record.isUnknownToServer && record.entry.revision !== revision;
+    });
+    if (updatedEntries.length === 0) return;
+    await catalog.loadCachedListing(SHARED_WITH_ME_SOURCE.key);
+    await catalog.applyChange({ updatedEntries });
+  }
+
+  /** Adds a record only below an offline folder, because the user can remove one at any time. */
+  private async recordEntries(entries: FileEntry[]): Promise<void> {
+    const { offlineIndex } = this.session;
+    const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+    const isCopyUnknown = await this.checkCopies(
+      offlineIndex
+        .listRecords(entriesById.keys())
+        .filter(({ entry }) => entry.revision !== entriesById.get(entry.id)?.revision),
+    );
+
+    await offlineIndex.updateRecords(entriesById.keys(), (record, entryId) => {
+      const entry = entriesById.get(entryId) as FileEntry;
+      if (!record) return offlineIndex.getRecord(entry.parentId ?? '') && createRecord(entry);
+      return isCopyUnknown(record) ? markUnknownToServer(record) : mergeRemoteEntry(record, entry);
+    });
+  }
+
+  /** Returns false when a listing failed. The next refresh repeats only the unfinished folders. */
+  private async refreshFolders(entries: FileEntry[]): Promise<boolean> {
+    const results = await Promise.allSettled(
+      entries.filter((entry) => entry.isFolder).map((folder) => this.refreshFolder(folder)),
+    );
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+    return results.every((result) => result.status === 'fulfilled' && result.value);
+  }
+
+  private async refreshFolder({ id: folderId, treeVersion }: FileEntry): Promise<boolean> {
+    const { offlineIndex } = this.session;
+    const record = offlineIndex.getRecord(folderId);
+    if (!record || record.listedTreeVersion === treeVersion) return true;
+
+    const listing = await this.limitListings(() =>
+      this.canContinue() ? cacheFolderListing(this.session, folderId) : null,
+    );
+    if (!listing) return false;
+    await this.recordEntries(listing.entries);
+    await this.detachMissingChildren(folderId, listing.entries);
+    if (!(await this.refreshFolders(listing.entries))) return false;
+
+    await offlineIndex.updateRecords(
+      [folderId],
+      (folderRecord) => folderRecord && { ...folderRecord, listedTreeVersion: treeVersion },
+    );
+    return true;
+  }
+
+  /** A child keeps its copy until all folders are listed, because it can have moved to another one. */
+  private detachMissingChildren(folderId: string, children: FileEntry[]): Promise<void> {
+    const { offlineIndex } = this.session;
+    const childIds = new Set(children.map((child) => child.id));
+    const missingIds = offlineIndex.tree.listChildIds(folderId).filter((id) => !childIds.has(id));
+    return offlineIndex.updateRecords(missingIds, (record) =>
+      record?.entry.parentId === folderId
+        ? { ...record, entry: { ...record.entry, parentId: null } }
+        : record,
+    );
+  }
+
+  /** Removes what was deleted, moved out of the offline folders, or is no longer shared. */
+  private async removeUnreachableRecords(missingPinnedIds: Set<string>): Promise<void> {
+    const { offlineIndex, metadataCache } = this.session;
+    const { tree } = offlineIndex;
+    const reachableIds = tree.listSubtreeIds(
+      [...tree.pinnedIds].filter((entryId) => !missingPinnedIds.has(entryId)),
+    );
+    const records = offlineIndex.listRecords().filter(({ entry }) => !reachableIds.has(entry.id));
+    const isCopyUnknown = await this.checkCopies(records);
+
+    await offlineIndex.updateRecords(
+      records.map(({ entry }) => entry.id),
+      (record) => (record && isCopyUnknown(record) ? markUnknownToServer(record) : undefined),
+    );
+    for (const { entry } of records) {
+      if (entry.isFolder) await metadataCache.removeListing(getFolderListKey(entry.id));
+    }
+  }
+
+  /** Returns a predicate that is true for those of `records` whose copy the server has no record of. */
+  private async checkCopies(records: OfflineRecord[]): Promise<(record: OfflineRecord) => boolean> {
+    const revisions = records.flatMap((record) => record.copy?.revision ?? []);
+    const statuses = await fetchRevisionStatuses(this.session.api, revisions);
+    return ({ copy }) => copy !== null && statuses.get(copy.revision) === 'unknown';
+  }
+
+  private canContinue(): boolean {
+    return !this.signal.aborted && this.session.connection.isOnline;
+  }
+}
