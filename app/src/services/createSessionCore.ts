@@ -64,8 +64,6 @@ export async function createSessionCore(
 ): Promise<SessionCore> {
   const { storage, database, directories } = await openAccountStorage(platform, account);
   lifetime.addCleanup(() => database.close());
-  // A toast can name this account's files.
-  lifetime.addCleanup(() => toastStore.setState({ toast: null }));
 
   const api: ApiClient = new ApiClient({
     serverUrl: account.serverUrl,

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Transfer } from '@/database/transferRepository';
-import type { TransferProgress } from '@/services/transfers/TransferScheduler';
+import type { TransferOrigin, TransferProgress } from '@/services/transfers/TransferScheduler';
 import { getOperationHandler } from '@/services/writes/operations';
 import type { QueuedWrite } from '@/services/writes/WriteQueue';
 import { useSession } from '../useSession';
@@ -10,7 +10,7 @@ export type QueueItem = { key: string } & (
   | { type: 'heading' }
   | { type: 'write'; write: QueuedWrite; description: string }
   | { type: 'transfer'; transfer: Transfer }
-  | { type: 'backgroundTransfer'; name: string }
+  | { type: 'backgroundTransfer' }
 );
 
 /** Returns the queued writes and the transfers as one list with section headings. */
@@ -18,7 +18,7 @@ export function useQueueItems(): QueueItem[] {
   const { userTransfers, writeQueue, transferQueue } = useSession();
   const transfers = useStore(userTransfers.store, (state) => state.transfers);
   const writes = useStore(writeQueue.store, (state) => state.writes);
-  const backgroundNames = useStore(transferQueue.progressStore, useShallow(selectBackgroundNames));
+  const originsById = useStore(transferQueue.progressStore, useShallow(selectOrigins));
 
   const listTransferItems = (status: Transfer['status']): QueueItem[] =>
     transfers
@@ -30,27 +30,27 @@ export function useQueueItems(): QueueItem[] {
     write,
     description: getOperationHandler(write.operation).getDescription(write.operation),
   }));
-  const backgroundItems = Object.entries(backgroundNames).map(([key, name]): QueueItem => ({
-    type: 'backgroundTransfer',
-    key,
-    name,
-  }));
+  const listBackgroundItems = (...origins: TransferOrigin[]): QueueItem[] =>
+    Object.entries(originsById)
+      .filter(([, origin]) => origins.includes(origin))
+      .map(([key]) => ({ type: 'backgroundTransfer', key }));
 
   return [
     ...createSection('Changes', writeItems),
     ...createSection('Failed', listTransferItems('failed')),
     ...createSection('In progress', listTransferItems('pending')),
-    ...createSection('In the background', backgroundItems),
+    ...createSection('Offline files', listBackgroundItems('offline')),
+    ...createSection('Sync', listBackgroundItems('sync')),
+    ...createSection('Photo backup', listBackgroundItems('backup', 'focusedBackup')),
     ...createSection('Finished', listTransferItems('done').reverse()),
   ];
 }
 
 /** Omits the byte counts, so that progress does not re-render the list. */
-function selectBackgroundNames(
+function selectOrigins(
   progressById: Record<string, TransferProgress>,
-): Record<string, string> {
-  const backgroundTransfers = Object.values(progressById).filter(({ origin }) => origin !== 'user');
-  return Object.fromEntries(backgroundTransfers.map(({ id, name }) => [id, name]));
+): Record<string, TransferOrigin> {
+  return Object.fromEntries(Object.values(progressById).map(({ id, origin }) => [id, origin]));
 }
 
 function createSection(title: string, items: QueueItem[]): QueueItem[] {

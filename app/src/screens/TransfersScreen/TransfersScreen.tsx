@@ -2,17 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { CardRow } from '@/components/CardRow';
 import { StackHeader } from '@/components/Header';
-import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StatusMessage } from '@/components/StatusMessage';
-import { TransferProgress } from '@/components/TransferProgress';
 import { useQueueItems, type QueueItem } from '@/hooks/transfers/useQueueItems';
 import { useSession } from '@/hooks/useSession';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useToast } from '@/hooks/useToast';
+import { BackgroundTransferRow } from './BackgroundTransferRow';
 import { styles } from './styles';
 import { TransferRow } from './TransferRow';
 import { WriteRow } from './WriteRow';
@@ -72,10 +70,6 @@ function renderQueueItem({ item }: { item: QueueItem }): ReactElement {
     case 'transfer':
       return <TransferRow transfer={item.transfer} />;
     case 'backgroundTransfer':
-      return (
-        <CardRow leading={<IconTile size={48} name="sync" color="accentText" />} title={item.name}>
-          <TransferProgress transferId={item.key} name={item.name} />
-        </CardRow>
-      );
+      return <BackgroundTransferRow transferId={item.key} />;
   }
 }

@@ -35,6 +35,11 @@ export class AuthService {
     private readonly createSession: (request: SessionRequest) => Promise<Session>,
   ) {
     this.storedSignIn = new StoredSignIn(platform, deviceStorage);
+    // An erasure in the background task leaves the image cache for the next time on screen.
+    platform.lifecycle.subscribe((state) => {
+      if (state === 'active' && !this.store.getState().session)
+        this.runExclusively(() => this.storedSignIn.finishErasure()).catch(logError);
+    });
   }
 
   /** Opens the stored session without waiting for the server. */
@@ -62,14 +67,19 @@ export class AuthService {
     await this.signInToServer(await this.connectToServer(typedAddress), username, password);
   }
 
-  /** Signs the current account in at another address of its server, and keeps all its data. */
+  /** Checks that the server at `typedAddress` is the one that the user is signed in to. */
+  async connectToCurrentServer(typedAddress: string): Promise<Server> {
+    const server = await this.connectToServer(typedAddress);
+    if (server.serverId === this.store.getState().session?.account.serverId) return server;
+    throw new UserFacingError(
+      'A different server answers at this address. To use it, sign out first.',
+    );
+  }
+
+  /** Signs in again at the address that `connectToCurrentServer` returned. All data stays. */
   async changeServerAddress(server: Server, password: string): Promise<void> {
     const { session } = this.store.getState();
-    if (session?.account.serverId !== server.serverId) {
-      throw new UserFacingError(
-        'A different server answers at this address. To use it, sign out first.',
-      );
-    }
+    if (!session) return;
     await this.signInToServer(server, session.account.username, password);
     this.revokeToken(server.serverUrl, session.token);
   }

@@ -63,6 +63,7 @@ export class StoredSignIn {
 
   /** Returns false when the image cache cannot be cleared until the app is on screen. */
   private async deleteDeviceWideData(account: Account): Promise<boolean> {
+    await this.platform.systemNotifications.cancelAllNotifications();
     await deletePasscode(this.platform, account);
     return this.platform.imageCache.clearImages();
   }

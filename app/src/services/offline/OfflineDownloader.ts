@@ -44,6 +44,10 @@ export class OfflineDownloader {
     this.updateDownloads();
   }
 
+  listRunningIds(): string[] {
+    return [...this.runningDownloads.keys()];
+  }
+
   isNetworkAllowed(entryId: string): boolean {
     const { connection, offlineIndex } = this.session;
     const { mobileDataIds } = this.store.getState();

@@ -1,4 +1,5 @@
 import type { FileEntry } from '@hayloft/contract/entries';
+import type { OfflineRecord } from '@/database/offlineRepository';
 import type { RemoteContent } from '@/database/transferRepository';
 import type { CancelTimer } from '@/platform/clock';
 import type { OfflinePrefsStore } from '@/stores/offlinePrefsStore';
@@ -55,6 +56,17 @@ export class OfflineFiles {
     this.runner.requestRun();
   }
 
+  /** Returns the pinned records that must be unpinned to delete the copies of `entryIds`. */
+  listIncludingPins(entryIds: string[]): OfflineRecord[] {
+    const { offlineIndex } = this.session;
+    const records = offlineIndex
+      .listRecords(entryIds)
+      .flatMap((record) =>
+        record.isUnknownToServer ? record : offlineIndex.tree.listPath(record.entry.id),
+      );
+    return [...new Set(records)].filter((record) => record.isPinned);
+  }
+
   /** Deletes the copies of `entryIds` and their descendants, unless another pin includes them. */
   async unpinEntries(entryIds: string[]): Promise<void> {
     const { offlineIndex } = this.session;
@@ -79,6 +91,12 @@ export class OfflineFiles {
       reachableIds.has(entryId) || record?.isPinned ? record : undefined,
     );
     this.runner.requestRun();
+  }
+
+  /** Retries failed downloads and compares the copies with the server. The downloads follow. */
+  async refreshCopies(): Promise<void> {
+    await this.downloader.retryDownloads();
+    await this.runner.runUntilIdle();
   }
 
   /** Compares the copies with the server, and resolves when no download can make progress. */

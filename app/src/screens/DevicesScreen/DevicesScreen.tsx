@@ -1,0 +1,56 @@
+import type { DeviceSession } from '@hayloft/contract/account';
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { StackHeader } from '@/components/Header';
+import { LoadFailure } from '@/components/LoadFailure';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { SectionCard } from '@/components/SectionCard';
+import { LoadingIndicator } from '@/components/StatusMessage';
+import { useDevices } from '@/hooks/settings/useDevices';
+import { useOpenOverlay } from '@/hooks/useOverlays';
+import { DeviceRow } from './DeviceRow';
+
+export function DevicesScreen(): ReactElement {
+  const { data: devices, error, reloadData, removeDevice } = useDevices();
+  const openOverlay = useOpenOverlay();
+
+  function confirmRemoval(device: DeviceSession): void {
+    openOverlay(
+      <ConfirmDialog
+        isDestructive
+        title={`Remove “${device.deviceName}”?`}
+        message={
+          device.isSignedIn
+            ? 'It is signed out at once. When it next reaches your server, it erases its offline files, cache and unsent changes.'
+            : "It is signed out already. It erases its offline files and cache only if it hasn't reached your server since then."
+        }
+        confirmLabel="Remove device"
+        onConfirm={() => removeDevice(device)}
+      />,
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader title="Signed-in devices" />
+      <ScrollContent>
+        {!devices &&
+          (error ? <LoadFailure error={error} onRetry={reloadData} /> : <LoadingIndicator />)}
+        {devices && (
+          <>
+            <SectionCard>
+              {devices.map((device) => (
+                <DeviceRow key={device.id} device={device} onRemove={confirmRemoval} />
+              ))}
+            </SectionCard>
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              Lost a phone? Remove it here first, then change your password.
+            </AppText>
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useDependencies } from '@/hooks/useDependencies';
+import { useSession } from '@/hooks/useSession';
+import { describeUnsentWork } from '@/services/settings/unsentWork';
+
+const EXPLANATION =
+  'Offline files and settings are removed from this app. Your photo library and synced folders stay on the phone.';
+
+export function SignOutDialog(): ReactElement {
+  const { auth } = useDependencies();
+  const session = useSession();
+  const [unsentWork] = useState(() => describeUnsentWork(session));
+  const hasUnsentWork = unsentWork.length > 0;
+  const warning = ['Not everything has reached your server:', ...unsentWork].join('\n• ');
+
+  return (
+    <ConfirmDialog
+      isDestructive
+      title="Sign out?"
+      message={hasUnsentWork ? `${warning}\n\n${EXPLANATION}` : EXPLANATION}
+      confirmLabel={hasUnsentWork ? 'Sign out anyway' : 'Sign out'}
+      onConfirm={() => auth.signOut()}
+    />
+  );
+}

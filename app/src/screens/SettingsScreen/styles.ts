@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '@/constants/themes';
+
+export const styles = StyleSheet.create({
+  note: { paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,24 @@
+import { formatCount } from '@/utils/formatting';
+import type { Session } from '../createSession';
+
+/** Returns one line for each kind of work that has not reached the server. */
+export function describeUnsentWork(session: Session): string[] {
+  const { offlineIndex, userTransfers, writeQueue } = session;
+  const uploads = userTransfers.store
+    .getState()
+    .transfers.filter(({ request, status }) => request.direction === 'upload' && status !== 'done');
+  const onlyCopies = offlineIndex.listRecords().filter((record) => record.isUnknownToServer);
+
+  const work = [
+    { count: writeQueue.getOperations().length, noun: 'change', outcome: 'will be lost' },
+    { count: uploads.length, noun: 'upload', outcome: 'will be cancelled' },
+    {
+      count: onlyCopies.length,
+      noun: 'offline file',
+      outcome: 'that only this phone has will be lost',
+    },
+  ];
+  return work
+    .filter(({ count }) => count > 0)
+    .map(({ count, noun, outcome }) => `${formatCount(count, noun)} ${outcome}`);
+}
