@@ -1,6 +1,9 @@
 import type { OfflinePlatform } from '@/platform/groups/offline';
 import type { FakePlatform } from '../../fakes/createFakePlatform';
 
-export function createOfflineBrowserAdapters(_platform: FakePlatform): Partial<OfflinePlatform> {
+const PHONE_CAPACITY_BYTES = 32e9;
+
+export function createOfflineBrowserAdapters(platform: FakePlatform): Partial<OfflinePlatform> {
+  platform.fileSystem.capacityBytes = PHONE_CAPACITY_BYTES;
   return {};
 }

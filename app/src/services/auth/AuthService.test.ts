@@ -1,0 +1,221 @@
+import { startFaultProxy } from '@hayloft/dev/testing/faultProxy';
+import { addTestCleanup } from '@hayloft/dev/testing/cleanup';
+import {
+  listCachedNames,
+  makeAvailableOffline,
+  readOfflineText,
+} from '@hayloft/dev/testing/offlineCopies';
+import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
+import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
+import { createTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
+import { waitUntil } from '@hayloft/dev/testing/waitUntil';
+import axios, { AxiosError } from 'axios';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { clearCache } from '../settings/cacheStorage';
+
+const server = await setUpTestServer();
+let user, phone, folder, file;
+
+beforeEach(async () => {
+  user = await createTestUser(server);
+  folder = await user.createFolder('a');
+  file = await user.createFile('secret.bin', { parentId: folder.id, content: 'private' });
+  phone = await createSignedInPhone(user);
+  await makeAvailableOffline(phone, file);
+});
+
+const getAuthState = () => phone.dependencies.auth.store.getState();
+
+async function listPhoneSessions() {
+  const { data } = await user.http.get('/sessions');
+  return data.sessions.filter(({ deviceName }) => deviceName === 'Test phone');
+}
+
+async function expireSession() {
+  await server.context.pool.query(
+    "delete from sessions where user_id = $1 and device_name = 'Test phone'",
+    [user.id],
+  );
+  await phone.relaunchApp();
+  await waitUntil(() => getAuthState().expiry);
+}
+
+async function addDeviceWideData() {
+  await phone.session.passcodeLock.setPasscode('1234');
+  await phone.platform.imageCache.addImage('thumbnail', 10);
+  await phone.platform.systemNotifications.requestPermission();
+  await phone.platform.systemNotifications.showNotification({
+    id: '1',
+    title: file.name,
+    body: '',
+  });
+}
+
+/** Returns the names of everything that the phone stores, apart from the theme and the sub-tabs. */
+async function listStoredItems() {
+  const { keyValueStorage, secureStorage, sqlite, fileSystem, systemNotifications } =
+    phone.platform;
+  return [
+    ...keyValueStorage.items.keys(),
+    ...secureStorage.items.keys(),
+    ...sqlite.databases.keys(),
+    ...fileSystem.files.keys(),
+    ...(await systemNotifications.listShownIds()),
+  ].filter((name) => !name.endsWith('device/uiState'));
+}
+
+it('keeps offline files and queued writes through a TLS error, a 401 and Clear cache', async () => {
+  const tlsFailure = vi
+    .spyOn(axios, 'request')
+    .mockRejectedValue(new AxiosError('self-signed certificate'));
+  await phone.session.entryCommands.renameEntry(folder, 'renamed');
+  await phone.session.writeQueue.sendWrites();
+  await phone.terminateApp();
+  tlsFailure.mockRestore();
+  await expireSession();
+  phone.proxy.setFaults(({ method }) => method === 'PATCH' && 'hang');
+  await phone.signIn(user);
+  phone.disconnectNetwork();
+
+  await clearCache(phone.session);
+  await phone.relaunchApp();
+
+  expect(await readOfflineText(phone, file)).toBe('private');
+  expect(await listCachedNames(phone, folder.id)).toEqual(['secret.bin']);
+  expect(phone.session.writeQueue.getOperations()).toMatchObject([{ name: 'renamed' }]);
+});
+
+describe('signing out', () => {
+  beforeEach(addDeviceWideData);
+
+  it('leaves nothing of the account on the phone', async () => {
+    await phone.dependencies.auth.signOut();
+
+    expect(await listStoredItems()).toEqual([]);
+  });
+
+  it('revokes the token', async () => {
+    await phone.dependencies.auth.signOut();
+
+    await expect.poll(listPhoneSessions, { timeout: 20_000 }).toEqual([]);
+  });
+
+  it('revokes the token at the next launch when the server was unreachable', async () => {
+    phone.disconnectNetwork();
+    await phone.dependencies.auth.signOut();
+    await waitUntil(() => phone.platform.secureStorage.items.size > 0);
+    phone.reconnectNetwork();
+
+    await phone.relaunchApp();
+
+    await expect.poll(listPhoneSessions, { timeout: 20_000 }).toEqual([]);
+  });
+
+  it('stops a running download', async () => {
+    phone.proxy.setFaults(({ path }) => path.includes('/content') && 'hang');
+    await phone.session.offlineFiles.pinEntries([await user.createFile('large.bin')]);
+    const { progressStore } = phone.session.transferQueue;
+    await waitUntil(() => Object.keys(progressStore.getState()).length > 0);
+
+    await phone.dependencies.auth.signOut();
+
+    expect(progressStore.getState()).toEqual({});
+  });
+
+  it('is finished by the next launch when it was interrupted', async () => {
+    vi.spyOn(phone.platform.sqlite, 'deleteDatabase').mockRejectedValueOnce(
+      new Error('Terminated'),
+    );
+    await expect(phone.dependencies.auth.signOut()).rejects.toThrow('Terminated');
+
+    await phone.relaunchApp();
+
+    expect(await listStoredItems()).toEqual([]);
+  });
+});
+
+describe('when the device is removed', () => {
+  beforeEach(async () => {
+    await addDeviceWideData();
+    await phone.terminateApp();
+    const [{ id }] = await listPhoneSessions();
+    await user.http.delete(`/sessions/${id}`);
+  });
+
+  it('erases the account at the first contact with the server', async () => {
+    await phone.relaunchApp();
+
+    await expect.poll(listStoredItems, { timeout: 20_000 }).toEqual([]);
+  });
+
+  it('clears the image cache on opening, after an erasure in the background', async () => {
+    phone.platform.lifecycle.setState('background');
+    await phone.relaunchApp();
+    await waitUntil(() => phone.platform.secureStorage.items.size === 0);
+
+    phone.platform.lifecycle.setState('active');
+
+    await expect.poll(() => phone.platform.imageCache.listImageNames()).toEqual([]);
+  });
+});
+
+it("shows another account nothing of an expired account's data", async () => {
+  await addDeviceWideData();
+  await expireSession();
+
+  await phone.signIn(await createTestUser(server));
+
+  const { entries } = await phone.session.offlineSearch.searchEntries({ query: '' }, { limit: 10 });
+  expect(entries).toEqual([]);
+  expect(await readOfflineText(phone, file)).toBeNull();
+  expect(await phone.platform.imageCache.listImageNames()).toEqual([]);
+});
+
+describe('changing the server address', () => {
+  let newProxy;
+
+  beforeEach(async () => {
+    newProxy = await startFaultProxy(server.url);
+    addTestCleanup(() => newProxy.stop());
+  });
+
+  async function changeAddress() {
+    const { auth } = phone.dependencies;
+    await auth.changeServerAddress(await auth.connectToCurrentServer(newProxy.url), TEST_PASSWORD);
+  }
+
+  it('sends the writes that waited for the old address', async () => {
+    phone.proxy.setFaults(() => 'reset');
+    await phone.session.entryCommands.renameEntry(folder, 'renamed');
+
+    await changeAddress();
+    await phone.session.writeQueue.sendWrites();
+
+    expect(await user.listNames()).toEqual(['renamed']);
+  });
+
+  it('keeps the offline files', async () => {
+    await changeAddress();
+
+    expect(await readOfflineText(phone, file)).toBe('private');
+  });
+
+  it('revokes the old token', async () => {
+    await changeAddress();
+
+    await expect.poll(listPhoneSessions, { timeout: 20_000 }).toHaveLength(1);
+  });
+
+  it('sends no credentials to a different server', async () => {
+    newProxy.setFaults(() => ({
+      status: 200,
+      body: { serverId: crypto.randomUUID(), serverVersion: '3.5.0' },
+    }));
+
+    await expect(changeAddress()).rejects.toThrow('A different server answers at this address');
+
+    expect(newProxy.requests.map(({ path, headers }) => [path, headers.authorization])).toEqual([
+      ['/status', undefined],
+    ]);
+  });
+});
