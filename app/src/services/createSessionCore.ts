@@ -101,6 +101,8 @@ export async function createSessionCore(
     context: { api, catalog, labelCatalog, commentCatalog },
   });
   await writeQueue.start();
+  const backgroundWork = new BackgroundWork();
+  backgroundWork.addJob(() => writeQueue.sendWrites());
 
   return {
     platform,
@@ -119,7 +121,7 @@ export async function createSessionCore(
     commentCatalog,
     writeQueue,
     remoteChanges: new Emitter(),
-    backgroundWork: new BackgroundWork(),
+    backgroundWork,
     listLoader: new ListLoader(api, catalog),
     folderPrefsStore: await persistStore(createFolderPrefsStore(), storage, 'folderPrefs'),
     entryCommands: new EntryCommands(platform, catalog, writeQueue),

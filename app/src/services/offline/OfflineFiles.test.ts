@@ -112,12 +112,10 @@ describe('with an offline folder', () => {
   it('replaces the copy when the server reports a new version', async () => {
     await user.replaceContent(file, 'second');
 
-    await waitUntil(async () => {
-      phone.platform.clock.advanceTime(100);
-      return (await readOfflineText(phone, file)) === 'second';
-    });
+    phone.session.remoteChanges.emitEvent([folderB.id]);
+    phone.platform.clock.advanceTime(3000);
 
-    await updateCopies();
+    await waitUntil(async () => (await readOfflineText(phone, file)) === 'second');
     expect(listStoredUris()).toHaveLength(1);
   });
 

@@ -3,7 +3,7 @@ import type { Session } from '../createSession';
 
 /** Returns one line for each kind of work that has not reached the server. */
 export function describeUnsentWork(session: Session): string[] {
-  const { offlineIndex, photoBackup, userTransfers, writeQueue } = session;
+  const { folderSync, offlineIndex, photoBackup, userTransfers, writeQueue } = session;
   const uploads = userTransfers.store
     .getState()
     .transfers.filter(({ request, status }) => request.direction === 'upload' && status !== 'done');
@@ -18,6 +18,7 @@ export function describeUnsentWork(session: Session): string[] {
       outcome: 'that only this phone has will be lost',
     },
     { count: photoBackup.getPendingCount(), noun: 'photo', outcome: "won't be backed up" },
+    { count: folderSync.getPendingCount(), noun: 'file', outcome: "won't be synced" },
   ];
   return work
     .filter(({ count }) => count > 0)
