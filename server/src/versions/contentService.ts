@@ -11,14 +11,21 @@ export interface FileContent {
   sizeBytes: number;
 }
 
-/** Checks that the user may read `fileId`, and locates `revision` or else the current version. */
+/**
+ * Checks that the user may read `fileId`, and locates `revision` or else the current version.
+ * With `includeOwnTrash`, an owner may also read a file that is in the trash.
+ */
 export async function getFileContent(
   database: Database,
   userId: string,
   fileId: string,
   revision?: string,
+  { includeOwnTrash = false }: { includeOwnTrash?: boolean } = {},
 ): Promise<FileContent> {
-  const { entry } = await requireRole(database, userId, fileId, 'viewer');
+  const { entry, role, isTrashed } = await requireRole(database, userId, fileId, 'viewer', {
+    includeTrashed: includeOwnTrash,
+  });
+  if (isTrashed && role !== 'owner') throw createNotFoundError();
   if (!entry.revision)
     throw new RequestError('invalid_request', `“${entry.name}” is a folder, not a file`);
 

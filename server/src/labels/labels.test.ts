@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { createTestLabel, listTestLabels } from '@hayloft/dev/testing/organization';
+import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
+import { createTestUser } from '@hayloft/dev/testing/TestUser';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+const server = await setUpTestServer();
+let owner, folder, file, label;
+
+beforeEach(async () => {
+  owner = await createTestUser(server);
+  folder = await owner.createFolder('Documents');
+  file = await owner.createFile('lease.bin', { parentId: folder.id });
+  label = await createTestLabel(owner, 'Home', [file]);
+});
+
+function postLabel(user, fields) {
+  return user.http.post('/labels', { id: randomUUID(), name: 'Work', color: '#123456', ...fields });
+}
+
+it.each([
+  [{ name: '🏠'.repeat(32) }, 200],
+  [{ name: 'a'.repeat(33) }, 400],
+  [{ name: '  ' }, 400],
+  [{ name: 'a\0b' }, 400],
+  [{ color: 'red' }, 400],
+  [{ name: ' HOME ' }, 409],
+])('answers a new label with %j by status %i', async (fields, expectedStatus) => {
+  expect((await postLabel(owner, fields)).status).toBe(expectedStatus);
+});
+
+it('changes only the fields that a request names', async () => {
+  await owner.http.patch(`/labels/${label.id}`, { color: '#00aa00' });
+
+  expect(await listTestLabels(owner)).toMatchObject([{ name: 'Home', color: '#00AA00' }]);
+});
+
+it('removes a label from a file', async () => {
+  await owner.http.patch(`/labels/${label.id}/files`, { fileIds: [file.id], isLabelled: false });
+
+  expect((await owner.getEntry(file.id)).labelIds).toEqual([]);
+});
+
+it('removes a deleted label from its files', async () => {
+  await owner.http.delete(`/labels/${label.id}`);
+
+  expect((await owner.getEntry(file.id)).labelIds).toEqual([]);
+});
+
+it('counts a file once when it is labelled again', async () => {
+  await owner.http.patch(`/labels/${label.id}/files`, {
+    fileIds: [file.id, file.id],
+    isLabelled: true,
+  });
+
+  expect(await listTestLabels(owner)).toMatchObject([{ entryCount: 1 }]);
+});
+
+it('does not count a file inside a trashed folder', async () => {
+  await owner.trashEntry(folder.id);
+
+  expect(await listTestLabels(owner)).toMatchObject([{ entryCount: 0 }]);
+});
+
+describe('another user', () => {
+  let otherUser;
+
+  beforeEach(async () => {
+    otherUser = await createTestUser(server);
+  });
+
+  it('does not list the label', async () => {
+    expect(await listTestLabels(otherUser)).toEqual([]);
+  });
+
+  it('does not see the label on a shared file', async () => {
+    await owner.grantRole(file.id, otherUser, 'editor');
+
+    expect((await otherUser.getEntry(file.id)).labelIds).toEqual([]);
+  });
+
+  it.each([
+    ['rename', () => otherUser.http.patch(`/labels/${label.id}`, { name: 'Mine' })],
+    ['delete', () => otherUser.http.delete(`/labels/${label.id}`)],
+    ['overwrite', () => postLabel(otherUser, { id: label.id })],
+    [
+      'remove',
+      () =>
+        otherUser.http.patch(`/labels/${label.id}/files`, {
+          fileIds: [file.id],
+          isLabelled: false,
+        }),
+    ],
+  ])('cannot %s the label', async (_action, sendRequest) => {
+    await owner.grantRole(file.id, otherUser, 'editor');
+
+    await sendRequest();
+
+    expect(await listTestLabels(owner)).toEqual([label]);
+  });
+
+  it('can label a file as its viewer', async () => {
+    await owner.grantRole(file.id, otherUser, 'viewer');
+
+    expect(await createTestLabel(otherUser, 'Home', [file])).toMatchObject({ entryCount: 1 });
+  });
+
+  it('cannot label a file that is not shared', async () => {
+    await expect(createTestLabel(otherUser, 'Home', [file])).rejects.toThrow('404');
+  });
+});
