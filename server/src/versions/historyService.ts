@@ -8,7 +8,7 @@ import { getFileEntry } from '../entries/serialization';
 import { lockRoots } from '../entries/treeRepository';
 import { requireParentId } from '../entries/treeRules';
 import { RequestError } from '../errors';
-import { commitContent } from '../uploads/commitService';
+import { commitUploads } from '../uploads/commitService';
 import { findVersion, listRetainedVersions } from './repository';
 
 /** Needs the editor role: an old version can hold what its owner removed before sharing the file. */
@@ -49,17 +49,14 @@ export async function restoreVersion(
     throw new RequestError('not_found', 'This version no longer exists');
   }
 
-  await commitContent(
-    transaction,
-    userId,
-    {
-      fileId,
-      baseRevision,
-      revision: randomUUID(),
-      parentId: requireParentId(entry),
-      name: entry.name,
-    },
-    { storageKey: version.storage_key, sha256: version.sha256, sizeBytes: version.size_bytes },
-  );
+  const metadata = {
+    fileId,
+    baseRevision,
+    revision: randomUUID(),
+    parentId: requireParentId(entry),
+    name: entry.name,
+  };
+  const { storage_key: storageKey, size_bytes: sizeBytes, sha256 } = version;
+  await commitUploads(transaction, userId, [{ metadata, storageKey, sizeBytes, sha256 }]);
   return getFileEntry(transaction, userId, fileId);
 }

@@ -1,7 +1,6 @@
-import type { Insertable } from 'kysely';
 import type { Database } from '../database/connection';
 import { selectTimeRange, type TimeKey, type TimeRange } from '../paging/timeOrder';
-import type { EntryTables, VersionRow } from '../entries/tables';
+import type { VersionRow } from '../entries/tables';
 
 export function findVersion(database: Database, revision: string): Promise<VersionRow | undefined> {
   return database
@@ -9,13 +8,6 @@ export function findVersion(database: Database, revision: string): Promise<Versi
     .selectAll()
     .where('revision', '=', revision)
     .executeTakeFirst();
-}
-
-export function insertVersion(
-  database: Database,
-  version: Insertable<EntryTables['versions']>,
-): Promise<VersionRow> {
-  return database.insertInto('versions').values(version).returningAll().executeTakeFirstOrThrow();
 }
 
 export async function supersedeVersion(database: Database, revision: string): Promise<void> {

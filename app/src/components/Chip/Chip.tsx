@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { createStyles } from './styles';
 
@@ -9,13 +10,16 @@ interface ChipProps {
   label: string;
   role: 'tab' | 'radio' | 'button';
   isSelected: boolean;
+  /** Marks a chip that opens a sheet of options. */
+  hasChevron?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, role, isSelected, onPress }: ChipProps): ReactElement {
+export function Chip({ label, role, isSelected, hasChevron, onPress }: ChipProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const stateProps =
     role === 'radio' ? { 'aria-checked': isSelected } : { 'aria-selected': isSelected };
+  const color = isSelected ? 'accentText' : 'onSurfaceVariant';
   return (
     <Touchable
       role={role}
@@ -25,13 +29,10 @@ export function Chip({ label, role, isSelected, onPress }: ChipProps): ReactElem
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        <AppText
-          variant="label"
-          color={isSelected ? 'accentText' : 'onSurfaceVariant'}
-          numberOfLines={1}
-        >
+        <AppText variant="label" color={color} style={styles.label} numberOfLines={1}>
           {label}
         </AppText>
+        {hasChevron && <Icon name="chevron-down" size={14} color={color} />}
       </View>
     </Touchable>
   );

@@ -1,10 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_TARGET, RADII, type Theme } from '@/constants/themes';
+import { MIN_TOUCH_TARGET, RADII, SPACING, type Theme } from '@/constants/themes';
 
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     touchTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
     chip: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACING.xs,
       paddingHorizontal: 14,
       paddingVertical: 7,
       borderRadius: RADII.pill,
@@ -12,5 +16,6 @@ export const createStyles = ({ colors }: Theme) =>
       borderColor: colors.surfaceVariant,
       backgroundColor: colors.surfaceVariant,
     },
+    label: { flexShrink: 1 },
     selectedChip: { borderColor: colors.accent, backgroundColor: colors.accentContainer },
   });

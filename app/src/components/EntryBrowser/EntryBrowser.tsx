@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMultiSelect } from '@/hooks/entries/useMultiSelect';
 import { useOpenEntry } from '@/hooks/entries/useOpenEntry';
+import { useOpenFolder } from '@/hooks/entries/useOpenFolder';
 import type { EntryAction, GetEntryActions } from '@/hooks/entryActions/EntryAction';
 import { useEntryActions } from '@/hooks/entryActions/useEntryActions';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -41,10 +42,18 @@ export function EntryBrowser({
   const { list } = listOptions;
   const selection = useMultiSelect(list);
   const getStandardActions = useEntryActions();
-  const openEntry = useOpenEntry();
+  const openEntry = useOpenEntry(list);
+  const openFolder = useOpenFolder();
   const openOverlay = useOpenOverlay();
   const isOnline = useIsOnline();
   const getActions = getCustomActions ?? getStandardActions;
+
+  function getLocationActions({ parentId }: FileEntry): EntryAction[] {
+    if (!parentId || list.folder || !canOpenEntries) return [];
+    return [
+      { label: 'Show in folder', icon: 'folder-open-outline', onPress: () => openFolder(parentId) },
+    ];
+  }
 
   function showActions(entry: FileEntry): void {
     const selectAction: EntryAction = {
@@ -52,9 +61,8 @@ export function EntryBrowser({
       icon: 'checkmark-circle-outline',
       onPress: () => selection.toggleEntry(entry),
     };
-    openOverlay(
-      <MenuSheet title={getDisplayName(entry)} actions={[selectAction, ...getActions([entry])]} />,
-    );
+    const actions = [selectAction, ...getLocationActions(entry), ...getActions([entry])];
+    openOverlay(<MenuSheet title={getDisplayName(entry)} actions={actions} />);
   }
 
   return (

@@ -1,29 +1,27 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { getEntryLabels } from '@/services/labels/visibleLabels';
 import { getDisplayName } from '@/utils/formatting';
+import { ActionsButton } from '../ActionsButton';
 import { AppText } from '../AppText';
 import { CardRow } from '../CardRow';
 import { CheckMark } from '../CheckMark';
 import { EntryThumbnail } from '../EntryThumbnail';
-import { IconButton } from '../IconButton';
+import { LabelChips } from '../LabelChip';
 import { Touchable } from '../Touchable';
-import { getPressProps, type EntryItemProps } from './itemProps';
+import { EntryMarks } from './EntryMarks';
+import { getPressProps, MAX_VISIBLE_LABELS, type EntryItemProps } from './itemProps';
 import { styles } from './styles';
 
 export const EntryRow = memo(function EntryRow(props: EntryItemProps): ReactElement {
-  const { entry, detail, isSelecting, isSelected, onToggle, onShowActions } = props;
+  const { entry, detail, allLabels, isSelecting, isSelected, onToggle, onShowActions } = props;
   const name = getDisplayName(entry);
   const trailing = isSelecting ? (
     <Touchable aria-hidden onPress={() => onToggle(entry)} style={styles.rowCheckMark}>
       <CheckMark isChecked={isSelected} />
     </Touchable>
   ) : (
-    <IconButton
-      icon="ellipsis-vertical"
-      iconSize={18}
-      color="onSurfaceVariant"
-      label={`Actions for ${name}`}
-      onPress={() => onShowActions(entry)}
-    />
+    <ActionsButton name={name} onPress={() => onShowActions(entry)} />
   );
 
   return (
@@ -34,9 +32,13 @@ export const EntryRow = memo(function EntryRow(props: EntryItemProps): ReactElem
       isHighlighted={isSelected}
       pressProps={getPressProps(props)}
     >
-      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
-        {detail}
-      </AppText>
+      <View style={styles.markedText}>
+        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2} style={styles.text}>
+          {detail}
+        </AppText>
+        <EntryMarks entry={entry} />
+      </View>
+      <LabelChips labels={getEntryLabels(entry, allLabels)} maxCount={MAX_VISIBLE_LABELS} />
     </CardRow>
   );
 });

@@ -8,6 +8,8 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  markedText: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flexShrink: 1 },
   tile: { margin: SPACING.xs },
   tileContent: { gap: 2 },
   tileOutline: { position: 'absolute', inset: 0, borderWidth: 3, borderRadius: RADII.sm },

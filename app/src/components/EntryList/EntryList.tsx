@@ -4,7 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, useWindowDimensions } from 'react-native';
 import type { EntryListState } from '@/hooks/entries/useEntryList';
 import type { MultiSelect } from '@/hooks/entries/useMultiSelect';
-import { useDependencies } from '@/hooks/useDependencies';
+import { useLabels } from '@/hooks/labels/useLabels';
+import { useSession } from '@/hooks/useSession';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useAppTheme } from '@/hooks/useThemedStyles';
@@ -44,7 +45,8 @@ export function EntryList({
   onOpen,
   onShowActions,
 }: EntryListProps): ReactElement {
-  const { clock } = useDependencies().platform;
+  const { platform, labelCatalog } = useSession();
+  const allLabels = useLabels();
   const { colors } = useAppTheme();
   const { contentInset } = useTabBarLayout();
   const { width } = useWindowDimensions();
@@ -55,7 +57,7 @@ export function EntryList({
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
-    await list.refreshList();
+    await Promise.all([list.refreshList(), labelCatalog.refreshLabels()]);
     setIsRefreshing(false);
   }
   const refreshControl = (
@@ -111,7 +113,8 @@ export function EntryList({
         )}
         <Item
           entry={entry}
-          detail={getDetail?.(entry) ?? formatEntryDetail(entry, clock.getTime())}
+          detail={getDetail?.(entry) ?? formatEntryDetail(entry, platform.clock.getTime())}
+          allLabels={allLabels}
           isSelecting={selection.isSelecting}
           isSelected={selection.selectedIds.has(entry.id)}
           onOpen={openEntry}

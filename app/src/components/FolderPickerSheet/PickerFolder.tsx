@@ -6,6 +6,7 @@ import { canAddToFolder } from '@/hooks/entryActions/EntryAction';
 import { useOpenOverlay } from '@/hooks/useOverlays';
 import { useOverlaySubmit } from '@/hooks/useOverlaySubmit';
 import { useSession } from '@/hooks/useSession';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
 import { NameDialog } from '../NameDialog';
@@ -15,6 +16,7 @@ import { SubFolderList } from './SubFolderList';
 interface PickerFolderProps {
   folderId: string;
   submitLabel: string;
+  allowsReadOnly: boolean;
   onOpen(folder: FileEntry): void;
   onSubmit(folder: FileEntry): Promise<unknown>;
 }
@@ -23,6 +25,7 @@ interface PickerFolderProps {
 export function PickerFolder({
   folderId,
   submitLabel,
+  allowsReadOnly,
   onOpen,
   onSubmit,
 }: PickerFolderProps): ReactElement {
@@ -32,6 +35,7 @@ export function PickerFolder({
   const submission = useOverlaySubmit(onSubmit);
   // Offline, a folder that was never opened is still a valid destination.
   const folder = list.folder ?? catalog.getEntry(folderId);
+  const isReadOnly = folder !== undefined && !allowsReadOnly && !canAddToFolder(folder);
 
   function openNewFolderDialog(parent: FileEntry): void {
     const createFolder = async (name: string): Promise<void> =>
@@ -46,6 +50,11 @@ export function PickerFolder({
       </View>
       <View style={styles.footer}>
         <ErrorText message={submission.errorMessage} />
+        {isReadOnly && (
+          <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.note}>
+            You can view this folder, but not add to it.
+          </AppText>
+        )}
         {folder && canAddToFolder(folder) && (
           <Button
             variant="text"
@@ -56,7 +65,7 @@ export function PickerFolder({
         )}
         <Button
           label={submitLabel}
-          isDisabled={!canAddToFolder(folder)}
+          isDisabled={!folder || isReadOnly}
           isBusy={submission.isPending}
           onPress={() => folder && submission.runAction(folder)}
         />

@@ -16,8 +16,8 @@ interface SubFolderListProps {
 }
 
 export function SubFolderList({ list, onOpen }: SubFolderListProps): ReactElement {
-  // Folders come first, so a file at the end of the loaded pages means that all of them are loaded.
-  const mayHaveMoreFolders = list.entries?.at(-1)?.isFolder === true;
+  // A folder lists its sub-folders first, so all of them are loaded once a file appears.
+  const mayHaveMoreFolders = !list.folder || list.entries?.at(-1)?.isFolder === true;
 
   function renderEmptyState(): ReactElement {
     if (list.entries)

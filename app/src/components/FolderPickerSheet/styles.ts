@@ -6,5 +6,8 @@ export const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -SPACING.lg, marginTop: -SPACING.md },
   listContent: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   emptyText: { padding: SPACING.xl, textAlign: 'center' },
+  locations: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  rootList: { marginTop: 0 },
+  note: { textAlign: 'center' },
   footer: { gap: SPACING.xs },
 });

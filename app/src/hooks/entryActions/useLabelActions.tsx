@@ -1,5 +1,14 @@
+import { LabelPickerSheet } from '@/components/LabelPickerSheet';
+import { useOpenOverlay } from '../useOverlays';
 import type { GetEntryActions } from './EntryAction';
 
 export function useLabelActions(): GetEntryActions {
-  return () => [];
+  const openOverlay = useOpenOverlay();
+  return (entries) => [
+    {
+      label: 'Label',
+      icon: 'pricetag-outline',
+      onPress: () => openOverlay(<LabelPickerSheet entries={entries} />),
+    },
+  ];
 }

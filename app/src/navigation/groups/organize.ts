@@ -1,3 +1,8 @@
+import { LabelManagerScreen } from '@/screens/LabelManagerScreen';
+import { LabelScreen } from '@/screens/LabelScreen';
+import { SearchScreen } from '@/screens/SearchScreen';
+import { TrashScreen } from '@/screens/TrashScreen';
+
 export type OrganizeParamList = {
   Search: undefined;
   Trash: undefined;
@@ -6,4 +11,9 @@ export type OrganizeParamList = {
 };
 
 /** Maps each route name of OrganizeParamList to its screen component. */
-export const ORGANIZE_SCREENS = {};
+export const ORGANIZE_SCREENS = {
+  Search: SearchScreen,
+  Trash: TrashScreen,
+  LabelManager: LabelManagerScreen,
+  Label: LabelScreen,
+};

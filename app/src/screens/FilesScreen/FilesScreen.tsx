@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { TabHeader } from '@/components/Header';
-import { Screen } from '@/components/Screen';
-import { StatusMessage } from '@/components/StatusMessage';
 import { SubTabBar } from '@/components/SubTabBar';
+import { useLabelRevalidation } from '@/hooks/labels/useLabels';
 import { useSubTab } from '@/hooks/useSubTab';
+import { LabelsTab } from './LabelsTab';
 import { MyFilesTab } from './MyFilesTab';
+import { TeamFoldersTab } from './TeamFoldersTab';
 
 const SUB_TABS = [
   { value: 'myFiles', label: 'My Files' },
@@ -12,15 +12,14 @@ const SUB_TABS = [
   { value: 'labels', label: 'Labels' },
 ] as const;
 
+const SUB_TAB_COMPONENTS = { myFiles: MyFilesTab, teamFolders: TeamFoldersTab, labels: LabelsTab };
+
 export function FilesScreen(): ReactElement {
   const [subTab, selectSubTab] = useSubTab('Files', SUB_TABS);
-  const subTabBar = <SubTabBar options={SUB_TABS} value={subTab} onChange={selectSubTab} />;
-  if (subTab === 'myFiles') return <MyFilesTab subTabBar={subTabBar} />;
+  // This screen stays mounted, so it keeps the label chips of every list current.
+  useLabelRevalidation();
+  const SubTab = SUB_TAB_COMPONENTS[subTab];
   return (
-    <Screen>
-      <TabHeader title="Files" />
-      {subTabBar}
-      <StatusMessage icon="folder-open-outline" title="Not available in this version" />
-    </Screen>
+    <SubTab subTabBar={<SubTabBar options={SUB_TABS} value={subTab} onChange={selectSubTab} />} />
   );
 }

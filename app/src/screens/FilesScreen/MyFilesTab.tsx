@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { AddButton } from '@/components/AddButton';
 import { FolderBrowser } from '@/components/FolderBrowser';
-import { TabHeader } from '@/components/Header';
 import { useFolderList } from '@/hooks/entries/useFolderList';
 import { useSession } from '@/hooks/useSession';
+import { FilesHeader } from './FilesHeader';
 
 export function MyFilesTab({ subTabBar }: { subTabBar: ReactElement }): ReactElement {
   const { rootFolderId } = useSession().account;
@@ -12,11 +12,7 @@ export function MyFilesTab({ subTabBar }: { subTabBar: ReactElement }): ReactEle
     <FolderBrowser
       folderId={rootFolderId}
       list={list}
-      header={
-        <TabHeader title="Files">
-          <AddButton folder={list.folder} />
-        </TabHeader>
-      }
+      header={<FilesHeader addButton={<AddButton folder={list.folder} />} />}
     >
       {subTabBar}
     </FolderBrowser>

@@ -1,0 +1,3 @@
+export * from './EmptyLabelList';
+export * from './LabelList';
+export * from './NewLabelButton';

@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { ActionsButton } from '@/components/ActionsButton';
+import { EntryBrowser } from '@/components/EntryBrowser';
+import { StackHeader } from '@/components/Header';
+import { useLabelledEntries } from '@/hooks/labels/useLabelledEntries';
+import { useLabelMenu } from '@/hooks/labels/useLabelMenu';
+import { useLabels } from '@/hooks/labels/useLabels';
+import { useLocationDetail } from '@/hooks/search/useLocationDetail';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function LabelScreen({ route, navigation }: ScreenProps<'Label'>): ReactElement {
+  const { labelId } = route.params;
+  const label = useLabels().find(({ id }) => id === labelId);
+  const list = useLabelledEntries(labelId);
+  const getDetail = useLocationDetail();
+  const showMenu = useLabelMenu();
+  const isFocused = useIsFocused();
+
+  const isDeleted = label === undefined;
+  useEffect(() => {
+    if (isDeleted && isFocused) navigation.goBack();
+  }, [isDeleted, isFocused, navigation]);
+
+  return (
+    <EntryBrowser
+      list={list}
+      getDetail={getDetail}
+      offlineMessage="Showing only the files that this phone has listed before."
+      header={
+        <StackHeader title={label?.name}>
+          {label && <ActionsButton name={label.name} onPress={() => showMenu(label)} />}
+        </StackHeader>
+      }
+      emptyState={{
+        icon: 'pricetag-outline',
+        title: 'Nothing has this label',
+        message: "Choose Label in a file's menu to add it here.",
+      }}
+    />
+  );
+}
