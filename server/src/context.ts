@@ -4,6 +4,7 @@ import { pino, type Logger } from 'pino';
 import type { Config } from './config';
 import { connectDatabase, type Database } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import { JOB_QUEUES, type JobQueue } from './jobs/types';
 import { findMissingPrograms } from './programs/prerequisites';
 import { findBubblewrapSandbox, type Sandbox } from './programs/sandbox';
 import { ContentStore } from './storage/ContentStore';
@@ -15,6 +16,7 @@ export interface ServerContext {
   pool: Pool;
   database: Database;
   contentStore: ContentStore;
+  jobQueues: readonly JobQueue[];
   missingPrograms: string[];
   /** Null makes the server refuse to open office files. */
   sandbox: Sandbox | null;
@@ -26,6 +28,8 @@ export interface ServerContext {
 export interface ContextOptions {
   /** Used where bubblewrap cannot run. */
   fallbackSandbox?: Sandbox;
+  /** The queues that get a worker. Defaults to all. */
+  jobQueues?: JobQueue[];
 }
 
 /** Connects, migrates and opens the data directory. Release the result with `closeContext`. */
@@ -47,6 +51,7 @@ export async function openContext(
     pool,
     database,
     contentStore,
+    jobQueues: options.jobQueues ?? JOB_QUEUES,
     missingPrograms: findMissingPrograms(),
     sandbox: bubblewrapSandbox ?? options.fallbackSandbox ?? null,
     shutdown,

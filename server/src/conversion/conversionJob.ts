@@ -6,6 +6,7 @@ import { convertCsvFile } from '../csv/convertCsvFile';
 import { runUserJob, type UserJobPayload } from '../jobs/runUserJob';
 import type { JobDefinition } from '../jobs/types';
 import { convertOfficeFile } from '../office/convertOfficeFile';
+import { detectContainer } from '../office/importFilters';
 import { computeSha256 } from '../storage/files';
 import { commitStagedFile } from '../uploads/service';
 import { findVersion } from '../versions/repository';
@@ -47,13 +48,17 @@ async function convertFile(context: ServerContext, jobId: string): Promise<void>
   }
 }
 
-function writeSuiteFile(
+async function writeSuiteFile(
   context: ServerContext,
   { name, storageKey, targetType }: ConversionSource,
   outputPath: string,
 ): Promise<void> {
   const inputPath = context.contentStore.getPath(storageKey);
-  if (getMimeType(name) === 'text/csv') return convertCsvFile(context, inputPath, outputPath);
+  // Many web applications export tab-separated text under an Excel extension.
+  const isDelimitedText =
+    getMimeType(name) === 'text/csv' ||
+    (targetType === 'sheet' && (await detectContainer(inputPath)) === 'tabSeparated');
+  if (isDelimitedText) return convertCsvFile(context, inputPath, outputPath);
   return convertOfficeFile(
     context,
     { inputPath, inputName: name, targetFilter: TARGET_FILTERS[targetType] },

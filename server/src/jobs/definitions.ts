@@ -1,4 +1,5 @@
 import { conversionJob } from '../conversion/conversionJob';
+import { extractionJob } from '../fullText/extractionJob';
 import { cleanupJob } from '../maintenance/cleanupJob';
 import { TRASH_JOBS } from '../trash/jobs';
 import { PREVIEW_JOBS } from '../previews/jobs';
@@ -9,6 +10,7 @@ export const JOB_DEFINITIONS: JobDefinition[] = [
   cleanupJob,
   conversionJob,
   transcriptionJob,
+  extractionJob,
   ...PREVIEW_JOBS,
   ...TRASH_JOBS,
 ];

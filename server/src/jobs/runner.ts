@@ -6,13 +6,13 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { JOB_DEFINITIONS } from './definitions';
 import { MAX_JOB_ATTEMPTS } from './enqueueJobs';
-import { JOB_QUEUES, type JobDefinition } from './types';
+import type { JobDefinition } from './types';
 
 const RESTART_DELAY_MS = 2000;
 
 /** Starts one worker per queue. Abort `context.shutdown` before `stop`, which waits for them. */
 export async function startJobRunner(context: ServerContext): Promise<{ stop(): Promise<void> }> {
-  const supervisors = JOB_QUEUES.map((queue) => {
+  const supervisors = context.jobQueues.map((queue) => {
     const jobs = JOB_DEFINITIONS.filter((job) => (job.queue ?? 'maintenance') === queue);
     return superviseWorker(context, jobs);
   });

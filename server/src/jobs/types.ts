@@ -6,11 +6,13 @@ import type { ServerContext } from '../context';
  */
 export const JOB_QUEUES = ['conversion', 'transcription', 'background', 'maintenance'] as const;
 
+export type JobQueue = (typeof JOB_QUEUES)[number];
+
 export interface JobDefinition<Payload = unknown> {
   /** The graphile-worker task identifier. Queued jobs store it, so it never changes. */
   name: string;
   /** Defaults to `maintenance`. */
-  queue?: (typeof JOB_QUEUES)[number];
+  queue?: JobQueue;
   /** Within a queue, lower values run first. Defaults to 0. */
   priority?: number;
   /** A cron pattern in UTC, for a job that runs periodically. */

@@ -2,7 +2,8 @@ import { createReadStream } from 'node:fs';
 import { text } from 'node:stream/consumers';
 import type { FileKind } from '@hayloft/contract/fileTypes';
 
-type Container = 'openXml' | 'openDocument' | 'compoundFile' | 'rtf' | 'officeXml' | 'html';
+type Container =
+  'openXml' | 'openDocument' | 'compoundFile' | 'rtf' | 'officeXml' | 'html' | 'tabSeparated';
 
 const MARKUP_SAMPLE_BYTES = 4096;
 
@@ -49,7 +50,7 @@ export async function findImportFilter(
   return container && IMPORT_FILTERS[kind]?.[container];
 }
 
-async function detectContainer(inputPath: string): Promise<Container | undefined> {
+export async function detectContainer(inputPath: string): Promise<Container | undefined> {
   const { fileTypeFromFile } = await import('file-type');
   const extension = (await fileTypeFromFile(inputPath))?.ext ?? '';
   const container = CONTAINER_PATTERNS.find(([, pattern]) => pattern.test(extension))?.[0];
@@ -58,5 +59,6 @@ async function detectContainer(inputPath: string): Promise<Container | undefined
   const sample = await text(createReadStream(inputPath, { end: MARKUP_SAMPLE_BYTES }));
   if (/<(Workbook|w:wordDocument)[\s>]/.test(sample)) return 'officeXml';
   if (/<(html|table)[\s>]/i.test(sample)) return 'html';
+  if (!extension && /^[^\0]*\t[^\0]*$/.test(sample)) return 'tabSeparated';
   return undefined;
 }
