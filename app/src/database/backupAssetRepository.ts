@@ -65,10 +65,12 @@ export function listPendingAssets(database: SqlDatabase, limit: number): Promise
   );
 }
 
-export function listFailedAssets(database: SqlDatabase): Promise<FailedAsset[]> {
+/** Returns the newest first. */
+export function listFailedAssets(database: SqlDatabase, limit: number): Promise<FailedAsset[]> {
   return database.queryRows(
     `select ${ASSET_COLUMNS}, error from backup_assets where is_selected = 1 and status = 'failed'
-     order by captured_at_ms desc`,
+     order by captured_at_ms desc limit ?`,
+    [limit],
   );
 }
 

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { TabHeader } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { StatusMessage } from '@/components/StatusMessage';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { PhotoBackupCard } from './PhotoBackupCard';
 
 export function BackupScreen(): ReactElement {
   const { pushScreen } = useAppNavigation();
@@ -16,7 +17,9 @@ export function BackupScreen(): ReactElement {
           onPress={() => pushScreen('Transfers')}
         />
       </TabHeader>
-      <StatusMessage icon="cloud-upload-outline" title="Not available in this version" />
+      <ScrollContent>
+        <PhotoBackupCard />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -54,12 +54,10 @@ export class PhotoBackup {
     return pending + failed;
   }
 
-  /** Returns whether the library can be read after the system's prompt. */
-  async requestPermission(): Promise<boolean> {
+  async requestPermission(): Promise<void> {
     const permission = await this.session.platform.photoLibrary.requestPermission();
     this.stateStore.setState({ permission });
     this.runner.requestRun();
-    return canReadLibrary(permission);
   }
 
   async extendLimitedAccess(): Promise<void> {
@@ -75,6 +73,12 @@ export class PhotoBackup {
     this.restartRun();
   }
 
+  /** Also resumes a paused backup, and runs the otherwise daily check of the server's revisions. */
+  startFocusedBackup(): void {
+    this.configStore.setState({ lastVerifiedAtMs: 0 });
+    this.updateSettings({ focused: true, isPaused: false });
+  }
+
   /** Retries one failed asset, or all of them. */
   async retryFailedAssets(assetId?: string): Promise<void> {
     await requeueFailedAssets(this.session.database, { assetId });
@@ -85,12 +89,6 @@ export class PhotoBackup {
   /** Resolves when the run has ended. `stateStore` holds the cause of a failure. */
   async runNow(): Promise<void> {
     await Promise.allSettled([this.runner.runUntilIdle()]);
-  }
-
-  /** As `runNow`, including the otherwise daily check that the server still has every revision. */
-  verifyNow(): Promise<void> {
-    this.configStore.setState({ lastVerifiedAtMs: 0 });
-    return this.runNow();
   }
 
   private subscribeToChanges(): void {

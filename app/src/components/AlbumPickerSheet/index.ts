@@ -1,0 +1,1 @@
+export { AlbumPickerSheet } from './AlbumPickerSheet';

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '@/constants/themes';
+
+export const styles = StyleSheet.create({
+  // The list spans the sheet's width, so that it does not clip the shadows of its cards.
+  list: { flex: 1, marginHorizontal: -SPACING.lg },
+  listContent: { paddingHorizontal: SPACING.lg },
+  note: { paddingVertical: SPACING.md, textAlign: 'center' },
+});

@@ -1,0 +1,1 @@
+export { BackupStatusTile } from './BackupStatusTile';

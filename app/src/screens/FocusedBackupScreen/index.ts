@@ -1,0 +1,1 @@
+export { FocusedBackupScreen } from './FocusedBackupScreen';
