@@ -1,0 +1,117 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestBackup, type TestBackup } from '@hayloft/dev/testing/TestBackup';
+import { createUser, pressButton, pressControl, renderApp } from './support/app';
+
+let backup: TestBackup;
+
+beforeEach(async () => {
+  backup = await createTestBackup(await createUser());
+});
+
+async function openBackupTab() {
+  await backup.phone.relaunchApp();
+  renderApp(backup.phone);
+  await pressControl('tab', 'Backup');
+}
+
+async function chooseDestination() {
+  await pressButton('Choose a folder and start');
+  await pressButton('Photos');
+  await pressButton('Back up here');
+}
+
+it('backs up a photo captured in 2021 to dest/2021 (acceptance check 10)', async () => {
+  backup.library.permission = 'undetermined';
+  backup.library.addAsset({ name: 'lake.jpg', capturedAtMs: Date.UTC(2021, 6, 4) });
+  await openBackupTab();
+
+  await pressButton('Set up photo backup');
+  expect(await screen.findByRole('switch', { name: 'Sort into years' })).toBeChecked();
+  await chooseDestination();
+
+  await screen.findByText('1 item backed up');
+  expect(await backup.listPaths()).toEqual(['2021/lake.jpg']);
+});
+
+it('backs up only the album that was chosen during set-up', async () => {
+  backup.library.addAsset({ content: 'summit', albumTitles: ['Hiking'] });
+  backup.library.addAsset({ content: 'receipt', albumTitles: ['Receipts'] });
+  await openBackupTab();
+
+  await pressButton('Albums');
+  await pressControl('checkbox', 'Hiking');
+  await pressButton('Save');
+  await chooseDestination();
+
+  await screen.findByText('1 item backed up');
+  expect(await backup.listContents()).toEqual(['summit']);
+});
+
+it('explains a denied permission, and opens Settings', async () => {
+  Object.assign(backup.library, { permission: 'undetermined', promptAnswer: 'denied' });
+  await openBackupTab();
+
+  await pressButton('Set up photo backup');
+  await pressButton('Open Settings');
+
+  expect(screen.getByText(/needs access to your photos/)).toBeOnTheScreen();
+  expect(backup.library.hasOpenedSettings).toBe(true);
+});
+
+it('backs up the photos that are added to limited access', async () => {
+  backup.library.permission = 'limited';
+  backup.addAssets(2)[0].isSelectedForApp = true;
+  await backup.runBackup();
+  await openBackupTab();
+  await screen.findByText(/Access is limited/);
+
+  await pressButton('Choose more photos');
+
+  expect(await screen.findByText('2 items backed up')).toBeOnTheScreen();
+});
+
+it('shows the pending count and the last success while it waits for Wi-Fi', async () => {
+  await backup.runBackup();
+  backup.phone.platform.network.setType('cellular');
+  backup.addAssets(2);
+
+  await openBackupTab();
+
+  expect(await screen.findByText('0 of 2 · 2 left')).toBeOnTheScreen();
+  expect(screen.getByText(/^Last completed: /)).toBeOnTheScreen();
+});
+
+it('retries a failed item from its list', async () => {
+  backup.library.addAsset({ name: 'cloud.jpg', isOnlyInCloud: true });
+  backup.library.isCloudReachable = false;
+  await backup.runBackup();
+  await openBackupTab();
+  await pressButton('View failed items');
+  backup.library.isCloudReachable = true;
+
+  await pressButton('Retry cloud.jpg');
+
+  expect(await screen.findByText(/1 item backed up/)).toBeOnTheScreen();
+});
+
+describe('focused backup', () => {
+  beforeEach(async () => {
+    backup.library.addAsset();
+    await backup.startStalledBackup();
+    await openBackupTab();
+    fireEvent(await screen.findByRole('switch', { name: 'Focused backup' }), 'valueChange', true);
+    await screen.findByRole('progressbar', { name: 'Focused backup progress' });
+  });
+
+  it('keeps the display on, with no tab bar', () => {
+    expect(backup.phone.platform.wakeLock.isHeld).toBe(true);
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
+
+  it('releases the display when the user ends it', async () => {
+    await pressButton('End focused backup');
+
+    expect(await screen.findByRole('switch', { name: 'Focused backup' })).not.toBeChecked();
+    expect(backup.phone.platform.wakeLock.isHeld).toBe(false);
+  });
+});
