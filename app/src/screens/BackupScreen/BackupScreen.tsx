@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { TabHeader } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { ScrollContent } from '@/components/ScrollContent';
+import { SyncTaskList } from '@/components/SyncTaskList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { PhotoBackupCard } from './PhotoBackupCard';
 
@@ -17,9 +17,7 @@ export function BackupScreen(): ReactElement {
           onPress={() => pushScreen('Transfers')}
         />
       </TabHeader>
-      <ScrollContent>
-        <PhotoBackupCard />
-      </ScrollContent>
+      <SyncTaskList header={<PhotoBackupCard />} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createTestBackup, type TestBackup } from '@hayloft/dev/testing/TestBackup';
 import { createTestPhone } from '@hayloft/dev/testing/TestPhone';
+import { TestSyncTask } from '@hayloft/dev/testing/TestSyncTask';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -88,6 +89,27 @@ describe('triggers', () => {
 
     await expect.poll(listTransfers, POLL_OPTIONS).toEqual([]);
   });
+});
+
+it('finishes while 200 sync tasks are queued', async () => {
+  const tasks = Array.from({ length: 250 }, (_, index) => new TestSyncTask(phone, `Dir ${index}`));
+  const folders = await Promise.all(
+    tasks.map((task) => backup.user.createFolder(task.directoryPath)),
+  );
+  platform.network.setType('cellular');
+  for (const [index, task] of tasks.entries()) {
+    task.writeFiles({ 'a.txt': 'a', 'b.txt': 'b', 'c.txt': 'c', 'd.txt': 'd' });
+    await task.addTask(folders[index]);
+  }
+  backup.addAssets(9);
+  platform.network.setType('wifi');
+  await waitUntil(() => listTransfers().some((transfer) => transfer.origin === 'sync'));
+
+  await backup.runBackup();
+
+  const queuedTasks = tasks.filter((task) => task.state.activity === 'queued');
+  expect(queuedTasks.length).toBeGreaterThanOrEqual(200);
+  expect(await backup.listPaths()).toHaveLength(10);
 });
 
 describe('focused backup', () => {
