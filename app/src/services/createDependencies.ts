@@ -29,6 +29,10 @@ export function createDependencies(platform: Platform): Dependencies {
   async function loadState(): Promise<void> {
     await persistStore(uiStateStore, deviceStorage, 'uiState');
     await auth.restoreSession();
+    // Each later session follows a sign-in, whose password outranks the passcode.
+    auth.store.subscribe(({ session }, previousState) => {
+      if (session !== previousState.session) void session?.passcodeLock.unlockApp();
+    });
   }
 
   let restoration: Promise<void> | null = null;
