@@ -133,3 +133,15 @@ it("unlocks with the account's password after Forgot passcode", async () => {
 
   expect(await screen.findByText('Taxes')).toBeOnTheScreen();
 });
+
+it('asks for the destination of a shared file only after unlocking, and uploads it', async () => {
+  const phone = await launchWithPasscode();
+  await reopenAfterMinutes(phone, 2);
+  await act(async () => phone.platform.shareInbox.shareFiles({ 'Receipt.bin': 'total' }));
+  expect(screen.queryByText('Save to Hayloft', { includeHiddenElements: true })).toBeNull();
+
+  await enterDigits('2580');
+  await pressButton('Upload here');
+
+  expect(await screen.findByRole('button', { name: 'Receipt.bin' })).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { IncomingShareHandler } from '@/components/IncomingShareHandler';
 import { NotificationTapHandler } from '@/components/NotificationTapHandler';
 import { OverlayHost } from '@/components/OverlayHost';
 import { ToastHost } from '@/components/ToastHost';
@@ -28,6 +29,7 @@ export function SessionRoot({ session }: { session: Session }): ReactElement {
               <>
                 <ToastHost />
                 <NotificationTapHandler />
+                <IncomingShareHandler />
               </>
             }
           >

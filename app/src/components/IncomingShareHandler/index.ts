@@ -1,0 +1,1 @@
+export { IncomingShareHandler } from './IncomingShareHandler';
