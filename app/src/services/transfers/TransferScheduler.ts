@@ -10,9 +10,14 @@ import type { TransferAttempt } from './transport';
 const ORIGINS = ['user', 'focusedBackup', 'offline', 'sync', 'backup'] as const;
 export type TransferOrigin = (typeof ORIGINS)[number];
 
-const MAX_RUNNING_JOBS = 6;
-/** Leaves slots free, so that work that the user starts begins at once. */
-const MAX_RUNNING_JOBS_FOR_BACKGROUND = 4;
+/** A job starts only while fewer jobs than this run, so urgent origins always find a free slot. */
+const MAX_RUNNING_JOBS: Record<TransferOrigin, number> = {
+  user: 6,
+  focusedBackup: 5,
+  offline: 4,
+  sync: 4,
+  backup: 4,
+};
 const MAX_FAILURES = 5;
 
 export interface TransferSummary {
@@ -75,8 +80,7 @@ export class TransferScheduler {
   }
 
   hasFreeSlot(origin: TransferOrigin): boolean {
-    const maxJobCount = origin === 'user' ? MAX_RUNNING_JOBS : MAX_RUNNING_JOBS_FOR_BACKGROUND;
-    return this.connection.isOnline && this.runningOrigins.length < maxJobCount;
+    return this.connection.isOnline && this.runningOrigins.length < MAX_RUNNING_JOBS[origin];
   }
 
   startWaitingJobs(): void {
