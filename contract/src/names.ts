@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const MAX_NAME_LENGTH = 255;
+const MAX_LOCAL_NAME_BYTES = 255;
 const RESERVED_CHARACTER = /[/\\:*?"<>|]/;
 /** Control characters and unpaired surrogates. */
 const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}]/u;
@@ -45,6 +46,27 @@ export function addNameSuffix(entry: { name: string; isFolder: boolean }, suffix
     : splitExtension(entry.name);
   const maxStemLength = MAX_NAME_LENGTH - [...(suffix + extension)].length;
   return [...stem].slice(0, maxStemLength).join('') + suffix + extension;
+}
+
+/** Turns a name on disk into a valid one. U+FFFD stands for bytes that were not UTF-8. */
+export function sanitizeName(localName: string): string {
+  const characters = [...localName.normalize('NFC')].slice(0, MAX_NAME_LENGTH);
+  const isInvalid = (character: string): boolean =>
+    RESERVED_CHARACTER.test(character) ||
+    UNPRINTABLE_CHARACTER.test(character) ||
+    character === '\uFFFD';
+  const name = characters.map((character) => (isInvalid(character) ? '_' : character)).join('');
+  return name.trim() === '' ? '_' : name;
+}
+
+/** Truncates the stem of `name`, because a file system limits bytes and not characters. */
+export function toLocalFileName(name: string, suffix = ''): string {
+  const { stem, extension } = splitExtension(name);
+  const characters = [...stem];
+  const joinParts = (): string => characters.join('') + suffix + extension;
+  const encoder = new TextEncoder();
+  while (encoder.encode(joinParts()).length > MAX_LOCAL_NAME_BYTES) characters.pop();
+  return joinParts();
 }
 
 export function getNameTakenMessage(name: string): string {

@@ -1,5 +1,15 @@
 import path from 'node:path';
+import proxyAddress from '@fastify/proxy-addr';
 import { z } from 'zod';
+
+function isAddressList(addresses: string[]): boolean {
+  try {
+    proxyAddress.compile(addresses);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 const environmentSchema = z.object({
   DATABASE_URL: z
@@ -8,7 +18,15 @@ const environmentSchema = z.object({
   DATA_DIRECTORY: z.string().min(1).default('data'),
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8420),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must have the form https://host/path' })
+    .regex(/^[^?#]*$/, 'must have no query or fragment')
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .default('loopback')
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .refine(isAddressList, 'must list IP addresses, CIDR ranges, loopback or uniquelocal'),
   SPEECH_MODEL_DIRECTORY: z.string().min(1).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -20,6 +38,8 @@ export interface Config {
   port: number;
   /** The address that clients use, without a trailing slash. */
   publicUrl: string;
+  /** The proxies whose X-Forwarded-For header gives the client address. */
+  trustedProxies: string[];
   /** Undefined selects the default English model. */
   speechModelDirectory: string | undefined;
   logLevel: string;
@@ -37,6 +57,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     host: data.HOST,
     port: data.PORT,
     publicUrl: (data.PUBLIC_URL ?? `http://127.0.0.1:${data.PORT}`).replace(/\/+$/, ''),
+    trustedProxies: data.TRUST_PROXY,
     speechModelDirectory: data.SPEECH_MODEL_DIRECTORY && path.resolve(data.SPEECH_MODEL_DIRECTORY),
     logLevel: data.LOG_LEVEL,
   };

@@ -19,6 +19,11 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
 }
 
+/** Covers a full disk, an exhausted quota, and PostgreSQL's disk_full (53100). */
+export function isStorageFullError(error: unknown): boolean {
+  return ['ENOSPC', 'EDQUOT', '53100'].some((code) => hasErrorCode(error, code));
+}
+
 export function exitWithError(error: unknown): never {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);

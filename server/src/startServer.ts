@@ -2,10 +2,12 @@ import type { FastifyInstance } from 'fastify';
 import type { Config } from './config';
 import { closeContext, openContext, type ContextOptions, type ServerContext } from './context';
 import { RequestError } from './errors';
+import { closeHttpServer } from './http/closeHttpServer';
 import { createHttpServer } from './http/createHttpServer';
 import { registerRoutes } from './http/registerRoutes';
 import { startJobRunner } from './jobs/runner';
 import { listPrerequisiteWarnings } from './programs/prerequisites';
+import { requireMatchingDataDirectory } from './storage/dataDirectoryIdentity';
 
 export interface ServerOptions extends ContextOptions {
   /** Runs before the routes and their authentication hook are registered. */
@@ -23,6 +25,7 @@ export async function startServer(
   options: ServerOptions = {},
 ): Promise<RunningServer> {
   const context = await openContext(config, options);
+  await requireMatchingDataDirectory(context);
   for (const warning of listPrerequisiteWarnings(context)) context.logger.warn(warning);
   const httpServer = await createHttpServer(context);
   await options.extendHttpServer?.(httpServer, context);
@@ -34,8 +37,9 @@ export async function startServer(
     context,
     httpServer,
     async stop() {
+      context.logger.info('Stopping');
       context.shutdown.abort(new RequestError('unavailable', 'The server is restarting'));
-      await httpServer.close();
+      await closeHttpServer(httpServer);
       await jobRunner.stop();
       await closeContext(context);
     },

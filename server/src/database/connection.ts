@@ -22,7 +22,7 @@ export async function connectDatabase(
 ): Promise<{ pool: pg.Pool; database: Database }> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: 16,
+    max: 20,
     connectionTimeoutMillis: 10_000,
     // The planner overestimates recursive queries, and would spend longer compiling than running.
     options: '-c jit=off',

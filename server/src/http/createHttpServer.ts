@@ -16,6 +16,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
+import { compressJson } from './compressJson';
 import { createErrorResponse } from './errorResponse';
 
 /** Logs the route pattern and never the URL, which can hold a signature or a search query. */
@@ -23,7 +24,10 @@ function serializeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url, clientAddress: request.ip };
 }
 
-export async function createHttpServer({ logger }: ServerContext): Promise<FastifyInstance> {
+export async function createHttpServer({
+  config,
+  logger,
+}: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = logger.child(
     {},
     { serializers: { req: serializeRequest } },
@@ -31,11 +35,14 @@ export async function createHttpServer({ logger }: ServerContext): Promise<Fasti
   const httpServer = fastify({
     loggerInstance,
     bodyLimit: MAX_JSON_BODY_BYTES,
-    forceCloseConnections: true,
+    trustProxy: config.trustedProxies,
+    // closeHttpServer closes the connections.
+    forceCloseConnections: false,
   });
 
   httpServer.setValidatorCompiler(validatorCompiler);
   httpServer.setSerializerCompiler(serializerCompiler);
+  httpServer.addHook('onSend', compressJson);
   httpServer.setErrorHandler((error, request, reply) => {
     const { status, body } = createErrorResponse(error, request.log);
     return reply.code(status).send(body);

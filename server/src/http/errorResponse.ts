@@ -2,7 +2,8 @@ import { HTTP_STATUS_BY_ERROR_CODE, type ErrorBody } from '@hayloft/contract/err
 import { MAX_JSON_BODY_BYTES } from '@hayloft/contract/limits';
 import type { FastifyBaseLogger } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { hasErrorCode, RequestError } from '../errors';
+import { isDatabaseOutage } from '../database/outages';
+import { hasErrorCode, isStorageFullError, RequestError } from '../errors';
 
 /** Maps any thrown value to a response, and logs it if the server is at fault. */
 export function createErrorResponse(
@@ -27,7 +28,13 @@ function classifyError(error: unknown): RequestError {
   if (hasErrorCode(error, 'FST_ERR_CTP_BODY_TOO_LARGE')) {
     return new RequestError('limit_exceeded', `body must be at most ${MAX_JSON_BODY_BYTES} bytes`);
   }
-  if (hasErrorCode(error, 'ENOSPC') || hasErrorCode(error, 'EDQUOT')) {
+  if (isDatabaseOutage(error)) {
+    return new RequestError(
+      'unavailable',
+      "The server can't reach its database. Try again in a moment.",
+    );
+  }
+  if (isStorageFullError(error)) {
     return new RequestError('storage_full', 'The server has run out of storage space');
   }
   if (error instanceof Error && 'statusCode' in error && Number(error.statusCode) < 500) {

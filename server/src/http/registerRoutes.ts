@@ -19,6 +19,7 @@ import { requireAuthentication } from '../auth/authenticationHook';
 import { registerAuthRoutes } from '../auth/routes';
 import type { ServerContext } from '../context';
 import { registerEntryRoutes } from '../entries/routes';
+import { registerHealthRoutes } from '../health/routes';
 import { registerPreviewRoutes } from '../previews/routes';
 import { registerTrashRoutes } from '../trash/routes';
 import { registerBatchUploadRoutes } from '../uploads/batchRoutes';
@@ -31,6 +32,7 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAuthRoutes,
   registerBatchUploadRoutes,
   registerEntryRoutes,
+  registerHealthRoutes,
   registerPreviewRoutes,
   registerTrashRoutes,
   registerUploadRoutes,

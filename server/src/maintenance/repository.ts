@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { matchAnyId, type Database } from '../database/connection';
 
 export interface StoredVersion {
@@ -50,4 +51,20 @@ export function listStoredVersions(
     .orderBy('revision')
     .limit(500);
   return (afterRevision ? query.where('revision', '>', afterRevision) : query).execute();
+}
+
+/** Returns a path that starts with the owner's username or the team folder's name. For the admin CLI only. */
+export async function getEntryPath(database: Database, entryId: string): Promise<string> {
+  const { rows } = await sql<{ name: string }>`
+    with recursive lineage as (
+      select parent_id, owner_id, name, 0 as height from entries where id = ${entryId}
+      union all
+      select parent.parent_id, parent.owner_id, parent.name, height + 1
+      from lineage join entries parent on parent.id = lineage.parent_id
+    )
+    select coalesce(username, name) as name
+    from lineage left join users on users.id = owner_id
+    order by height desc
+  `.execute(database);
+  return rows.map((row) => row.name).join('/');
 }

@@ -6,6 +6,8 @@ import { pipeline } from 'node:stream/promises';
 import { MIB } from '@hayloft/contract/limits';
 import { FileStore } from '@tus/file-store';
 import { LRUCache } from 'lru-cache';
+import { hasErrorCode, isStorageFullError } from '../errors';
+import { BackgroundFlusher } from '../storage/BackgroundFlusher';
 import { computeSha256 } from '../storage/files';
 
 interface PartialHash {
@@ -24,18 +26,31 @@ export class HashingFileStore extends FileStore {
 
   override async write(source: Readable, uploadId: string, offset: number): Promise<number> {
     const hash = this.takeHash(uploadId, offset);
+    const filePath = this.getPath(uploadId);
     let byteCount = offset;
-    await pipeline(
-      source,
-      async function* hashChunks(chunks: AsyncIterable<Buffer>) {
-        for await (const chunk of chunks) {
-          hash?.update(chunk);
-          byteCount += chunk.length;
-          yield chunk;
-        }
-      },
-      createWriteStream(this.getPath(uploadId), { flags: 'r+', start: offset, highWaterMark: MIB }),
-    );
+
+    async function* processChunks(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+      const flusher = new BackgroundFlusher(filePath);
+      for await (const chunk of chunks) {
+        hash?.update(chunk);
+        byteCount += chunk.length;
+        flusher.addWrittenBytes(chunk.length);
+        yield chunk;
+      }
+      await flusher.waitForFlushes();
+    }
+
+    try {
+      await pipeline(
+        source,
+        processChunks,
+        createWriteStream(filePath, { flags: 'r+', start: offset, highWaterMark: 4 * MIB }),
+      );
+    } catch (error) {
+      // A partial file would keep the disk full, and after an I/O error its bytes are unreliable.
+      if (isStorageFullError(error) || hasErrorCode(error, 'EIO')) await this.remove(uploadId);
+      throw error;
+    }
     if (hash) this.partialHashes.set(uploadId, { hash, byteCount });
     return byteCount;
   }
