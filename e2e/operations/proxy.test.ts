@@ -1,0 +1,58 @@
+import { hash, randomBytes } from 'node:crypto';
+import { Agent, globalAgent } from 'node:https';
+import { MAX_PASSWORD_ATTEMPTS, MIB } from '@hayloft/contract/limits';
+import { createTestPhone } from '@hayloft/dev/testing/TestPhone';
+import { signInTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
+import axios from 'axios';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { startNginx } from './support/nginx';
+import { shouldRunWith } from './support/programs';
+import { createServerProcess } from './support/ServerProcess';
+
+describe.runIf(shouldRunWith('nginx', '-v'))(
+  'behind nginx with TLS, a sub-path and a 1 MiB body limit',
+  () => {
+    let publicUrl, user;
+
+    beforeEach(async () => {
+      const server = await createServerProcess();
+      publicUrl = await startNginx(server.url);
+      server.environment.PUBLIC_URL = publicUrl;
+      await server.start();
+      user = await signInTestUser(publicUrl, (await server.addUser()).username);
+    });
+
+    it('receives a 20 MiB upload from the app', async () => {
+      const phone = await createTestPhone(publicUrl);
+      await phone.dependencies.auth.signIn(publicUrl, user.username, TEST_PASSWORD);
+      const content = randomBytes(20 * MIB);
+      const { userTransfers } = phone.session;
+
+      await userTransfers.addUpload(phone.platform.documentPicker.addFile('a.bin', content), {
+        parentId: user.rootFolderId,
+      });
+      await userTransfers.waitUntilIdle();
+
+      expect(await user.listEntries()).toMatchObject([{ sha256: hash('sha256', content) }]);
+    });
+
+    it.runIf(process.platform === 'linux')(
+      'limits wrong passwords per client, and not for all clients of the proxy',
+      async () => {
+        const otherClient = axios.create({
+          httpsAgent: new Agent({ ca: globalAgent.options.ca, localAddress: '127.0.0.2' }),
+          validateStatus: null,
+        });
+        const sendWrongPassword = () =>
+          otherClient.post(`${publicUrl}/auth/login`, {
+            username: user.username,
+            password: 'wrong',
+          });
+        for (let index = 0; index < MAX_PASSWORD_ATTEMPTS; index++) await sendWrongPassword();
+
+        expect((await sendWrongPassword()).status).toBe(429);
+        expect((await signInTestUser(publicUrl, user.username)).id).toBe(user.id);
+      },
+    );
+  },
+);
