@@ -6,6 +6,11 @@ const ASSET_COLUMNS = 'id, name, captured_at_ms as capturedAtMs, modified_at_ms 
 /** The number of selected assets in each status. */
 export type AssetCounts = Record<'pending' | 'uploaded' | 'failed', number>;
 
+export interface PendingAsset extends PhotoAsset {
+  /** Set when an earlier export of the asset did not finish. */
+  exportStartedAtMs: number | null;
+}
+
 export interface FailedAsset extends PhotoAsset {
   error: string;
 }
@@ -56,11 +61,12 @@ export async function countAssets(database: SqlDatabase): Promise<AssetCounts> {
   return counts;
 }
 
-/** Returns the newest first. */
-export function listPendingAssets(database: SqlDatabase, limit: number): Promise<PhotoAsset[]> {
+/** Returns the newest first, and those with an unfinished export last. */
+export function listPendingAssets(database: SqlDatabase, limit: number): Promise<PendingAsset[]> {
   return database.queryRows(
-    `select ${ASSET_COLUMNS} from backup_assets where is_selected = 1 and status = 'pending'
-     order by captured_at_ms desc limit ?`,
+    `select ${ASSET_COLUMNS}, export_started_at_ms as exportStartedAtMs
+     from backup_assets where is_selected = 1 and status = 'pending'
+     order by export_started_at_ms, captured_at_ms desc limit ?`,
     [limit],
   );
 }
@@ -72,6 +78,18 @@ export function listFailedAssets(database: SqlDatabase, limit: number): Promise<
      order by captured_at_ms desc limit ?`,
     [limit],
   );
+}
+
+/** Pass null when the export has finished. */
+export function setExportStartTime(
+  database: SqlDatabase,
+  assetId: string,
+  startedAtMs: number | null,
+): Promise<void> {
+  return database.runStatement('update backup_assets set export_started_at_ms = ? where id = ?', [
+    startedAtMs,
+    assetId,
+  ]);
 }
 
 /** Each of `hashes` must be a confirmed row of `backup_contents`. */

@@ -7,10 +7,12 @@ export const BACKUP_SCHEMA: string[] = [
       modified_at_ms integer,
       is_selected integer not null default 1,
       status text not null default 'pending',
+      export_started_at_ms integer,
       error text,
       failed_at_ms integer
     ) without rowid`,
-  'create index backup_assets_by_status on backup_assets (is_selected, status, captured_at_ms)',
+  `create index backup_assets_by_status
+      on backup_assets (is_selected, status, export_started_at_ms, captured_at_ms desc)`,
   // `upload_parent_id` is the folder of an unfinished upload, and null once the server confirms it.
   `create table backup_contents (
       sha256 text primary key,

@@ -48,6 +48,7 @@ export const photoLibrary: PhotoLibrary = {
   },
 
   async exportFiles(assetId, directoryUri, signal) {
+    if (signal.aborted) throw new Error(`Export of ${assetId} was cancelled`);
     const cancelExport = (): void => void hayloftPhotos.cancelExport().catch(logError);
     if (Platform.OS === 'ios') signal.addEventListener('abort', cancelExport);
     try {

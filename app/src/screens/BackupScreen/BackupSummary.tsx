@@ -2,18 +2,20 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { BackupStatusTile } from '@/components/BackupStatusTile';
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useBackupConfig } from '@/hooks/backup/useBackupConfig';
 import { useBackupProgress } from '@/hooks/backup/useBackupProgress';
 import { useSession } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
 import type { BackupStatus } from '@/services/backup/backupStatus';
 import { formatRelativeDate } from '@/utils/formatting';
 import { styles } from './styles';
 
+const STARTABLE_STATUSES: BackupStatus[] = ['checking', 'pending', 'incomplete', 'upToDate'];
+
 export function BackupSummary(): ReactElement {
-  const { clock } = useSession().platform;
-  const { lastSuccessAtMs } = useBackupConfig();
   const { status, title, detail, fraction, counts } = useBackupProgress();
   return (
     <View style={styles.section}>
@@ -26,20 +28,16 @@ export function BackupSummary(): ReactElement {
           <AppText variant="caption" color="onSurfaceVariant">
             {detail}
           </AppText>
-          {lastSuccessAtMs !== null && status !== 'uploading' && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {`Last completed: ${formatRelativeDate(lastSuccessAtMs, clock.getTime())}`}
-            </AppText>
-          )}
         </View>
-        <RunControl status={status} />
+        <PauseButton status={status} />
       </View>
       {counts.pending > 0 && <ProgressBar fraction={fraction} label="Photo backup progress" />}
+      {status !== 'off' && status !== 'uploading' && <LastSuccessRow status={status} />}
     </View>
   );
 }
 
-function RunControl({ status }: { status: BackupStatus }): ReactElement | null {
+function PauseButton({ status }: { status: BackupStatus }): ReactElement | null {
   const { photoBackup } = useSession();
   if (status === 'off' || status === 'needsPermission') return null;
   const isPaused = status === 'paused';
@@ -50,5 +48,28 @@ function RunControl({ status }: { status: BackupStatus }): ReactElement | null {
       label={isPaused ? 'Resume backup' : 'Pause backup'}
       onPress={() => photoBackup.updateSettings({ isPaused: !isPaused })}
     />
+  );
+}
+
+function LastSuccessRow({ status }: { status: BackupStatus }): ReactElement {
+  const { photoBackup, platform } = useSession();
+  const { showError } = useToast();
+  const { lastSuccessAtMs } = useBackupConfig();
+  return (
+    <View style={styles.lastSuccess}>
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.lastSuccessText}>
+        {lastSuccessAtMs === null
+          ? 'Not completed yet'
+          : `Last completed: ${formatRelativeDate(lastSuccessAtMs, platform.clock.getTime())}`}
+      </AppText>
+      {STARTABLE_STATUSES.includes(status) && (
+        <Button
+          variant="text"
+          label="Back up now"
+          isDisabled={status === 'checking'}
+          onPress={() => photoBackup.startFullRun().catch(showError)}
+        />
+      )}
+    </View>
   );
 }

@@ -24,7 +24,7 @@ export function FocusedBackupScreen(): ReactElement {
 
   useFocusEffect(
     useCallback(() => {
-      photoBackup.startFocusedBackup();
+      photoBackup.updateSettings({ focused: true, isPaused: false });
       return () => photoBackup.updateSettings({ focused: false });
     }, [photoBackup]),
   );

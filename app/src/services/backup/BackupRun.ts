@@ -3,6 +3,7 @@ import type { BackupStores } from '@/stores/backupStores';
 import type { SessionCore } from '../createSessionCore';
 import { AssetUploader } from './AssetUploader';
 import { BackupDestination } from './BackupDestination';
+import { ProgressReporter } from './ProgressReporter';
 import { requeueLostContents } from './requeueLostContents';
 import { scanLibrary } from './scanLibrary';
 
@@ -43,7 +44,9 @@ export class BackupRun {
     if (signal.aborted) return;
     configStore.setState({ destPath });
 
-    const uploader = new AssetUploader(this.session, this.stores, destination, signal);
+    const origin = configStore.getState().focused ? 'focusedBackup' : 'backup';
+    const progress = new ProgressReporter(platform.clock, this.stores);
+    const uploader = new AssetUploader(this.session, progress, { destination, origin, signal });
     const failedBeforeMs = platform.clock.getTime() - FAILURE_RETRY_INTERVAL_MS;
     // New assets go first, so that neither a check nor a lasting failure can delay them.
     await this.uploadPendingAssets(uploader);
@@ -83,13 +86,8 @@ export class BackupRun {
   }
 
   private async uploadPendingAssets(uploader: AssetUploader): Promise<void> {
-    const { clock } = this.session.platform;
-    let scannedAtMs = clock.getTime();
-    while (await uploader.uploadNextBatch()) {
-      if (clock.getTime() - scannedAtMs < RESCAN_INTERVAL_MS) continue;
+    while ((await uploader.uploadBatches(RESCAN_INTERVAL_MS)) === 'timedOut')
       await this.scanSelection();
-      scannedAtMs = clock.getTime();
-    }
     this.stores.stateStore.setState({ activity: 'checking' });
   }
 

@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { MIB } from '@hayloft/contract/limits';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createTestBackup, type TestBackup } from '@hayloft/dev/testing/TestBackup';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
+import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 const STORAGE_FULL = { status: 507, body: { code: 'storage_full', message: 'The server is full' } };
@@ -54,6 +56,19 @@ describe('selection', () => {
     await backup.runBackup({ albumIds: ['Deleted', 'Hiking'] });
 
     expect(getState()).toMatchObject({ missingAlbumCount: 1, counts: { uploaded: 1 } });
+  });
+
+  it('finds a photo that is taken during a long run', async () => {
+    library.addAsset();
+    phone.proxy.setFaults(({ path }) => {
+      if (path !== '/hashes/lookup' || library.assets.size > 1) return;
+      library.addAsset();
+      phone.platform.clock.setTime(Date.now() + 6 * 60_000);
+    });
+
+    await backup.runBackup();
+
+    expect(await backup.listPaths()).toHaveLength(2);
   });
 
   it('misses no asset when a deletion shifts the pages of a scan', async () => {
@@ -127,6 +142,25 @@ describe('failures', () => {
     expect(getState().counts).toEqual({ uploaded: 2, failed: 1, pending: 0 });
   });
 
+  it('puts an asset whose export never finishes behind the others', async () => {
+    const [, stalledAsset] = backup.addAssets(2);
+    const exportFiles = library.exportFiles.bind(library);
+    let stallCount = 0;
+    library.exportFiles = async (assetId, directoryUri, signal) => {
+      if (assetId !== stalledAsset.id) return exportFiles(assetId, directoryUri);
+      stallCount += 1;
+      await once(signal, 'abort');
+      throw new Error('Export was cancelled');
+    };
+    backup.startBackup();
+    await waitUntil(() => stallCount === 1);
+
+    await phone.relaunchApp();
+
+    await waitUntil(() => getState().counts.uploaded === 1);
+    expect(await backup.listPaths()).toEqual(['2024/IMG_0001.JPG']);
+  });
+
   it('stages a video alone when it does not fit beside other assets', async () => {
     library.addAsset({ isVideo: true, content: randomBytes(80_000) });
     library.addAsset({ content: randomBytes(30_000) });
@@ -179,4 +213,35 @@ describe('failures', () => {
 
     expect(await backup.listPaths()).toEqual(['Phone/2024/IMG_0001.JPG']);
   });
+});
+
+it('stores each content once, whichever requests lose their reply or end in a relaunch', async () => {
+  const contents = fc.array(fc.nat(40).map(String), { minLength: 30, maxLength: 40 });
+  const event = fc.constantFrom('forward', 'forward', 'forward', 'dropResponse', 'relaunch');
+  const events = fc.array(event, { minLength: 25, maxLength: 30 });
+
+  await fc.assert(
+    fc.asyncProperty(contents, events, async (assetContents, [...remainingEvents]) => {
+      const run = await createTestBackup(await createTestUser(server));
+      for (const content of assetContents) run.library.addAsset({ name: 'IMG.JPG', content });
+      let isRelaunchDue = false;
+      run.phone.proxy.setFaults(() => {
+        const nextEvent = remainingEvents.shift();
+        isRelaunchDue ||= nextEvent === 'relaunch';
+        return nextEvent === 'dropResponse' && nextEvent;
+      });
+
+      run.startBackup();
+      await waitUntil(async () => {
+        if (isRelaunchDue) await run.phone.relaunchApp();
+        isRelaunchDue = false;
+        run.phone.platform.clock.advanceTime(100);
+        if (run.service.getStatus() === 'incomplete') await run.service.retryFailedAssets();
+        return run.service.stateStore.getState().counts.uploaded === assetContents.length;
+      });
+
+      expect(await run.listContents()).toEqual([...new Set(assetContents)].sort());
+    }),
+    { numRuns: 3, endOnFailure: true },
+  );
 });

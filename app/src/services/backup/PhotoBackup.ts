@@ -73,10 +73,10 @@ export class PhotoBackup {
     this.restartRun();
   }
 
-  /** Also resumes a paused backup, and runs the otherwise daily check of the server's revisions. */
-  startFocusedBackup(): void {
+  /** Starts a run that retries every failure and makes the otherwise daily check of revisions. */
+  startFullRun(): Promise<void> {
     this.configStore.setState({ lastVerifiedAtMs: 0 });
-    this.updateSettings({ focused: true, isPaused: false });
+    return this.retryFailedAssets();
   }
 
   /** Retries one failed asset, or all of them. */

@@ -6,7 +6,7 @@ import type { TransferOrigin } from '../transfers/TransferScheduler';
 import type { BackupDestination } from './BackupDestination';
 import type { StagedAsset, StagedFile } from './stageAssets';
 
-interface BatchOptions {
+export interface UploadOptions {
   destination: BackupDestination;
   origin: TransferOrigin;
   signal: AbortSignal;
@@ -19,7 +19,7 @@ export class UploadBatch {
 
   constructor(
     private readonly session: SessionCore,
-    private readonly options: BatchOptions,
+    private readonly options: UploadOptions,
   ) {}
 
   /** Call it first. Asks the server about the hashes that this phone has not backed up. */

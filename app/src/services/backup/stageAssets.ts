@@ -1,8 +1,9 @@
 import { MIB } from '@hayloft/contract/limits';
 import { createCancelledError } from '@/api/ApiError';
+import { setExportStartTime, type PendingAsset } from '@/database/backupAssetRepository';
 import type { PhotoAsset } from '@/platform/photoLibrary';
-import type { Platform } from '@/platform/Platform';
 import { joinUri } from '@/utils/uris';
+import type { SessionCore } from '../createSessionCore';
 import { getAssetTimeMs, getCaptureYear, getUploadName } from './assetMetadata';
 
 const MAX_STAGED_BYTES = 128 * MIB;
@@ -16,6 +17,7 @@ export interface StagedFile {
 
 export interface StagedAsset {
   asset: PhotoAsset;
+  directoryUri: string;
   year: number;
   /** In ISO 8601 format. */
   capturedAt: string;
@@ -23,45 +25,49 @@ export interface StagedAsset {
 }
 
 /**
- * Copies and hashes a prefix of `assets` below `directoryUri`. It stops after the asset that reaches
+ * Copies and hashes a prefix of `assets` below `stagingUri`. It stops after the asset that reaches
  * MAX_STAGED_BYTES or half of the free space. Rejects only for a failure of the first asset: a later
- * one can have failed for lack of space, so it ends the prefix and leads the next one.
+ * one can have failed for lack of space, so it ends the prefix and stays pending.
  */
 export async function stageAssets(
-  platform: Platform,
-  assets: PhotoAsset[],
-  directoryUri: string,
+  session: SessionCore,
+  assets: PendingAsset[],
+  stagingUri: string,
   signal: AbortSignal,
 ): Promise<StagedAsset[]> {
-  const { fileSystem } = platform;
+  const { fileSystem, createUuid } = session.platform;
   let availableBytes = Math.min(MAX_STAGED_BYTES, (await fileSystem.getFreeBytes()) / 2);
   const stagedAssets: StagedAsset[] = [];
 
   for (const [index, asset] of assets.entries()) {
     if (signal.aborted) throw createCancelledError();
-    const assetDirectoryUri = joinUri(directoryUri, String(index));
+    // An export that did not finish before, such as a long download, must not hold the others back.
+    if (index > 0 && (availableBytes <= 0 || asset.exportStartedAtMs !== null)) break;
+    const directoryUri = joinUri(stagingUri, createUuid());
     try {
-      const stagedAsset = await stageAsset(platform, asset, assetDirectoryUri, signal);
+      const stagedAsset = await stageAsset(session, asset, directoryUri, signal);
       stagedAssets.push(stagedAsset);
       for (const file of stagedAsset.files) availableBytes -= file.sizeBytes;
     } catch (error) {
+      await fileSystem.deleteDirectory(directoryUri);
       if (index === 0) throw error;
-      await fileSystem.deleteDirectory(assetDirectoryUri);
       break;
     }
-    if (availableBytes <= 0) break;
   }
   return stagedAssets;
 }
 
 async function stageAsset(
-  { fileSystem, photoLibrary, clock }: Platform,
+  { platform, database }: SessionCore,
   asset: PhotoAsset,
   directoryUri: string,
   signal: AbortSignal,
 ): Promise<StagedAsset> {
+  const { fileSystem, photoLibrary, clock } = platform;
   await fileSystem.createDirectory(directoryUri);
+  await setExportStartTime(database, asset.id, clock.getTime());
   const exportedFiles = await photoLibrary.exportFiles(asset.id, directoryUri, signal);
+  await setExportStartTime(database, asset.id, null);
   if (exportedFiles.every((file) => file.isEdited))
     throw new Error(`Asset ${asset.id} has no original file`);
 
@@ -74,6 +80,7 @@ async function stageAsset(
   }
   return {
     asset,
+    directoryUri,
     year: getCaptureYear(asset, exportedFiles, clock.getTime()),
     capturedAt: new Date(getAssetTimeMs(asset, clock.getTime())).toISOString(),
     files,
