@@ -94,6 +94,19 @@ it('retries a failed item from its list', async () => {
   expect(await screen.findByText(/1 item backed up/)).toBeOnTheScreen();
 });
 
+it('retries failed items with Back up now', async () => {
+  backup.library.addAsset({ isOnlyInCloud: true });
+  backup.library.isCloudReachable = false;
+  await backup.runBackup();
+  await openBackupTab();
+  await backup.service.runNow();
+  backup.library.isCloudReachable = true;
+
+  await pressButton('Back up now');
+
+  expect(await screen.findByText('Backup up to date')).toBeOnTheScreen();
+});
+
 describe('focused backup', () => {
   beforeEach(async () => {
     backup.library.addAsset();

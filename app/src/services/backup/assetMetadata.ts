@@ -1,6 +1,7 @@
-import { addNameSuffix, getNameError, splitExtension } from '@hayloft/contract/names';
+import { splitExtension } from '@hayloft/contract/names';
 import { getYear } from 'date-fns/getYear';
 import type { AssetFile, PhotoAsset } from '@/platform/photoLibrary';
+import { sanitizeName } from '@/utils/sanitizeName';
 
 /** A date outside these years comes from an unset camera clock or from a wrong unit. */
 const MIN_YEAR = 1800;
@@ -35,14 +36,6 @@ export function getUploadName(
   const original = files.find(({ isEdited }) => !isEdited) ?? file;
   const name = splitExtension(original.name).stem + splitExtension(file.name).extension;
   return sanitizeName(name, ' (edited)');
-}
-
-function sanitizeName(rawName: string, suffix: string): string {
-  const characters = [...rawName.normalize('NFC')].map((character) =>
-    getNameError(`_${character}`) ? '_' : character,
-  );
-  const name = addNameSuffix({ name: characters.join(''), isFolder: false }, suffix);
-  return getNameError(name) ? 'Untitled' : name;
 }
 
 function isPlausibleYear(year: number): boolean {

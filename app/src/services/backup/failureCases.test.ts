@@ -112,7 +112,8 @@ describe('a backed-up photo that changes on the server', () => {
 
   it('is uploaded again after the server is restored from an older backup', async () => {
     const { database } = server.context;
-    await database.deleteFrom('versions').where('entry_id', '=', file.id).execute();
+    for (const table of ['versions', 'recent_files'] as const)
+      await database.deleteFrom(table).where('entry_id', '=', file.id).execute();
     await database.deleteFrom('entries').where('id', '=', file.id).execute();
 
     await runNextDay();
