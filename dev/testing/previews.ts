@@ -12,6 +12,9 @@ export function getPageResourceUrl(pageUrl: string, relativePath: string): strin
 
 /** Returns a CSV file whose row N starts with "Item N". */
 export function createLargeCsv(rowCount: number): string {
-  const rows = Array.from({ length: rowCount }, (_, index) => `Item ${index + 1},${index * 3},Shelf ${index % 40}`);
+  const rows = Array.from(
+    { length: rowCount },
+    (_, index) => `Item ${index + 1},${index * 3},Shelf ${index % 40}`,
+  );
   return rows.join('\n');
 }

@@ -29,7 +29,9 @@ function createPdf() {
 }
 
 it('serves the first page of a pre-rendered document without a program, after a rename', async () => {
-  const file = await user.createFile('plan.odt', { content: readFixture('preview/garden-plan.odt') });
+  const file = await user.createFile('plan.odt', {
+    content: readFixture('preview/garden-plan.odt'),
+  });
   await waitForPreviewJobs();
   uninstallPrograms();
   await user.http.patch(`/files/${file.id}`, { name: 'garden.odt' });

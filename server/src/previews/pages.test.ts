@@ -21,8 +21,8 @@ it.each([
   ['budget.hsheet', 'preview/household-budget.ods', '€1,180'],
   ['trip.hslides', 'preview/summer-trip.odp', 'Ten days in the Highlands'],
   ['trip.pptx', 'preview/summer-trip.pptx', 'Ten days in the Highlands'],
-  ['report.docx', 'formats/sample.docx', 'DOCXTEXT'],
-  ['prices.csv', 'csv/semicolon-deccomma-1252.csv', 'CSVTEXT'],
+  ['report.docx', 'formats/sample.docx', 'Café résumé Übersicht'],
+  ['prices.csv', 'csv/semicolon-deccomma-1252.csv', '<td>Café Müller</td>'],
 ])('shows the content of %s', async (name, fixturePath, expectedText) => {
   expect(await fetchPage(name, readFixture(fixturePath))).toContain(expectedText);
 });

@@ -24,7 +24,9 @@ export const registerPreviewRoutes: RoutePlugin = async (server, context) => {
   );
 
   server.get('/files/:id/thumbnail', { schema }, async ({ session, params, query }, reply) => {
-    const content = await getFileContent(database, session.userId, params.id, query.revision, { includeOwnTrash: true });
+    const content = await getFileContent(database, session.userId, params.id, query.revision, {
+      includeOwnTrash: true,
+    });
     const filePath = await getThumbnailPath(context, content);
     return sendFile(reply, { filePath, mime: 'image/jpeg', etag: content.revision });
   });

@@ -48,13 +48,16 @@ it('answers 422 for a type without a preview', async () => {
   expect((await user.http.get(`/files/${file.id}/preview`)).status).toBe(422);
 });
 
-it.each(['page', 'parts/0', 'page-images/0', 'media'])('refuses %s after sign-out', async (path) => {
-  const { user, url } = await createSignedFile('notes.txt');
+it.each(['page', 'parts/0', 'page-images/0', 'media'])(
+  'refuses %s after sign-out',
+  async (path) => {
+    const { user, url } = await createSignedFile('notes.txt');
 
-  await user.http.post('/auth/logout', {});
+    await user.http.post('/auth/logout', {});
 
-  expect(await fetchStatus(getPageResourceUrl(url, path))).toBe(401);
-});
+    expect(await fetchStatus(getPageResourceUrl(url, path))).toBe(401);
+  },
+);
 
 it('refuses the URL of a trashed file', async () => {
   const { user, file, url } = await createSignedFile();

@@ -8,7 +8,9 @@ import { expect, it } from 'vitest';
 const user = await createTestUser(await setUpTestServer());
 
 /** Like the "rotated" fixtures: stored with red left of blue, and displayed with red on top. */
-const ROTATED_JPEG = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'red' } })
+const ROTATED_JPEG = await sharp({
+  create: { width: 64, height: 64, channels: 3, background: 'red' },
+})
   .extend({ right: 64, background: 'blue' })
   .withMetadata({ orientation: 6 })
   .jpeg()

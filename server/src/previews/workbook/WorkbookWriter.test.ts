@@ -26,7 +26,10 @@ function listFilledCells(rows) {
 }
 
 it('keeps every cell in its row and column', async () => {
-  const run = fc.tuple(fc.array(fc.constantFrom('', '', 'a', 'b')), fc.integer({ min: 1, max: 120 }));
+  const run = fc.tuple(
+    fc.array(fc.constantFrom('', '', 'a', 'b')),
+    fc.integer({ min: 1, max: 120 }),
+  );
   await fc.assert(
     fc.asyncProperty(fc.array(run), async (runs) => {
       const rows = [];
