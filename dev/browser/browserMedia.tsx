@@ -1,10 +1,10 @@
 import { getMimeType } from '@hayloft/contract/fileTypes';
-import { audioPlayback } from '@/platform/expo/audioPlayback';
 import { VideoPlayerView } from '@/platform/expo/VideoPlayerView';
+import type { AudioPlayer, PlaybackState } from '@/platform/media';
 import type { Platform } from '@/platform/Platform';
 import type { FakeFileSystem } from '../fakes/FakeFileSystem';
 
-/** The phone's own expo-video adapters, and an iframe in place of its web view. */
+/** The phone's own video view, with an iframe for its web view and an audio element for audio. */
 export function createBrowserMedia(
   fileSystem: FakeFileSystem,
 ): Pick<Platform, 'mediaViews' | 'audioPlayback'> {
@@ -28,8 +28,44 @@ export function createBrowserMedia(
       VideoPlayerView: (props) => <VideoPlayerView {...props} uri={resolveUri(props.uri)} />,
     },
     audioPlayback: {
-      createPlayer: (uri, onStateChange) =>
-        audioPlayback.createPlayer(resolveUri(uri), onStateChange),
+      createPlayer: (uri, onStateChange) => createAudioPlayer(resolveUri(uri), onStateChange),
+    },
+  };
+}
+
+/** In a browser, expo-video plays nothing without a mounted video view. */
+function createAudioPlayer(
+  url: string,
+  onStateChange: (state: PlaybackState) => void,
+): AudioPlayer {
+  const audio = new Audio(url);
+  const listeners = new AbortController();
+
+  function reportState(): void {
+    if (audio.ended && audio.paused) audio.currentTime = 0;
+    const loadStatus = audio.readyState === audio.HAVE_NOTHING ? 'loading' : 'ready';
+    onStateChange({
+      status: audio.error ? 'failed' : loadStatus,
+      isPlaying: !audio.paused,
+      positionSec: audio.currentTime,
+      durationSec: Number.isFinite(audio.duration) ? audio.duration : 0,
+    });
+  }
+  for (const type of ['loadedmetadata', 'timeupdate', 'play', 'pause', 'ended', 'error'])
+    audio.addEventListener(type, reportState, { signal: listeners.signal });
+
+  return {
+    play: () => void audio.play().catch(reportState),
+    pause: () => audio.pause(),
+    seekTo(positionSec) {
+      audio.currentTime = positionSec;
+    },
+    setRate(rate) {
+      audio.playbackRate = rate;
+    },
+    release() {
+      listeners.abort();
+      audio.pause();
     },
   };
 }

@@ -44,3 +44,12 @@ test('streams a video through expo-video', async ({ page }) => {
     .poll(() => page.locator('video').evaluate((video) => video.currentTime))
     .toBeGreaterThan(0.5);
 });
+
+test('seeks within a streamed recording', async ({ page }) => {
+  await signIn(page, 'robin');
+  await clickButton(page, 'Weekly meeting.m4a');
+
+  for (let count = 0; count < 4; count++) await clickButton(page, 'Skip forward 15 seconds');
+
+  await expect(page.getByText(/^1:[01][1-9]$/)).toBeVisible();
+});

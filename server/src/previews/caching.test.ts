@@ -20,7 +20,7 @@ function uninstallPrograms() {
 }
 
 function waitForPreviewJobs() {
-  const query = "select from graphile_worker.jobs where task_identifier = 'render_previews'";
+  const query = "select from graphile_worker.jobs where task_identifier like 'render%'";
   return waitUntil(async () => (await server.context.pool.query(query)).rowCount === 0, 50_000);
 }
 

@@ -7,24 +7,38 @@ import type { RenderInput } from './renditionCache';
 import { listRenderInputs } from './repository';
 import { getThumbnailPath } from './thumbnailService';
 
-/** Fills the cache ahead of the first request. A file that fails here is rendered on request. */
-export const renderPreviewsJob: JobDefinition<{ fileIds: string[] }> = {
-  name: 'render_previews',
+export interface PreviewJobPayload {
+  fileIds: string[];
+}
+
+export const renderDocumentsJob: JobDefinition<PreviewJobPayload> = {
+  name: 'render_documents',
   queue: 'background',
-  async run(context, { fileIds }) {
-    for (const input of await listRenderInputs(context.database, fileIds)) {
-      try {
-        await renderAhead(context, input);
-      } catch (error) {
-        if (!(error instanceof RequestError))
-          context.logger.warn({ err: error }, `Rendering content ${input.storageKey} failed`);
-      }
-      context.shutdown.signal.throwIfAborted();
-    }
-  },
+  run: renderFiles,
 };
 
-export const PREVIEW_JOBS: JobDefinition[] = [renderPreviewsJob];
+/** Runs last in its queue, because a first photo backup adds hours of work. */
+export const renderMediaJob: JobDefinition<PreviewJobPayload> = {
+  name: 'render_media',
+  queue: 'background',
+  priority: 20,
+  run: renderFiles,
+};
+
+export const PREVIEW_JOBS: JobDefinition[] = [renderDocumentsJob, renderMediaJob];
+
+/** Fills the cache ahead of the first request. A file that fails here is rendered on request. */
+async function renderFiles(context: ServerContext, { fileIds }: PreviewJobPayload): Promise<void> {
+  for (const input of await listRenderInputs(context.database, fileIds)) {
+    try {
+      await renderAhead(context, input);
+    } catch (error) {
+      if (!(error instanceof RequestError))
+        context.logger.warn({ err: error }, `Rendering content ${input.storageKey} failed`);
+    }
+    context.shutdown.signal.throwIfAborted();
+  }
+}
 
 async function renderAhead(context: ServerContext, input: RenderInput): Promise<void> {
   await getThumbnailPath(context, input);

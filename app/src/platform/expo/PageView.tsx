@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { DARK_THEME } from '@/constants/themes';
 import type { MediaViewProps } from '../media';
 
 export function PageView({ uri, label, onError }: MediaViewProps): ReactElement {
@@ -16,6 +18,10 @@ export function PageView({ uri, label, onError }: MediaViewProps): ReactElement 
       allowsLinkPreview={false}
       decelerationRate={0.998}
       incognito
+      startInLoadingState
+      renderLoading={() => (
+        <ActivityIndicator color={DARK_THEME.colors.accentText} style={StyleSheet.absoluteFill} />
+      )}
       onError={onError}
       onHttpError={({ nativeEvent }) => {
         // The server's own 4xx pages explain the failure.

@@ -17,23 +17,29 @@ export const audioPlayback: AudioPlayback = {
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
     player.preservesPitch = true;
 
-    function reportState(): void {
+    /** On iOS, a property is updated after its event is sent, so `changes` takes precedence. */
+    function reportState(changes: Partial<PlaybackState>): void {
       onStateChange({
         status: PLAYBACK_STATUSES[player.status],
         isPlaying: player.playing,
         positionSec: player.currentTime,
         durationSec: player.duration > 0 ? player.duration : 0,
+        ...changes,
       });
     }
 
     const subscriptions = [
-      player.addListener('statusChange', reportState),
-      player.addListener('playingChange', reportState),
-      player.addListener('timeUpdate', reportState),
+      player.addListener('statusChange', ({ status }) =>
+        reportState({ status: PLAYBACK_STATUSES[status] }),
+      ),
+      player.addListener('playingChange', ({ isPlaying }) => reportState({ isPlaying })),
+      player.addListener('timeUpdate', ({ currentTime }) =>
+        reportState({ positionSec: currentTime }),
+      ),
       player.addListener('playToEnd', () => {
         player.pause();
         player.currentTime = 0;
-        reportState();
+        reportState({ isPlaying: false, positionSec: 0 });
       }),
     ];
 

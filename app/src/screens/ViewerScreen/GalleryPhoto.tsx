@@ -10,6 +10,7 @@ import { useImageSources } from '@/hooks/viewer/useImageSources';
 import { useZoomGesture, type ZoomOptions } from '@/hooks/viewer/useZoomGesture';
 import type { Size } from '@/utils/zoomGeometry';
 import { PreviewFailure } from './PreviewFailure';
+import { styles } from './styles';
 
 export function GalleryPhoto({
   entry,
@@ -34,12 +35,13 @@ export function GalleryPhoto({
             accessibilityLabel={`Preview of ${entry.name}`}
             source={source}
             contentFit="contain"
-            // A photo is decoded at the screen's resolution until the user zooms in.
-            allowDownscaling={!zoomOptions.isZoomed}
-            onLoad={({ source: { width, height } }) => setImageSize({ width, height })}
+            onLoad={({ source: { width, height } }) => setImageSize(imageSize ?? { width, height })}
             onError={() => setFailureCount(failureCount + 1)}
             style={StyleSheet.absoluteFill}
           />
+          {zoomOptions.isZoomed && (
+            <Image source={source} contentFit="contain" style={styles.photoDetail} />
+          )}
         </Animated.View>
         {!imageSize && <LoadingIndicator />}
       </View>

@@ -24,6 +24,16 @@ export const styles = StyleSheet.create({
   gallery: { flex: 1, overflow: 'hidden', backgroundColor: 'black' },
   galleryBar: { position: 'absolute', left: 0, right: 0, zIndex: 1, backgroundColor: colors.scrim },
   galleryFooter: { ...CENTERED, bottom: 0, flexDirection: 'row', gap: SPACING.md },
+  // expo-image decodes at the layout size, and Android cannot draw a 50-megapixel bitmap in full.
+  // So a zoomed photo gets a second layer, laid out three times as large and scaled back.
+  photoDetail: {
+    position: 'absolute',
+    left: '-100%',
+    top: '-100%',
+    width: '300%',
+    height: '300%',
+    transform: [{ scale: 1 / 3 }],
+  },
 
   audioPlayer: { flexGrow: 1, alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
   audioCoverArea: { ...CENTERED, flexGrow: 1 },
