@@ -13,6 +13,7 @@ export type SeedUsers = Record<DevUsername, SeedUser>;
 /** Fills one user's drive through the server's own services. Paths look like "Documents/Taxes". */
 export class SeedUser {
   private readonly idsByPath = new Map<string, string>();
+  private readonly revisionsByPath = new Map<string, string>();
 
   constructor(
     private readonly context: ServerContext,
@@ -40,12 +41,14 @@ export class SeedUser {
     return this.getEntryId(folderPath);
   }
 
+  /** Adds a new version when `filePath` exists. */
   async addFile(filePath: string, content: string | Buffer, ageInDays: number): Promise<void> {
     const path = this.context.contentStore.createTemporaryPath();
     await writeFile(path, content);
     const metadata = {
       ...(await this.resolveParent(filePath)),
-      fileId: randomUUID(),
+      fileId: this.idsByPath.get(filePath) ?? randomUUID(),
+      baseRevision: this.revisionsByPath.get(filePath),
       revision: randomUUID(),
       modifiedAt: new Date(Date.now() - ageInDays * DAY_MS).toISOString(),
     };
@@ -55,6 +58,7 @@ export class SeedUser {
       sizeBytes: Buffer.byteLength(content),
     });
     this.idsByPath.set(filePath, metadata.fileId);
+    this.revisionsByPath.set(filePath, metadata.revision);
   }
 
   private async resolveParent(entryPath: string): Promise<{ parentId: string; name: string }> {
