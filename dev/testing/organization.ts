@@ -35,3 +35,9 @@ export async function listAllNames(
   } while (cursor);
   return names;
 }
+
+/** Creates the team folder "Team of <username>", as the admin command does. */
+export async function createTestTeamFolder(owner: TestUser): Promise<FileEntry> {
+  const request = { name: `Team of ${owner.username}`, username: owner.username };
+  return owner.getEntry(requireSuccess(await owner.http.post('/test/team-folders', request)));
+}

@@ -1,6 +1,7 @@
 import type { Role } from '@hayloft/contract/roles';
 import { createUser } from '@hayloft/server/auth/userService';
 import type { ServerContext } from '@hayloft/server/context';
+import { createTeamFolder } from '@hayloft/server/teamFolders/service';
 import type { FastifyInstance } from 'fastify';
 
 /** Set-up operations for tests that run in another process than their server. */
@@ -22,5 +23,12 @@ export function registerTestRoutes(httpServer: FastifyInstance, { database }: Se
         .values({ entry_id: body.entryId, invitee_id: body.userId, role: body.role })
         .returning('id')
         .executeTakeFirstOrThrow(),
+  );
+
+  httpServer.post<{ Body: Parameters<typeof createTeamFolder>[1] }>(
+    '/test/team-folders',
+    routeOptions,
+    ({ body }) =>
+      database.transaction().execute((transaction) => createTeamFolder(transaction, body)),
   );
 }
