@@ -27,7 +27,7 @@ export function listMatches(
     field === 'name'
       ? query.where(matchName(text))
       : query
-          .where(matchContentText('entries.storage_key', text.replaceAll('\0', ' ')))
+          .where(matchContentText('entries.storage_key', text))
           .where(({ not }) => not(matchName(text)));
   if (mimeTypes) query = query.where('mime', '=', sql<string>`any(${mimeTypes})`);
   if (modifiedFrom) query = query.where('modified_at', '>=', new Date(modifiedFrom));

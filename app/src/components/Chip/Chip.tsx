@@ -12,10 +12,19 @@ interface ChipProps {
   isSelected: boolean;
   /** Marks a chip that opens a sheet of options. */
   hasChevron?: boolean;
+  /** Marks a chip that a tap removes. */
+  isRemovable?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, role, isSelected, hasChevron, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  role,
+  isSelected,
+  hasChevron,
+  isRemovable,
+  onPress,
+}: ChipProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const stateProps =
     role === 'radio' ? { 'aria-checked': isSelected } : { 'aria-selected': isSelected };
@@ -23,7 +32,7 @@ export function Chip({ label, role, isSelected, hasChevron, onPress }: ChipProps
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={isRemovable ? `Remove ${label}` : label}
       {...stateProps}
       onPress={() => onPress()}
       style={styles.touchTarget}
@@ -33,6 +42,7 @@ export function Chip({ label, role, isSelected, hasChevron, onPress }: ChipProps
           {label}
         </AppText>
         {hasChevron && <Icon name="chevron-down" size={14} color={color} />}
+        {isRemovable && <Icon name="close" size={14} color={color} />}
       </View>
     </Touchable>
   );

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useEntryDetails } from '@/hooks/details/useEntryDetails';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { getUserMessage } from '@/utils/errors';
 import { getDisplayName } from '@/utils/formatting';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { EntryThumbnail } from '../EntryThumbnail';
+import { RetryBanner } from '../RetryBanner';
 import { Sheet } from '../Sheet';
 import { LabelSection } from './LabelSection';
 import { PropertyList } from './PropertyList';
@@ -31,14 +31,7 @@ export function DetailsSheet({ initialEntry }: { initialEntry: FileEntry }): Rea
       {!isOnline && (
         <Banner icon="cloud-offline-outline" message="More details load when you reconnect." />
       )}
-      {isOnline && Boolean(details.error) && (
-        <Banner
-          isError
-          icon="alert-circle-outline"
-          message={getUserMessage(details.error)}
-          action={{ label: 'Retry', onPress: details.reloadData }}
-        />
-      )}
+      <RetryBanner error={details.error} onRetry={details.reloadData} />
       <PropertyList entry={entry} details={details} />
       <LabelSection entry={entry} />
       {isOnline && hasHistory && <VersionHistory file={entry} />}

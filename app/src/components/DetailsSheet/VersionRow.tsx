@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useVersionActions } from '@/hooks/details/useVersionActions';
 import { formatSize } from '@/utils/formatting';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { formatTimestamp } from './detailTexts';
 import { styles } from './styles';
@@ -28,14 +29,14 @@ export function VersionRow({
         </AppText>
       </View>
       {version.isCurrent ? (
-        <AppText variant="captionStrong" color="success">
+        <AppText variant="bodySmall" color="success" style={styles.currentMark}>
           Current
         </AppText>
       ) : (
-        <IconButton
-          icon="arrow-undo-outline"
-          iconSize={20}
-          label={`Restore ${versionName}`}
+        <Button
+          variant="text"
+          label="Restore"
+          accessibilityLabel={`Restore ${versionName}`}
           onPress={confirmRestore}
         />
       )}

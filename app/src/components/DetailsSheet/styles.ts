@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   fill: { flex: 1 },
   property: { flexDirection: 'row', gap: SPACING.md, paddingVertical: 6 },
   propertyValue: { flex: 1, textAlign: 'right' },
+  currentMark: { paddingHorizontal: SPACING.sm },
   version: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,14 +6,12 @@ import { useOpenEntry } from '@/hooks/entries/useOpenEntry';
 import { useOpenFolder } from '@/hooks/entries/useOpenFolder';
 import type { EntryAction, GetEntryActions } from '@/hooks/entryActions/EntryAction';
 import { useEntryActions } from '@/hooks/entryActions/useEntryActions';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOpenOverlay } from '@/hooks/useOverlays';
-import { getUserMessage } from '@/utils/errors';
 import { getDisplayName } from '@/utils/formatting';
-import { Banner } from '../Banner';
 import { EntryList, type EntryListOptions } from '../EntryList';
 import { SelectionHeader } from '../Header';
 import { MenuSheet } from '../MenuSheet';
+import { RetryBanner } from '../RetryBanner';
 import { Screen } from '../Screen';
 import { StatusBanners } from '../StatusBanners';
 import { SelectionBar } from './SelectionBar';
@@ -45,7 +43,6 @@ export function EntryBrowser({
   const openEntry = useOpenEntry(list);
   const openFolder = useOpenFolder();
   const openOverlay = useOpenOverlay();
-  const isOnline = useIsOnline();
   const getActions = getCustomActions ?? getStandardActions;
 
   function getLocationActions({ parentId }: FileEntry): EntryAction[] {
@@ -77,14 +74,7 @@ export function EntryBrowser({
       <View style={selection.isSelecting && { display: 'none' }}>{header}</View>
       {children}
       <StatusBanners offlineMessage={offlineMessage}>
-        {isOnline && list.entries && Boolean(list.error) && (
-          <Banner
-            isError
-            icon="alert-circle-outline"
-            message={getUserMessage(list.error)}
-            action={{ label: 'Retry', onPress: list.refreshList }}
-          />
-        )}
+        {list.entries && <RetryBanner error={list.error} onRetry={list.refreshList} />}
       </StatusBanners>
       <EntryList
         {...listOptions}

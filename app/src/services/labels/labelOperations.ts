@@ -1,6 +1,7 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import type { Label } from '@hayloft/contract/labels';
 import { createLabel, deleteLabel, labelEntries, updateLabel } from '@/api/labels';
+import { hasErrorCode } from '@/utils/errors';
 import { describeEntries } from '@/utils/formatting';
 import type { OperationHandlers } from '../writes/OperationHandler';
 
@@ -32,7 +33,9 @@ export const LABEL_OPERATION_HANDLERS: OperationHandlers<LabelOperation> = {
     getDescription: ({ label }) => `Delete label “${label.name}”`,
     applyLocally() {},
     async sendRequest({ label }, { api, labelCatalog }, idempotencyKey) {
-      await deleteLabel(api, label.id, idempotencyKey);
+      await deleteLabel(api, label.id, idempotencyKey).catch((error: unknown) => {
+        if (!hasErrorCode(error, 'not_found')) throw error;
+      });
       await labelCatalog.removeLabel(label.id);
     },
   },

@@ -84,6 +84,15 @@ it('keeps a deleted label out of a listing that was cached before the deletion',
   expect(await getChipNames()).toEqual([]);
 });
 
+it('deletes a label that another device has already deleted', async () => {
+  await user.http.delete(`/labels/${label.id}`);
+
+  await phone.session.labelCommands.deleteLabel(label);
+  await waitForEmptyQueue();
+
+  expect(await getChipNames()).toEqual([]);
+});
+
 it('removes the chip of a label that the server refuses', async () => {
   await createTestLabel(user, NEW_LABEL.name);
 
