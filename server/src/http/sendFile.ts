@@ -41,8 +41,12 @@ export async function sendFile(reply: FastifyReply, file: FileResponse): Promise
   if (result.type === 'file') {
     reply.type(file.mime).headers(cacheHeaders);
     reply.header('content-security-policy', "sandbox; default-src 'none'");
-    if (file.downloadName)
-      reply.header('content-disposition', contentDisposition(file.downloadName));
+    if (file.downloadName) reply.header('content-disposition', formatAttachment(file.downloadName));
   }
   return reply.send(result.stream);
+}
+
+/** The library's default fallback keeps Latin-1 characters, which some proxies reject in a header. */
+function formatAttachment(name: string): string {
+  return contentDisposition(name, { fallback: name.replace(/[^ -~]/g, '_') });
 }
