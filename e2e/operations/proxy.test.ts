@@ -1,10 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { Agent, globalAgent } from 'node:https';
 import { MAX_PASSWORD_ATTEMPTS, MIB } from '@hayloft/contract/limits';
 import { createTestPhone } from '@hayloft/dev/testing/TestPhone';
 import { signInTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
 import axios from 'axios';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { WebSocket } from 'ws';
 import { startNginx } from './support/nginx';
 import { shouldRunWith } from './support/programs';
 import { createServerProcess } from './support/ServerProcess';
@@ -34,6 +36,27 @@ describe.runIf(shouldRunWith('nginx', '-v'))(
       await userTransfers.waitUntilIdle();
 
       expect(await user.listEntries()).toMatchObject([{ sha256: hash('sha256', content) }]);
+    });
+
+    it('builds link and preview URLs that work from outside', async () => {
+      const file = await user.createFile('notes.txt', { content: 'Public text' });
+
+      const { data: link } = await user.http.put(`/files/${file.id}/link`, {});
+      const { data: preview } = await user.http.get(`/files/${file.id}/preview`);
+
+      expect([link.url, preview.url].filter((url) => !url.startsWith(`${publicUrl}/`))).toEqual([]);
+      expect((await axios.get(link.url)).data).toContain('notes.txt');
+      expect((await axios.get(preview.url)).data).toContain('Public text');
+    });
+
+    it('opens the event socket', async () => {
+      const headers = { Authorization: `Bearer ${user.token}` };
+      const socket = new WebSocket(`${publicUrl}/events`, { headers, agent: globalAgent });
+
+      const [message] = await once(socket, 'message');
+      socket.terminate();
+
+      expect(JSON.parse(message)).toEqual({ type: 'ready' });
     });
 
     it.runIf(process.platform === 'linux')(
