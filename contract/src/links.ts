@@ -25,7 +25,12 @@ export const linkSchema = z.object({
 });
 export type Link = z.infer<typeof linkSchema>;
 
-export const linkLookupSchema = z.object({ link: linkSchema.nullable() });
+export const linkStatusSchema = z.object({
+  link: linkSchema.nullable(),
+  /** The name of the outermost ancestor folder whose link also gives access to the entry. */
+  inheritedFrom: z.string().nullable(),
+});
+export type LinkStatus = z.infer<typeof linkStatusSchema>;
 
 export function hasLinkExpired(expiresAt: string | null, nowMs: number): boolean {
   return expiresAt !== null && Date.parse(expiresAt) < nowMs;

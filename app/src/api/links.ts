@@ -1,14 +1,15 @@
 import { emptyResponseSchema } from '@hayloft/contract/entries';
 import {
-  linkLookupSchema,
+  linkStatusSchema,
   linkSchema,
   type Link,
   type LinkSettings,
+  type LinkStatus,
 } from '@hayloft/contract/links';
 import type { ApiClient } from './ApiClient';
 
-export async function fetchLink(api: ApiClient, fileId: string): Promise<Link | null> {
-  return (await api.request(linkLookupSchema, { path: `/files/${fileId}/link` })).link;
+export function fetchLinkStatus(api: ApiClient, fileId: string): Promise<LinkStatus> {
+  return api.request(linkStatusSchema, { path: `/files/${fileId}/link` });
 }
 
 export function saveLink(api: ApiClient, fileId: string, body: LinkSettings): Promise<Link> {

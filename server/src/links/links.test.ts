@@ -104,6 +104,17 @@ it.each(['/s/%00', '/s/x?item=1', '/s/x?item=a&item=b'])(
   },
 );
 
+it('tells the owner that the link of a folder includes a file', async () => {
+  await putLink(owner, folder.id);
+  expect((await owner.http.get(`/files/${file.id}/link`)).data.inheritedFrom).toBe('Private');
+});
+
+it('downloads a suite file under its OpenDocument name', async () => {
+  const sheetUrl = await putLink(owner, (await owner.createFile('Budget.hsheet')).id);
+  const { headers } = await fetch(`${sheetUrl}/content`);
+  expect(headers.get('content-disposition')).toContain('Budget.ods');
+});
+
 describe('with a password', () => {
   beforeEach(() => putLink(owner, file.id, { password: 'first' }));
 

@@ -2,6 +2,8 @@ import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
 import { printableTextSchema } from '@hayloft/contract/auth';
 import { pageQuerySchema } from '@hayloft/contract/entries';
+import { getExportName } from '@hayloft/contract/exportNames';
+import { getMimeType } from '@hayloft/contract/fileTypes';
 import { idSchema } from '@hayloft/contract/ids';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -82,11 +84,11 @@ export const registerPublicLinkRoutes: RoutePlugin = async (server, context) => 
 
   server.get('/s/:token/content', { config, schema }, async (request, reply) => {
     const content = await getLinkedContent(database, await openLink(request), request.query.item);
-    const { mime, revision: etag, name: downloadName } = content;
+    const downloadName = getExportName(content);
     return sendFile(reply, {
       filePath: contentStore.getPath(content.storageKey),
-      mime,
-      etag,
+      mime: getMimeType(downloadName),
+      etag: content.revision,
       downloadName,
     });
   });

@@ -1,17 +1,17 @@
 import { emptyResponseSchema } from '@hayloft/contract/entries';
 import { idParamsSchema } from '@hayloft/contract/ids';
-import { linkLookupSchema, linkSchema, linkSettingsSchema } from '@hayloft/contract/links';
+import { linkStatusSchema, linkSchema, linkSettingsSchema } from '@hayloft/contract/links';
 import type { RoutePlugin } from '../http/types';
 import { registerPublicLinkRoutes } from './publicRoutes';
-import { disableLink, getLink, saveLink } from './service';
+import { disableLink, getLinkStatus, saveLink } from './service';
 
 export const registerLinkRoutes: RoutePlugin = async (server, context) => {
   await server.register(registerPublicLinkRoutes, context);
 
   server.get(
     '/files/:id/link',
-    { schema: { params: idParamsSchema, response: { 200: linkLookupSchema } } },
-    async ({ session, params }) => ({ link: await getLink(context, session.userId, params.id) }),
+    { schema: { params: idParamsSchema, response: { 200: linkStatusSchema } } },
+    ({ session, params }) => getLinkStatus(context, session.userId, params.id),
   );
 
   // `runWrite` would store a fast hash of the body, and so of the password.

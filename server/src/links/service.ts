@@ -1,5 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { Link, LinkSettings } from '@hayloft/contract/links';
+import type { PathSegment } from '@hayloft/contract/entries';
+import {
+  hasLinkExpired,
+  type Link,
+  type LinkSettings,
+  type LinkStatus,
+} from '@hayloft/contract/links';
 import { hashPassword } from '../auth/passwords';
 import type { Config } from '../config';
 import type { ServerContext } from '../context';
@@ -13,14 +19,28 @@ import { getLinkUrl } from './urls';
 
 const TOKEN_BYTES = 18;
 
-export async function getLink(
+export async function getLinkStatus(
   { database, config }: ServerContext,
   userId: string,
   entryId: string,
-): Promise<Link | null> {
-  await requireRole(database, userId, entryId, 'owner');
+): Promise<LinkStatus> {
+  const { visibleAncestors } = await requireRole(database, userId, entryId, 'owner');
   const link = await findActiveLink(database, entryId);
-  return link ? serializeLink(config, link) : null;
+  return {
+    link: link ? serializeLink(config, link) : null,
+    inheritedFrom: await findLinkedFolderName(database, visibleAncestors),
+  };
+}
+
+async function findLinkedFolderName(
+  database: Database,
+  folders: PathSegment[],
+): Promise<string | null> {
+  for (const folder of folders) {
+    const link = await findActiveLink(database, folder.id);
+    if (link && !hasLinkExpired(link.link_expires_at, Date.now())) return folder.name;
+  }
+  return null;
 }
 
 /** Creates the entry's link, or changes its settings and keeps its URL. */

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useOpenNotification } from '@/hooks/notifications/useOpenNotification';
-import { useResumeEffect } from '@/hooks/notifications/useResumeEffect';
 import { useOverlayStore } from '@/hooks/useOverlays';
+import { useRevalidation } from '@/hooks/useRevalidation';
 import { useSession } from '@/hooks/useSession';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
@@ -13,7 +13,7 @@ export function NotificationTapHandler(): null {
   const { platform, pushRegistration } = useSession();
   const overlayStore = useOverlayStore();
   const openNotification = useStableCallback(useOpenNotification());
-  useResumeEffect(() => pushRegistration.updateRegistration());
+  useRevalidation(useCallback(() => pushRegistration.updateRegistration(), [pushRegistration]));
 
   useEffect(() => {
     function handleTap(): void {

@@ -7,6 +7,7 @@ import { useDependencies } from '@/hooks/useDependencies';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToast } from '@/hooks/useToast';
 import { AppText } from '../AppText';
+import { Banner } from '../Banner';
 import { ErrorText } from '../ErrorText';
 import { IconButton } from '../IconButton';
 import { RetryBanner } from '../RetryBanner';
@@ -19,7 +20,8 @@ export function LinkCard({ entry }: { entry: FileEntry }): ReactElement {
   const { clipboard, shareDialog } = useDependencies().platform;
   const { showToast, showError } = useToast();
   const isOnline = useIsOnline();
-  const { data: link, error, reloadData, setLink } = useLink(entry.id);
+  const { data: status, error, reloadData, setLink } = useLink(entry.id);
+  const link = status?.link;
   const toggle = useAsyncAction((isEnabled: boolean) => setLink(isEnabled ? {} : null));
 
   return (
@@ -29,9 +31,15 @@ export function LinkCard({ entry }: { entry: FileEntry }): ReactElement {
         label="Link"
         description={`Anyone with the link ${link?.hasPassword ? 'and password ' : ''}can view`}
         value={toggle.isPending ? !link : Boolean(link)}
-        isDisabled={link === undefined || !isOnline}
+        isDisabled={!status || !isOnline}
         onChange={toggle.runAction}
       />
+      {status?.inheritedFrom && (
+        <Banner
+          icon="folder-open-outline"
+          message={`The link to “${status.inheritedFrom}” already includes this.`}
+        />
+      )}
       <RetryBanner error={error} onRetry={reloadData} />
       <ErrorText message={toggle.errorMessage} />
       {link && (

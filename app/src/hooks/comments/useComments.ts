@@ -34,11 +34,8 @@ export function useComments(file: FileEntry): CommentsState {
   useEffect(
     () =>
       eventSocket.subscribe((event) => {
-        if (
-          event.type === 'ready' ||
-          (event.type === 'comments_changed' && event.fileId === fileId)
-        )
-          reloadData();
+        if (event.type === 'ready' || event.type === 'shares_changed') reloadData();
+        if (event.type === 'comments_changed' && event.fileId === fileId) reloadData();
       }),
     [eventSocket, fileId, reloadData],
   );

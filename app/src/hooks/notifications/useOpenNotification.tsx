@@ -25,7 +25,7 @@ export function useOpenNotification(): (target: NotificationTarget) => Promise<v
   }
 
   return async ({ id, type, fileId }) => {
-    await notificationInbox.markRead(id).catch(logError);
+    await notificationInbox.markRead([id]).catch(logError);
     if (await checkAccess(fileId)) {
       pushScreen('Viewer', { fileId, showsComments: type === 'comment_added' });
       return;

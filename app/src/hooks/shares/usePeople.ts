@@ -1,7 +1,7 @@
 import type { Person } from '@hayloft/contract/shares';
-import debounce from 'lodash.debounce';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { fetchRecentInvitees, searchPeople } from '@/api/shares';
+import { useDebouncedValue } from '../useDebouncedValue';
 import { useRequest, type RequestState } from '../useRequest';
 import { useSession } from '../useSession';
 
@@ -15,11 +15,6 @@ export function useRecentInvitees(): RequestState<Person[]> {
 /** `query` must not be empty. */
 export function usePeopleSearch(query: string): RequestState<Person[]> {
   const { api } = useSession();
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
-  useEffect(() => {
-    const applyQuery = debounce(setDebouncedQuery, SEARCH_DELAY_MS);
-    applyQuery(query);
-    return applyQuery.cancel;
-  }, [query]);
+  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
   return useRequest(useCallback(() => searchPeople(api, debouncedQuery), [api, debouncedQuery]));
 }

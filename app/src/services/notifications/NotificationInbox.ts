@@ -73,15 +73,18 @@ export class NotificationInbox {
   }
 
   /** Works offline. */
-  async markRead(notificationId: string): Promise<void> {
+  async markRead(notificationIds: string[]): Promise<void> {
     const { page, pendingReadIds } = this.store.getState();
-    this.store.setState({ pendingReadIds: [...pendingReadIds, notificationId] });
+    this.store.setState({ pendingReadIds: [...pendingReadIds, ...notificationIds] });
     await this.savePage(page);
     void this.refreshInbox();
   }
 
-  /** Rejects when the server cannot be reached. */
+  /** Needs the server only for unread notifications beyond the loaded pages. */
   async markAllRead(): Promise<void> {
+    const notifications = this.store.getState().page?.notifications ?? [];
+    await this.markRead(notifications.filter(({ read }) => !read).map(({ id }) => id));
+    if (!this.store.getState().page?.unreadCount) return;
     await markNotificationsRead(this.session.api);
     await this.refreshInbox();
   }

@@ -148,7 +148,7 @@ it('sends a read mark that was set offline, after a relaunch', async () => {
   await postComment(invitee, sheet.id, 'Hi');
   const [notification] = await listNotifications(owner);
   phone.disconnectNetwork();
-  await phone.session.notificationInbox.markRead(notification.id);
+  await phone.session.notificationInbox.markRead([notification.id]);
   await phone.relaunchApp();
   phone.reconnectNetwork();
   await expect

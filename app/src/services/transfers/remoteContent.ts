@@ -1,6 +1,6 @@
 import type { FileEntry } from '@hayloft/contract/entries';
-import { findSuiteFormat, getMimeType } from '@hayloft/contract/fileTypes';
-import { splitExtension } from '@hayloft/contract/names';
+import { getExportName } from '@hayloft/contract/exportNames';
+import { getMimeType } from '@hayloft/contract/fileTypes';
 import type { RemoteContent } from '@/database/transferRepository';
 
 /** Describes the current version of a file. A suite file gets its OpenDocument name and type. */
@@ -13,10 +13,7 @@ export function getRemoteContent({
   sizeBytes,
 }: FileEntry): RemoteContent {
   if (!revision || !sha256) throw new TypeError(`Entry ${id} has no content`);
-  const suiteFormat = findSuiteFormat(mime);
-  const exportName = suiteFormat
-    ? splitExtension(name).stem + suiteFormat.openDocumentExtension
-    : name;
+  const exportName = getExportName({ name, mime });
   return {
     fileId: id,
     revision,
