@@ -1,10 +1,6 @@
-import { sql } from 'kysely';
 import type { Database } from '../database/connection';
-
-export interface SharedEntryKey {
-  entry_id: string;
-  shared_at: Date;
-}
+import type { CandidateRange } from '../paging/accessibleRows';
+import { selectTimeRange, type TimeKey } from '../paging/timeOrder';
 
 export interface SharedEntryFilter {
   /** `invitee_id` selects what is shared with the user, and `created_by` what the user shared. */
@@ -16,24 +12,18 @@ export interface SharedEntryFilter {
 export function listSharedEntryKeys(
   database: Database,
   { userColumn, userId }: SharedEntryFilter,
-  after: SharedEntryKey | undefined,
-  limit: number,
-): Promise<SharedEntryKey[]> {
-  const sharedAt = sql<Date>`max(shares.created_at)`;
-  let query = database
+  range: CandidateRange,
+): Promise<TimeKey[]> {
+  const shareTimes = database
     .selectFrom('shares')
-    .innerJoin('entries', 'entries.id', 'entry_id')
-    .select(['entry_id', sharedAt.as('shared_at')])
-    .where(`shares.${userColumn}`, '=', userId)
+    .select(({ fn }) => ['entry_id', fn.max('created_at').as('time')])
+    .where(userColumn, '=', userId)
+    .groupBy('entry_id');
+  const query = database
+    .selectFrom(shareTimes.as('share_times'))
+    .innerJoin('entries', 'id', 'entry_id')
+    .select(['id', 'time'])
     .where('parent_id', 'is not', null)
-    .where('trashed_at', 'is', null)
-    .groupBy('entry_id')
-    .orderBy('shared_at', 'desc')
-    .orderBy('entry_id', 'desc')
-    .limit(limit);
-  if (after) {
-    const cursorKey = sql`(${after.shared_at}, ${after.entry_id})`;
-    query = query.having(sql`(${sharedAt}, entry_id)`, '<', cursorKey);
-  }
-  return query.execute();
+    .where(range.filter);
+  return selectTimeRange(query, ['time', 'id'], range).execute();
 }
