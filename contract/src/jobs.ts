@@ -19,6 +19,8 @@ export const conversionJobSchema = baseJobSchema.extend({
   sourceFileId: z.string(),
   targetType: z.enum(['doc', 'sheet', 'slide']),
   resultFileId: z.string().nullable(),
+  /** A message for users about something to check in the result. */
+  warning: z.string().nullable(),
 });
 export type ConversionJob = z.infer<typeof conversionJobSchema>;
 

@@ -71,6 +71,15 @@ describe('content', () => {
     expect(readSheetRows(result)[1].slice(0, 4)).toEqual(['Café Müller', '00123', 1234.56, '=1+1']);
   });
 
+  it('warns when it had to guess the encoding of a .csv', async () => {
+    const job = await uploadAndConvert(
+      'prices.csv',
+      readFixture('csv/semicolon-deccomma-1252.csv'),
+    );
+
+    expect(job).toMatchObject({ status: 'done', warning: expect.stringContaining('windows-1252') });
+  });
+
   it.each([
     ['an HTML table', 'export.xls', '<html><table><tr><td>Tea</td><td>2</td></tr></table></html>'],
     ['tab-separated text', 'export.xls', 'Tea\t2\n'],

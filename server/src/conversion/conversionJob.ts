@@ -11,7 +11,7 @@ import { computeSha256 } from '../storage/files';
 import { commitStagedFile } from '../uploads/service';
 import { findVersion } from '../versions/repository';
 import { getConversionSource, type ConversionSource } from './conversionSource';
-import { findConversionJob } from './repository';
+import { findConversionJob, saveConversionWarning } from './repository';
 
 const TARGET_FILTERS = { doc: 'odt:writer8', sheet: 'ods:calc8', slide: 'odp:impress8' };
 
@@ -37,7 +37,8 @@ async function convertFile(context: ServerContext, jobId: string): Promise<void>
   };
   const outputPath = contentStore.createTemporaryPath();
   try {
-    await writeSuiteFile(context, source, outputPath);
+    const warning = await writeSuiteFile(context, source, outputPath);
+    if (warning) await saveConversionWarning(database, jobId, warning);
     await commitStagedFile(context, job.user_id, metadata, {
       path: outputPath,
       sha256: await computeSha256(outputPath),
@@ -48,20 +49,22 @@ async function convertFile(context: ServerContext, jobId: string): Promise<void>
   }
 }
 
+/** Returns a warning for users, or null. */
 async function writeSuiteFile(
   context: ServerContext,
   { name, storageKey, targetType }: ConversionSource,
   outputPath: string,
-): Promise<void> {
+): Promise<string | null> {
   const inputPath = context.contentStore.getPath(storageKey);
   // Many web applications export tab-separated text under an Excel extension.
   const isDelimitedText =
     getMimeType(name) === 'text/csv' ||
     (targetType === 'sheet' && (await detectContainer(inputPath)) === 'tabSeparated');
   if (isDelimitedText) return convertCsvFile(context, inputPath, outputPath);
-  return convertOfficeFile(
+  await convertOfficeFile(
     context,
     { inputPath, inputName: name, targetFilter: TARGET_FILTERS[targetType] },
     ({ outputPaths }) => rename(outputPaths[0], outputPath),
   );
+  return null;
 }

@@ -31,3 +31,11 @@ export function findConversionJob(
     .where('id', '=', jobId)
     .executeTakeFirst();
 }
+
+export async function saveConversionWarning(
+  database: Database,
+  jobId: string,
+  warning: string,
+): Promise<void> {
+  await database.updateTable('conversion_jobs').set({ warning }).where('id', '=', jobId).execute();
+}

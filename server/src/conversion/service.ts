@@ -44,5 +44,6 @@ function serializeJob(job: ConversionJobRow): ConversionJob {
     status: job.status,
     resultFileId: job.status === 'done' ? job.result_entry_id : null,
     error: job.error,
+    warning: job.warning,
   };
 }

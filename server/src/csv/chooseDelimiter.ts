@@ -10,7 +10,7 @@ const DECIMAL_COMMA_NUMBER = /^-?[\d.]+,\d+$/;
 export function chooseDelimiter(text: string): string {
   const lines = text
     .slice(0, SAMPLE_LENGTH)
-    .replace(/(?<=^|[\t;,|])"(?:[^"]|"")*"/gm, 'quoted')
+    .replace(/(?<=^|[\t;,|] ?)"(?:[^"]|"")*"/gm, 'quoted')
     .split(/[\r\n]+/)
     .filter((line) => line.trim() !== '');
   if (isDecimalCommaColumn(lines)) return ';';
@@ -23,7 +23,16 @@ export function chooseDelimiter(text: string): string {
     // A character in a few lines of a one-column file is a part of their values.
     .filter(({ splitLineCount }) => splitLineCount > lines.length / 4)
     .sort((left, right) => right.runLength - left.runLength);
-  return bestCandidate?.delimiter ?? ',';
+  const delimiter = bestCandidate?.delimiter ?? ',';
+  return isAlwaysFollowedBySpace(text, delimiter) ? `${delimiter} ` : delimiter;
+}
+
+/** In `a, "b, c"`, the space would otherwise hide the quotation mark from the parser. */
+function isAlwaysFollowedBySpace(text: string, delimiter: string): boolean {
+  for (const [match] of text.matchAll(new RegExp(`"[^"]*"|[${delimiter}](?! )`, 'g'))) {
+    if (match === delimiter) return false;
+  }
+  return true;
 }
 
 /** True for a one-field header above numbers such as "2,5". */

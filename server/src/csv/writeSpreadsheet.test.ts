@@ -121,6 +121,24 @@ it.each([
 });
 
 it.each([
+  ['−18.25', -18.25],
+  ['(1,018.25)', -1018.25],
+  ['18,25-', -18.25],
+  ['1\u00a0200', 1200],
+  ['15 Mar 2026', new Date('2026-03-15')],
+  ['March 5, 2026', new Date('2026-03-05')],
+])('reads %s as %j', async (field, expectedCell) => {
+  expect(await convertColumn([field])).toEqual([expectedCell]);
+});
+
+it('reads quoted fields after a comma and a space', async () => {
+  expect(await convertCsv('Item, Note\nTiles, "Green, matt"')).toEqual([
+    ['Item', 'Note'],
+    ['Tiles', 'Green, matt'],
+  ]);
+});
+
+it.each([
   ['an empty file', '', 'This file is empty'],
   ['only line breaks', '\r\n\r\n', 'This file is empty'],
   ['an unclosed quotation mark', 'a,b\n"x,2\n3,4', 'row 2 has a misplaced or missing quotation'],

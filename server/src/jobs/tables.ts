@@ -18,6 +18,7 @@ export interface JobTables {
   conversion_jobs: UserJobColumns & {
     user_id: string;
     target_type: SuiteType;
+    warning: string | null;
     /** Both result ids are fixed in advance, so that every attempt commits the same file. */
     result_entry_id: Generated<string>;
     result_revision: Generated<string>;

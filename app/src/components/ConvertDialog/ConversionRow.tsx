@@ -13,7 +13,7 @@ import { styles } from './styles';
 
 export function ConversionRow({ item }: { item: ConversionItem }): ReactElement | null {
   const { colors, scheme } = useAppTheme();
-  const { source, status, error } = item;
+  const { source, status, error, warning } = item;
   const format = findConversionFormat(source.name);
   if (!format) return null;
   const target = FILE_KIND_APPEARANCES[getFileKind(SUITE_FORMATS[format.targetType].mime)];
@@ -25,9 +25,9 @@ export function ConversionRow({ item }: { item: ConversionItem }): ReactElement 
         <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
           {source.name}
         </AppText>
-        {status === 'failed' ? (
-          <ErrorText message={error} />
-        ) : (
+        <ErrorText message={error} />
+        {warning !== null && <AppText variant="bodySmall">{warning}</AppText>}
+        {error === null && warning === null && (
           <>
             <AppText variant="bodySmall" color="onSurfaceVariant">
               {format.title}

@@ -9,11 +9,11 @@ import { describeEntries, formatCount } from '@/utils/formatting';
 import { AppText } from '../AppText';
 import { Dialog } from '../Dialog';
 import { ProgressBar } from '../ProgressBar';
-import { ConversionRow } from './ConversionRow';
+import { ConversionList } from './ConversionList';
 import { styles } from './styles';
 
 const MAX_ROW_COUNT = 4;
-const MAX_FAILED_ROW_COUNT = 50;
+const MAX_MESSAGE_ROW_COUNT = 50;
 
 interface ConvertDialogProps {
   batch: ConversionBatch;
@@ -40,12 +40,12 @@ export function ConvertDialog({ batch, skippedCount = 0 }: ConvertDialogProps): 
   async function convertFiles(): Promise<void> {
     await batch.convertRemaining();
     if (lifetime.signal.aborted) return;
-    const failedItems = batch.store.getState().items.filter((item) => item.status === 'failed');
-    if (failedItems.length === 0) {
+    const { items: endedItems } = batch.store.getState();
+    if (!endedItems.some(hasMessage)) {
       closeOverlay();
-      showToast(`Converted ${describeItems(items)}`);
+      showToast(describeOutcome(endedItems));
     } else if (!isOpen.current) {
-      showToast(`Couldn't convert ${describeItems(failedItems)}`, {
+      showToast(describeOutcome(endedItems), {
         label: 'Details',
         onPress: () => openOverlay(<ConvertDialog batch={batch} />),
       });
@@ -69,14 +69,15 @@ export function ConvertDialog({ batch, skippedCount = 0 }: ConvertDialogProps): 
 
   const remainingItems = items.filter((item) => item.status !== 'done');
   const summary = `${items.length - remainingItems.length} of ${items.length} converted`;
-  if (remainingItems.length > 0 && remainingItems.every((item) => item.status === 'failed')) {
+  if (remainingItems.every((item) => item.status === 'failed') && items.some(hasMessage)) {
+    const hasFailures = remainingItems.length > 0;
     return (
       <Dialog
-        title="Couldn't convert"
+        title={hasFailures ? "Couldn't convert" : 'Converted'}
         dismissLabel="Close"
-        action={{ label: 'Retry', onPress: convertFiles }}
+        action={hasFailures ? { label: 'Retry', onPress: convertFiles } : undefined}
       >
-        <ConversionList items={remainingItems} maxRowCount={MAX_FAILED_ROW_COUNT} />
+        <ConversionList items={items.filter(hasMessage)} maxRowCount={MAX_MESSAGE_ROW_COUNT} />
         {items.length > 1 && (
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {summary}
@@ -107,25 +108,13 @@ export function ConvertDialog({ batch, skippedCount = 0 }: ConvertDialogProps): 
   );
 }
 
-function ConversionList({
-  items,
-  maxRowCount,
-}: {
-  items: ConversionItem[];
-  maxRowCount: number;
-}): ReactElement {
-  return (
-    <>
-      {items.slice(0, maxRowCount).map((item) => (
-        <ConversionRow key={item.source.id} item={item} />
-      ))}
-      {items.length > maxRowCount && (
-        <AppText variant="label">{`and ${formatCount(items.length - maxRowCount, 'more file')}`}</AppText>
-      )}
-    </>
-  );
+function hasMessage({ error, warning }: ConversionItem): boolean {
+  return error !== null || warning !== null;
 }
 
-function describeItems(items: ConversionItem[]): string {
-  return describeEntries(items.map((item) => item.source));
+function describeOutcome(items: ConversionItem[]): string {
+  const failedItems = items.filter((item) => item.status === 'failed');
+  return failedItems.length > 0
+    ? `Couldn't convert ${describeEntries(failedItems.map((item) => item.source))}`
+    : `Converted ${describeEntries(items.map((item) => item.source))}`;
 }

@@ -12,7 +12,8 @@ export interface ConversionItem {
   source: FileEntry;
   status: JobStatus | 'idle';
   error: string | null;
-  /** Changes only when the job fails, so that Retry after a lost reply makes no second copy. */
+  warning: string | null;
+  /** Changes only when the job ends, so that Retry after a lost reply makes no second copy. */
   idempotencyKey: string;
 }
 
@@ -31,6 +32,7 @@ export class ConversionBatch {
       source,
       status: 'idle',
       error: null,
+      warning: null,
       idempotencyKey: session.platform.createUuid(),
     }));
     this.store = createStore(() => ({ items }));
@@ -51,11 +53,11 @@ export class ConversionBatch {
       const { id: jobId } = await this.limitRequests(() =>
         requestConversion(api, item.source.id, item.idempotencyKey),
       );
-      const { status, error, resultFileId } = await this.limitPolling(() =>
+      const { status, error, warning, resultFileId } = await this.limitPolling(() =>
         this.waitForJob(item, jobId),
       );
       if (resultFileId) await this.addToCatalog(resultFileId).catch(logError);
-      this.updateItems([item], { status, error, idempotencyKey: platform.createUuid() });
+      this.updateItems([item], { status, error, warning, idempotencyKey: platform.createUuid() });
     } catch (error) {
       this.updateItems([item], { status: 'failed', error: getUserMessage(error) });
     }

@@ -14,6 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null default now(),
       user_id uuid not null references users on delete cascade,
       target_type text not null check (target_type in ('doc', 'sheet', 'slide')),
+      warning text,
       result_entry_id uuid not null default gen_random_uuid(),
       result_revision uuid not null default gen_random_uuid()
     );
