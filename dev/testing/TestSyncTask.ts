@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FileEntry } from '@hayloft/contract/entries';
 import type { SyncDirection, SyncIssues } from '@/database/syncTaskRepository';
+import type { DirectoryEntry } from '@/platform/directories';
 import type { SyncTask } from '@/services/sync/SyncTaskRegistry';
 import { getParentPath, joinPath } from '@/utils/paths';
 import type { FakeSharedStorage } from '../fakes/FakeSharedStorage';
@@ -55,6 +56,10 @@ export class TestSyncTask {
     }
   }
 
+  createDirectory(path: string): void {
+    this.storage.createDirectory(this.getStoragePath(path));
+  }
+
   moveEntry(sourcePath: string, targetPath: string): void {
     this.storage.createDirectory(getParentPath(this.getStoragePath(targetPath)));
     this.storage.moveEntry(this.getStoragePath(sourcePath), this.getStoragePath(targetPath));
@@ -62,6 +67,14 @@ export class TestSyncTask {
 
   deleteEntry(path: string): void {
     this.storage.deleteEntry(this.getStoragePath(path));
+  }
+
+  findEntry(path: string): DirectoryEntry | null {
+    return this.storage.findEntry(this.getStoragePath(path));
+  }
+
+  readText(path: string): string {
+    return this.storage.readText(this.getStoragePath(path));
   }
 
   /** Returns the sorted paths of all files and directories. */
@@ -77,7 +90,7 @@ export class TestSyncTask {
       this.storage
         .listEntries(this.directoryPath)
         .filter((entry) => entry.type === 'file')
-        .map(({ path }) => [path, this.storage.readText(this.getStoragePath(path))]),
+        .map(({ path }) => [path, this.readText(path)]),
     );
   }
 
