@@ -1,7 +1,7 @@
+import { toLocalFileName } from '@hayloft/contract/names';
 import type { Clock } from '@/platform/clock';
 import type { DirectoryEntry } from '@/platform/directories';
 import { getBaseName, getParentPath, isInSubtree, joinPath } from '@/utils/paths';
-import { toLocalFileName } from '@/utils/uris';
 import type { FakeFileSystem } from './FakeFileSystem';
 
 const CONTENT_DIRECTORY = 'file:///shared-storage';

@@ -31,6 +31,7 @@ export function AddSyncTaskScreen(): ReactElement {
       <FolderPickerSheet
         title="Folder on your server"
         submitLabel="Choose this folder"
+        allowsReadOnly
         onSubmit={async (pickedFolder) => updateValues({ remoteFolder: pickedFolder })}
       />,
     );

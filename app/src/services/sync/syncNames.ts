@@ -1,7 +1,6 @@
-import { splitExtension } from '@hayloft/contract/names';
+import { splitExtension, toLocalFileName } from '@hayloft/contract/names';
 import { format } from 'date-fns/format';
 import { getBaseName, replaceBaseName } from '@/utils/paths';
-import { toLocalFileName } from '@/utils/uris';
 
 /** Precedes a random id in the name of a download that is not in place yet. */
 export const INCOMING_PREFIX = '.hayloft-incoming-';

@@ -1,9 +1,8 @@
-import { getNameKey } from '@hayloft/contract/names';
+import { getNameKey, toLocalFileName } from '@hayloft/contract/names';
 import type { SyncBaselineRepository } from '@/database/SyncBaselineRepository';
 import type { DirectoryEntry, PickedDirectory } from '@/platform/directories';
 import type { Platform } from '@/platform/Platform';
 import { getBaseName, getParentPath, joinPath, replaceBaseName } from '@/utils/paths';
-import { toLocalFileName } from '@/utils/uris';
 import { hasSameAttributes, type LocalFile } from '../syncEntries';
 import { DISPLACED_PREFIX, findConflictPath, INCOMING_PREFIX } from '../syncNames';
 import { StalePlanError } from './StalePlanError';
