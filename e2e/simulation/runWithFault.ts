@@ -42,7 +42,7 @@ export async function runWithFault(
 
   network.setType('wifi');
   let hasEnded = false;
-  void task.runSync().then(() => (hasEnded = true));
+  void runAndApproveDeletions(task).finally(() => (hasEnded = true));
   await waitUntil(() => {
     // Skips the backoff of a failed transfer.
     if (hasLostReply || fileSystem.isFull) clock.advanceTime(1000);
@@ -54,4 +54,13 @@ export async function runWithFault(
   directoryAccess.beforeOperation = null;
   fileSystem.isFull = false;
   phone.proxy.clearFaults();
+}
+
+/** The user approves every mass deletion, so that the question hides no wrong one. */
+async function runAndApproveDeletions({ phone, id }: TestSyncTask): Promise<void> {
+  const { folderSync, lifetime } = phone.session;
+  await folderSync.runTask(id);
+  if (lifetime.signal.aborted || !folderSync.store.getState()[id]?.deletionRequest) return;
+  await folderSync.answerDeletionRequest(id, 'delete');
+  await folderSync.runTask(id);
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 /** Few names, so that the phones often collide: in case, in normalization and in type. */
 const DIRECTORY_NAMES = ['docs', 'Docs', 'trip', 'draft'];
-const FILE_NAMES = ['a.txt', 'A.txt', 'b.txt', 'c.txt', 'draft', '\u010daj', 'c\u030caj'];
+const FILE_NAMES = ['a.dat', 'A.dat', 'b.dat', 'c.dat', 'draft', '\u010daj', 'c\u030caj'];
 
 export interface UserAction {
   type: 'write' | 'edit' | 'move' | 'rename' | 'delete' | 'createDirectory';

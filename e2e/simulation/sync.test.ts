@@ -14,8 +14,9 @@ const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 5);
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
 
 const server = await setUpTestServer();
+const account = await createTestUser(server);
 
-async function createTask(account, folder, { ignoresCase }) {
+async function createTask(folder, { ignoresCase }) {
   const phone = await createSignedInPhone(account);
   phone.platform.directoryAccess.storage.ignoresCase = ignoresCase;
   phone.platform.network.setType('cellular');
@@ -30,11 +31,10 @@ function normalizeNames(value) {
 }
 
 it.each(SEEDS)('converges with no content lost for seed %d', async (seed) => {
-  const account = await createTestUser(server);
-  const remote = new TestRemoteFolder(account, await account.createFolder('Notes'));
+  const remote = new TestRemoteFolder(account, await account.createFolder(`Seed ${seed}`));
   const tasks = [
-    await createTask(account, remote.folder, { ignoresCase: true }),
-    await createTask(account, remote.folder, { ignoresCase: false }),
+    await createTask(remote.folder, { ignoresCase: true }),
+    await createTask(remote.folder, { ignoresCase: false }),
   ];
   const user = new SimulatedUser();
 

@@ -51,11 +51,7 @@ export async function runSyncTask(request: RunRequest): Promise<void> {
     listLocalDirectory(context).catch(throwDirectoryUnavailable);
   let listing = await listLocalSide();
 
-  if (
-    knownTreeVersion &&
-    knownTreeVersion === task.syncedTreeVersion &&
-    isListingUnchanged(listing)
-  ) {
+  if (isListingUnchanged(listing) && (await isRemoteUnchanged(context, knownTreeVersion))) {
     return registry.saveTask(task.id, {
       lastRunAt: session.platform.clock.getTime(),
       error: null,
@@ -81,6 +77,15 @@ async function createRunContext({ session, task, lease }: RunRequest): Promise<R
   const cache = new SyncCacheRepository(database, task.id);
   const writer = new DirectoryWriter(platform, directory, baseline);
   return { session, task, lease, directory, baseline, cache, writer };
+}
+
+async function isRemoteUnchanged(
+  context: RunContext,
+  knownTreeVersion: string | null,
+): Promise<boolean> {
+  const { syncedTreeVersion } = context.task;
+  if (syncedTreeVersion === null) return false;
+  return syncedTreeVersion === (knownTreeVersion ?? (await fetchTreeVersion(context)));
 }
 
 /** Returns true when another pass is needed. */
