@@ -62,6 +62,8 @@ export async function createSessionCore(
   toastStore: ToastStore,
   { account, token, lifetime, onSessionError }: SessionRequest,
 ): Promise<SessionCore> {
+  // A toast of the previous session can name another account's file.
+  toastStore.setState({ toast: null });
   const { storage, database, directories } = await openAccountStorage(platform, account);
   lifetime.addCleanup(() => database.close());
 

@@ -26,9 +26,6 @@ export function ToastHost(): ReactElement | null {
     );
   }, [toast, toastStore, platform]);
 
-  // A toast can name a file, so it must not outlive its session.
-  useEffect(() => () => toastStore.setState({ toast: null }), [toastStore]);
-
   function runAction(): void {
     toastStore.setState({ toast: null });
     toast?.action?.onPress();
