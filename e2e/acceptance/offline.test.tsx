@@ -74,7 +74,7 @@ describe('the Offline files screen', () => {
 
   it('lists each file with its size', async () => {
     expect(await screen.findByText('2.5 KB · In Trip')).toBeOnTheScreen();
-    expect(screen.getByText('1 file · 2.5 KB on this phone')).toBeOnTheScreen();
+    expect(screen.getByText('1 file · 2.5 KB used')).toBeOnTheScreen();
   });
 
   it('asks before it removes the folder that holds a file', async () => {

@@ -22,7 +22,7 @@ export function OfflineSummary({ onRetry }: { onRetry(): void }): ReactElement {
       <SectionCard>
         <OptionRow
           icon="phone-portrait-outline"
-          label={`${formatCount(fileCount, 'file')} · ${formatSize(storedBytes)} on this phone`}
+          label={`${formatCount(fileCount, 'file')} · ${formatSize(storedBytes)} used`}
           description={
             pendingCount > 0 ? `${label} · ${formatCount(pendingCount, 'file')} left` : label
           }

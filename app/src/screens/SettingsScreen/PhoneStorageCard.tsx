@@ -48,7 +48,7 @@ export function PhoneStorageCard(): ReactElement {
         icon="layers-outline"
         label="Cache"
         description={
-          usage ? `${formatSize(usage.cacheBytes)} of lists, pictures and downloads` : 'Measuring…'
+          usage ? `${formatSize(usage.cacheBytes)} · Offline files are kept` : 'Measuring…'
         }
         trailing={
           <Button

@@ -137,13 +137,13 @@ export class AuthService {
     lifetime.abortSignal();
     return this.runExclusively(async () => {
       this.store.setState({ session: null, expiry });
-      await lifetime.dispose();
-      if (isDeviceRemoved) {
-        await this.storedSignIn.startErasure(account);
-        await this.storedSignIn.finishErasure();
-      } else {
-        await this.storedSignIn.deleteToken();
+      try {
+        if (isDeviceRemoved) await this.storedSignIn.startErasure(account);
+      } finally {
+        await lifetime.dispose();
       }
+      if (isDeviceRemoved) await this.storedSignIn.finishErasure();
+      else await this.storedSignIn.deleteToken();
     });
   }
 

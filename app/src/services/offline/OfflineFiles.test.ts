@@ -113,7 +113,7 @@ describe('with an offline folder', () => {
     await user.replaceContent(file, 'second');
 
     phone.session.remoteChanges.emitEvent([folderB.id]);
-    phone.platform.clock.advanceTime(3000);
+    phone.platform.clock.advanceTime(10_000);
 
     await waitUntil(async () => (await readOfflineText(phone, file)) === 'second');
     expect(listStoredUris()).toHaveLength(1);
@@ -247,8 +247,18 @@ describe('on mobile data', () => {
     expect(await waitUntil(() => readOfflineText(phone, file))).toBe('first');
   });
 
+  it('does not list a changed folder again', async () => {
+    await user.replaceContent(file, 'second');
+    phone.proxy.requests.length = 0;
+
+    await updateCopies();
+
+    expect(phone.proxy.requests.filter(({ path }) => path.startsWith('/folders/'))).toEqual([]);
+  });
+
   it('applies Download now to the first download, and not to later versions', async () => {
-    phone.session.offlineFiles.downloader.allowMobileDataOnce([folderA.id]);
+    await makeAvailableOffline(phone, file);
+    phone.session.offlineFiles.downloader.allowMobileDataOnce([file.id]);
     await updateCopies();
 
     await user.replaceContent(file, 'second');

@@ -11,8 +11,8 @@ import { OfflineDownloader } from './OfflineDownloader';
 import { createRecord } from './offlineRecords';
 import { OfflineRefresh } from './OfflineRefresh';
 
-/** Collects a burst of changes, such as a running photo backup, into one refresh. */
-const REFRESH_DELAY_MS = 3000;
+/** Collects a burst of changes into one refresh, and outlasts the Undo of a deletion. */
+const REFRESH_DELAY_MS = 10_000;
 
 /** Makes files and folders available offline, and keeps their copies current. */
 export class OfflineFiles {
@@ -27,7 +27,8 @@ export class OfflineFiles {
     this.downloader = new OfflineDownloader(session, prefsStore);
     this.runner = new AutomaticRunner(session, async (signal) => {
       await session.offlineIndex.waitUntilLoaded();
-      if (session.connection.isOnline) await new OfflineRefresh(session, signal).refreshIndex();
+      if (session.connection.isOnline)
+        await new OfflineRefresh(session, this.downloader, signal).refreshIndex();
     });
   }
 
@@ -43,6 +44,7 @@ export class OfflineFiles {
 
     lifetime.addCleanup(() => this.cancelRefreshTimer?.());
     lifetime.addCleanup(remoteChanges.subscribe(() => this.scheduleRefresh()));
+    lifetime.addCleanup(this.prefsStore.subscribe(() => this.runner.requestRun()));
     lifetime.addCleanup(catalog.onChange(() => this.scheduleRefresh()));
   }
 

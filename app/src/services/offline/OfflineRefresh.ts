@@ -7,6 +7,7 @@ import type { SessionCore } from '../createSessionCore';
 import { getFolderListKey } from '../entries/listSources';
 import { SHARED_WITH_ME_SOURCE } from '../shares/sharedSources';
 import { cacheAncestorListings, cacheFolderListing } from './ancestorListings';
+import type { OfflineDownloader } from './OfflineDownloader';
 import { createRecord, markUnknownToServer, mergeRemoteEntry } from './offlineRecords';
 
 const MAX_CONCURRENT_LISTINGS = 3;
@@ -21,6 +22,7 @@ export class OfflineRefresh {
 
   constructor(
     private readonly session: SessionCore,
+    private readonly downloader: Pick<OfflineDownloader, 'isNetworkAllowed'>,
     private readonly signal: AbortSignal,
   ) {}
 
@@ -37,7 +39,7 @@ export class OfflineRefresh {
 
     await this.cacheNewVersions(pinnedEntries);
     await this.recordEntries(pinnedEntries);
-    await this.refreshFolders(pinnedEntries);
+    await this.refreshFolders(pinnedEntries.filter((entry) => this.canListFolder(entry.id)));
     if (!this.canContinue()) return;
     await this.removeUnreachableRecords(
       new Set(pinnedIds.filter((entryId) => !remoteEntriesById.has(entryId))),
@@ -140,6 +142,12 @@ export class OfflineRefresh {
     const revisions = records.flatMap((record) => record.copy?.revision ?? []);
     const statuses = await fetchRevisionStatuses(this.session.api, revisions);
     return ({ copy }) => copy !== null && statuses.get(copy.revision) === 'unknown';
+  }
+
+  /** Listings use mobile data too. Only the first one, which shows the size, does not wait for Wi-Fi. */
+  private canListFolder(folderId: string): boolean {
+    const isListed = Boolean(this.session.offlineIndex.getRecord(folderId)?.listedTreeVersion);
+    return !isListed || this.downloader.isNetworkAllowed(folderId);
   }
 
   private canContinue(): boolean {

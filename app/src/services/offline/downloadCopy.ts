@@ -1,13 +1,13 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import { hasOfflinePreview } from '@hayloft/contract/fileTypes';
 import { MIB } from '@hayloft/contract/limits';
+import { toLocalFileName } from '@hayloft/contract/names';
 import type { OfflinePreview } from '@hayloft/contract/previews';
 import { createCancelledError } from '@/api/ApiError';
 import { fetchOfflinePreview, getOfflinePreviewUrl } from '@/api/previews';
 import type { StoredCopy } from '@/database/offlineRepository';
 import type { RemoteContent } from '@/database/transferRepository';
 import { UserFacingError } from '@/utils/errors';
-import { toLocalFileName } from '@/utils/uris';
 import type { SessionCore } from '../createSessionCore';
 import type { Download } from '../transfers/downloadFile';
 import { getRemoteContent } from '../transfers/remoteContent';

@@ -1,3 +1,4 @@
+import { toLocalFileName } from '@hayloft/contract/names';
 import type { UploadMetadata } from '@hayloft/contract/uploads';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
@@ -14,8 +15,10 @@ import type { PickedFile } from '@/platform/files';
 import type { Platform } from '@/platform/Platform';
 import type { SqlDatabase } from '@/platform/storage';
 import { getUserMessage, logError } from '@/utils/errors';
-import { joinUri, toLocalFileName } from '@/utils/uris';
+import { joinUri } from '@/utils/uris';
 import type { AccountDirectories } from '../auth/accountStorage';
+import type { BackgroundWork } from '../BackgroundWork';
+import type { ConnectionMonitor } from '../ConnectionMonitor';
 import type { Lifetime } from '../Lifetime';
 import type { OfflineIndex } from '../offline/OfflineIndex';
 import type { TransferOptions, TransferQueue } from './TransferQueue';
@@ -31,6 +34,8 @@ interface UserTransfersOptions {
   directories: AccountDirectories;
   transferQueue: TransferQueue;
   offlineIndex: OfflineIndex;
+  connection: ConnectionMonitor;
+  backgroundWork: BackgroundWork;
   lifetime: Lifetime;
 }
 
@@ -49,6 +54,7 @@ export class UserTransfers {
     const transfers = await listTransfers(this.options.database);
     this.store.setState({ transfers });
     this.options.lifetime.addCleanup(() => this.waitUntilIdle());
+    this.options.backgroundWork.addJob((signal) => this.runInBackground(signal));
     for (const transfer of transfers) {
       if (transfer.status === 'pending') this.startTransfer(transfer, true);
     }
@@ -130,6 +136,13 @@ export class UserTransfers {
     for (const transfer of this.getTransfers()) {
       if (transfer.status === 'done') await this.removeTransfer(transfer);
     }
+  }
+
+  /** The transfers run by themselves. This keeps the background task alive for them. */
+  private async runInBackground(signal: AbortSignal): Promise<void> {
+    if (signal.aborted || !this.options.connection.isOnline) return;
+    const expiration = new Promise((resolve) => signal.addEventListener('abort', resolve));
+    await Promise.race([this.waitUntilIdle(), expiration]);
   }
 
   private async addTransfer(id: string, request: Transfer['request']): Promise<void> {
