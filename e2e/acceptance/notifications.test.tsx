@@ -9,14 +9,7 @@ import {
 } from '@hayloft/dev/testing/sharing';
 import { createTestPhone } from '@hayloft/dev/testing/TestPhone';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
-import {
-  fillField,
-  pressButton,
-  pressControl,
-  relaunchApp,
-  renderApp,
-  serverUrl,
-} from './support/app';
+import { fillField, pressButton, relaunchApp, renderApp, serverUrl } from './support/app';
 
 let owner, invitee, sheet, shareId, phone;
 
@@ -72,10 +65,24 @@ it('opens the file of a notification that launches the app', async () => {
   expect(await screen.findByRole('heading', { name: 'Budget' })).toBeOnTheScreen();
 });
 
+it('opens the file of a tapped notification only after the passcode', async () => {
+  await startApp(invitee);
+  const { platform, session } = phone;
+  await act(() => session.passcodeLock.setPasscode('2580'));
+  await act(async () => platform.lifecycle.setState('background'));
+  platform.clock.setTime(platform.clock.getTime() + 120_000);
+  await platform.pushService.emitEvent({ type: 'permission_changed', fileId: sheet.id });
+  await tapSystemNotification('Open Hayloft to see the file.');
+  await act(async () => platform.lifecycle.setState('active'));
+  expect(screen.getByText('Enter your passcode')).toBeOnTheScreen();
+
+  await act(() => session.passcodeLock.unlockWithPasscode('2580'));
+  expect(await screen.findByRole('heading', { name: 'Budget' })).toBeOnTheScreen();
+});
+
 it('says that access was removed', async () => {
   await owner.http.delete(`/shares/${shareId}`);
   await startApp(invitee);
-  await pressControl('tab', 'Shared');
   await pressButton('Notifications, 1 unread');
   await pressButton(/Olga removed your access/);
   expect(await screen.findByText('Access removed')).toBeOnTheScreen();
@@ -85,7 +92,6 @@ it('keeps the in-app list working when push registration fails', async () => {
   phone.platform.pushService.failsRegistration = true;
   await postComment(invitee, sheet.id, 'Hi');
   await startApp(owner);
-  await pressControl('tab', 'Shared');
   await pressButton('Notifications, 1 unread');
   await screen.findByText('Ivan commented: Hi');
   await pressButton('Mark all as read');

@@ -80,7 +80,8 @@ export function InviteForm({
             <Chip
               key={person.userId}
               role="button"
-              label={`${person.displayName} ×`}
+              label={person.displayName}
+              isRemovable
               isSelected
               onPress={() => toggleInvitee(person)}
             />

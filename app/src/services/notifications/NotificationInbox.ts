@@ -4,7 +4,8 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { fetchNotifications, markNotificationsRead } from '@/api/notifications';
 import type { SessionCore } from '../createSessionCore';
-import { describeNotification } from './notificationText';
+import { readSecurityPrefs } from '../passcode/passcodeStorage';
+import { describeNotification, REDACTED_TEXTS } from './notificationText';
 
 const PAGE_SIZE = 50;
 const STORAGE_KEY = 'notifications/inbox';
@@ -26,9 +27,7 @@ export class NotificationInbox {
   private readonly runExclusively = pLimit(1);
   private queuedRefresh: Promise<void> | null = null;
 
-  constructor(
-    private readonly session: Pick<SessionCore, 'platform' | 'api' | 'storage' | 'lifetime'>,
-  ) {}
+  constructor(private readonly session: SessionCore) {}
 
   async start(): Promise<void> {
     const { storage, lifetime } = this.session;
@@ -37,14 +36,13 @@ export class NotificationInbox {
     lifetime.addCleanup(() => this.runExclusively(() => {}));
   }
 
+  /** With a passcode set, the text names nothing, because it appears outside the lock. */
   async showPushEvent(event: Notification): Promise<void> {
+    const { platform, account } = this.session;
     const { id, type, fileId } = event;
-    await this.session.platform.systemNotifications.showNotification({
-      id,
-      type,
-      fileId,
-      ...describeNotification(event),
-    });
+    const hasPasscode = (await readSecurityPrefs(platform, account)) !== null;
+    const text = hasPasscode ? REDACTED_TEXTS[type] : describeNotification(event);
+    await platform.systemNotifications.showNotification({ id, type, fileId, ...text });
     void this.refreshInbox();
   }
 

@@ -10,6 +10,11 @@ const ROLE_PHRASES: Record<Role, string> = {
   owner: 'an owner',
 };
 
+export const REDACTED_TEXTS = {
+  comment_added: { title: 'New comment', body: 'Open Hayloft to read it.' },
+  permission_changed: { title: 'Your access changed', body: 'Open Hayloft to see the file.' },
+};
+
 export function describeNotification(notification: Notification): { title: string; body: string } {
   const name = notification.fileName;
   return {

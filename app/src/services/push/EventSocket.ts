@@ -55,6 +55,8 @@ export class EventSocket extends Emitter<SocketEvent | { type: 'session_ended' }
     this.restartTimer(API_TIMEOUT_MS, () => this.scheduleReconnect());
     socket.addEventListener('message', ({ data }) => {
       if (socket === this.socket) this.handleMessage(String(data));
+      // Android ignores `close` while a socket is connecting, so an abandoned one can still open.
+      else socket.close();
     });
     socket.addEventListener('error', () => {
       if (socket === this.socket) this.scheduleReconnect();

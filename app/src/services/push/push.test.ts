@@ -79,6 +79,13 @@ describe('when registered', () => {
     ]);
   });
 
+  it('names no file, person or comment while a passcode is set', async () => {
+    await phone.session.passcodeLock.setPasscode('1234');
+    await postComment(invitee, sheet.id, 'Salary');
+    const notification = await waitUntil(() => systemNotifications.history[0]);
+    expect(JSON.stringify(notification)).not.toMatch(/Budget|Ivan|Salary/);
+  });
+
   it('removes the system notification once it is read on another device', async () => {
     await postComment(invitee, sheet.id, 'Hi');
     await waitForAlerts('Hi');
@@ -139,6 +146,9 @@ it('reports a folder that another device has changed', async () => {
 });
 
 it('returns to sign-in as soon as the server ends the session', async () => {
+  // A request that is still running would get the 401 without the socket.
+  await phone.session.backgroundWork.runJobs(new AbortController().signal);
+  await phone.session.notificationInbox.refreshInbox();
   await owner.http.post('/auth/logout', {}, { headers: phone.session.api.getAuthHeaders() });
   const expiry = await waitUntil(() => phone.dependencies.auth.store.getState().expiry);
   expect(expiry.message).toBe('Your session has ended. Sign in again.');
