@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
+import { FilesScreen } from '@/screens/FilesScreen';
 import { chooseEntryAction, createUser, launchApp, pressButton } from './support/app';
 
 async function launchWithFiles(...names) {
@@ -20,6 +21,30 @@ it('shows a document as a page of the server', async () => {
 
   const { uri } = (await findPreview('notes.txt')).props;
   expect((await axios.get(uri)).data).toContain('content of notes.txt');
+});
+
+it('opens a file that no list has shown, from its id', async () => {
+  const user = await createUser();
+  const folder = await user.createFolder('Unopened');
+  const file = await user.createFile('notes.txt', { parentId: folder.id });
+  await launchApp(user);
+  const { navigation } = screen.UNSAFE_getByType(FilesScreen).props;
+
+  act(() => navigation.push('Viewer', { fileId: file.id }));
+
+  expect(await findPreview('notes.txt')).toBeOnTheScreen();
+});
+
+it('loads a document when the connection returns', async () => {
+  const phone = await launchWithFiles('notes.txt');
+  await screen.findByRole('button', { name: 'notes.txt' });
+  phone.disconnectNetwork();
+  await pressButton('notes.txt');
+  await screen.findByText('Not available offline');
+
+  phone.reconnectNetwork();
+
+  expect(await findPreview('notes.txt')).toBeOnTheScreen();
 });
 
 it('offers Download for a type with no preview', async () => {

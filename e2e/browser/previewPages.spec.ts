@@ -4,6 +4,7 @@ import { DEV_PASSWORD } from '@hayloft/dev/seed/logins';
 import { readFixture } from '@hayloft/dev/testing/fixtures';
 import { createLargeCsv, fetchSignedUrl } from '@hayloft/dev/testing/previews';
 import { TestUser } from '@hayloft/dev/testing/TestUser';
+import { renderPendingPage } from '@hayloft/server/previews/pages/pageLayout';
 import { expect, test } from '@playwright/test';
 import { serverUrl } from './support/preview';
 
@@ -103,6 +104,18 @@ test('shows a later page of the offline preview without a network', async ({ pag
   const secondPage = page.getByRole('region', { name: 'Page 2' });
   await expect(secondPage).toContainText('Ending the lease');
   await expectLoadedImage(secondPage);
+});
+
+test('replaces the page of a running conversion with the preview', async ({ page }) => {
+  await page.route(
+    '**/previews/page?*',
+    async (route) => route.fulfill({ response: await route.fetch(), body: renderPendingPage() }),
+    { times: 1 },
+  );
+
+  await openPreview(page, 'notes.txt', 'Buy oats');
+
+  await expect(page.getByRole('main')).toHaveText('Buy oats');
 });
 
 test('explains why a page no longer loads', async ({ page }) => {

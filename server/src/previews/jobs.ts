@@ -7,6 +7,8 @@ import type { RenderInput } from './renditionCache';
 import { listRenderInputs } from './repository';
 import { getThumbnailPath } from './thumbnailService';
 
+const FIRST_SCREEN_PAGE_COUNT = 2;
+
 export interface PreviewJobPayload {
   fileIds: string[];
 }
@@ -45,6 +47,9 @@ async function renderAhead(context: ServerContext, input: RenderInput): Promise<
   const rendition = await getDocumentRendition(context, input, 'background');
   if (rendition?.type !== 'pdf') return;
   const document = new PdfDocument(context, input, rendition.path);
-  await document.getTextLines(0);
-  await document.getImagePath(0);
+  const { pageSizes } = await document.getLayout();
+  for (const pageIndex of pageSizes.slice(0, FIRST_SCREEN_PAGE_COUNT).keys()) {
+    await document.getTextLines(pageIndex);
+    await document.getImagePath(pageIndex);
+  }
 }

@@ -13,9 +13,12 @@ const PLAYBACK_STATUSES: Record<VideoPlayerStatus, PlaybackState['status']> = {
 
 export const audioPlayback: AudioPlayback = {
   createPlayer(uri, onStateChange) {
-    const player = createVideoPlayer(uri);
+    // The system's lock screen shows this title without the passcode, so it names no file.
+    const player = createVideoPlayer({ uri, metadata: { title: 'Hayloft' } });
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
     player.preservesPitch = true;
+    player.staysActiveInBackground = true;
+    player.showNowPlayingNotification = true;
 
     /** On iOS, a property is updated after its event is sent, so `changes` takes precedence. */
     function reportState(changes: Partial<PlaybackState>): void {

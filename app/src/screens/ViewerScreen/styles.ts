@@ -13,9 +13,8 @@ export const styles = StyleSheet.create({
   centeredContent: { ...CENTERED, flexGrow: 1 },
   hidden: { display: 'none' },
   actionButtons: {
-    ...CENTERED,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignSelf: 'center',
+    minWidth: 260,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.lg,
