@@ -5,13 +5,13 @@ export interface Size {
   height: number;
 }
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** The image is scaled around the viewport's centre, and then moved by `x` and `y`. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 
