@@ -153,6 +153,18 @@ it('groups Recent by day', async () => {
   );
 });
 
+it('adds a file to Recent when it is opened', async () => {
+  await launchApp(user);
+  await pressButton('Taxes');
+  await pressButton('Reçu.bin');
+  await screen.findByText('No preview');
+
+  await pressButton('Back');
+  await pressControl('tab', 'Recent');
+
+  expect(await screen.findByText(/^Opened at/)).toBeOnTheScreen();
+});
+
 describe('team folders', () => {
   it('offers a viewer no upload', async () => {
     const owner = await createUser();
@@ -178,6 +190,20 @@ describe('team folders', () => {
 
     await waitFor(async () => expect(await user.listNames(teamFolder.id)).toEqual(['Taxes']));
   });
+});
+
+it('moves a folder into a folder that is shared with the user', async () => {
+  const owner = await createUser();
+  const sharedFolder = await owner.createFolder('Accounts');
+  await owner.grantRole(sharedFolder.id, user, 'editor');
+  await launchApp(user);
+  await chooseEntryAction('Taxes', 'Move');
+
+  await pressControl('radio', 'Shared');
+  await pressButton('Accounts');
+  await pressButton('Move here');
+
+  await waitFor(async () => expect(await owner.listNames(sharedFolder.id)).toEqual(['Taxes']));
 });
 
 describe('trash', () => {

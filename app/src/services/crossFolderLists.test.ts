@@ -1,9 +1,10 @@
+import { DEFAULT_SORT_ORDER } from '@hayloft/contract/sorting';
 import { listAllNames } from '@hayloft/dev/testing/organization';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { getFolderListKey } from './entries/listSources';
+import { createFolderSource, getFolderListKey } from './entries/listSources';
 
 const server = await setUpTestServer();
 let user, phone, folder, file;
@@ -18,6 +19,10 @@ beforeEach(async () => {
 
 function getListedNames(source) {
   return phone.session.catalog.getListing(source.key).entries.map((entry) => entry.name);
+}
+
+function getRecentNames() {
+  return phone.session.recentFiles.getFiles().map((entry) => entry.name);
 }
 
 describe('search', () => {
@@ -48,25 +53,34 @@ describe('search', () => {
 });
 
 describe('Recent', () => {
-  async function openFileOffline() {
+  async function openFileOffline(source) {
     const { listLoader, recentFiles } = phone.session;
-    await listLoader.revalidateList(recentFiles.source);
+    await listLoader.revalidateList(source);
     phone.disconnectNetwork();
     await recentFiles.recordOpening(file.id);
     await phone.relaunchApp();
   }
 
   it('lists a file first that was opened offline', async () => {
-    await openFileOffline();
+    await openFileOffline(phone.session.recentFiles.source);
     const { listLoader, recentFiles } = phone.session;
 
     await listLoader.revalidateList(recentFiles.source);
 
-    expect(getListedNames(recentFiles.source)).toEqual(['receipt.bin', 'return.bin']);
+    expect(getRecentNames()).toEqual(['receipt.bin', 'return.bin']);
+  });
+
+  it('lists a file that was opened offline from a cached folder', async () => {
+    await openFileOffline(createFolderSource(folder.id, DEFAULT_SORT_ORDER));
+    const { listLoader, recentFiles } = phone.session;
+
+    await listLoader.revalidateList(recentFiles.source);
+
+    expect(getRecentNames()).toEqual(['receipt.bin']);
   });
 
   it('reports an offline opening when the connection returns', async () => {
-    await openFileOffline();
+    await openFileOffline(phone.session.recentFiles.source);
 
     phone.reconnectNetwork();
 
@@ -93,7 +107,7 @@ describe('trash', () => {
 
     await trashCatalog.refreshEntries();
 
-    expect(getListedNames(recentFiles.source)).toEqual(['return.bin']);
+    expect(getRecentNames()).toEqual(['return.bin']);
   });
 
   it('refuses to empty the trash while a restore has not reached the server', async () => {

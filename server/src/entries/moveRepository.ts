@@ -11,7 +11,7 @@ export async function detachTrashedDescendants(
   await sql`
     ${defineSubtree([entryId])}
     update entries set parent_id = ${rootId}
-    where trashed_at is not null and parent_id in (select id from subtree where is_folder)
+    where trashed_at is not null and parent_id = any(array(select id from subtree where is_folder))
   `.execute(transaction);
 }
 
@@ -47,7 +47,7 @@ export async function copySubtreeToTrash(
         case when entries.id = ${entryId} then ${userId}::uuid end,
         case when entries.id = ${entryId} then ${rootId}::uuid end
       from copies
-      join entries on entries.id = copies.source_id
+      cross join lateral (select * from entries where id = copies.source_id limit 1) entries
       left join copies parent_copy on parent_copy.source_id = entries.parent_id
     )
     insert into versions (revision, entry_id, storage_key, sha256, size_bytes, modified_at,

@@ -29,6 +29,16 @@ it.each([
   expect((await postLabel(owner, fields)).status).toBe(expectedStatus);
 });
 
+it('refuses a label past the limit', async () => {
+  await server.context.pool.query(
+    `insert into labels (id, owner_id, name, name_key, color)
+     select gen_random_uuid(), $1, index, index, '#123456' from generate_series(2, 500) index`,
+    [owner.id],
+  );
+
+  expect((await postLabel(owner, {})).data.message).toBe('You can have at most 500 labels');
+});
+
 it('changes only the fields that a request names', async () => {
   await owner.http.patch(`/labels/${label.id}`, { color: '#00aa00' });
 

@@ -29,9 +29,10 @@ export async function listAccessibleRows<Row extends TimeKey>(
   for (let batchIndex = 0; rows.length < limit; batchIndex++) {
     const filter =
       batchIndex < UNFILTERED_BATCH_COUNT ? sql.lit(true) : matchVisibleEntries(userId);
-    const candidates = await listCandidates({ after, limit, filter });
+    const batchSize = Math.min(limit, 2 * (limit - rows.length));
+    const candidates = await listCandidates({ after, limit: batchSize, filter });
     rows.push(...(await filterAccessibleRows(database, userId, candidates)));
-    if (candidates.length < limit) break;
+    if (candidates.length < batchSize) break;
     after = candidates.at(-1);
   }
   return rows.slice(0, limit);

@@ -2,6 +2,7 @@ import { createEntryMatcher } from '@hayloft/contract/search';
 import { createTestLabel, listAllNames } from '@hayloft/dev/testing/organization';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
+import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import fc from 'fast-check';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
@@ -153,5 +154,33 @@ describe('visibility', () => {
       'diary shared.bin',
       'diary.bin',
     ]);
+  });
+});
+
+describe('content', () => {
+  let owner;
+
+  beforeAll(async () => {
+    owner = await createTestUser(server);
+    await owner.createFile('Boiler.txt', { content: 'The boiler is in the cellar.' });
+    await owner.createFile('Chores.txt', { content: 'Bleed the boiler.' });
+    await owner.createFile('Calls.txt', { content: 'Ask the plumber about the boiler.' });
+    await waitUntil(async () => (await searchNames(owner, { query: 'the' })).length === 3);
+  });
+
+  it.each([1, 2, 3])('lists name matches before content matches, in pages of %i', async (limit) => {
+    expect(await searchNames(owner, { query: 'boiler', limit })).toEqual([
+      'Boiler.txt',
+      'Calls.txt',
+      'Chores.txt',
+    ]);
+  });
+
+  it('applies the filters to content matches', async () => {
+    expect(await searchNames(owner, { query: 'plumber', type: 'pdf' })).toEqual([]);
+  });
+
+  it("finds nothing in another user's documents", async () => {
+    expect(await searchNames(await createTestUser(server), { query: 'plumber' })).toEqual([]);
   });
 });

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { EntryBrowser } from '@/components/EntryBrowser';
 import { TabHeader } from '@/components/Header';
-import { useEntryList } from '@/hooks/entries/useEntryList';
+import { useRecentList } from '@/hooks/recent/useRecentList';
 import { useSession } from '@/hooks/useSession';
 import { formatSize } from '@/utils/formatting';
 
@@ -26,7 +26,7 @@ function formatDay(timestamp: string, nowMs: number): string {
 
 export function RecentScreen(): ReactElement {
   const { recentFiles, platform } = useSession();
-  const list = useEntryList(recentFiles.source);
+  const list = useRecentList();
   const activities = useStore(recentFiles.store, (state) => state.activities);
 
   function getActivity(file: FileEntry): Activity {

@@ -6,14 +6,18 @@ import { fetchRecentPage, reportOpenings } from '@/api/recent';
 import type { Listing } from '@/database/MetadataCache';
 import { persistStore } from '@/stores/persistence';
 import type { SessionCore } from '../createSessionCore';
-import type { ListSource } from '../entries/listSources';
+import { getFolderListKey, type ListSource } from '../entries/listSources';
 
-const LIST_KEY = 'recent';
 const MAX_FILE_COUNT = 200;
+
+interface StoredActivity extends Activity {
+  /** Set for a file that was opened after the last fetch, which the cached listing can lack. */
+  folderId?: string | null;
+}
 
 interface RecentState {
   /** The latest activity by file id, including `unsentOpenings`. */
-  activities: Record<string, Activity>;
+  activities: Record<string, StoredActivity>;
   unsentOpenings: Opening[];
 }
 
@@ -28,7 +32,7 @@ type RecentFilesOptions = Pick<
  */
 export class RecentFiles {
   readonly store = createStore<RecentState>(() => ({ activities: {}, unsentOpenings: [] }));
-  readonly source: ListSource = { key: LIST_KEY, fetchPage: () => this.fetchListing() };
+  readonly source: ListSource = { key: 'recent', fetchPage: () => this.fetchListing() };
   private readonly runExclusively = pLimit(1);
 
   constructor(private readonly options: RecentFilesOptions) {}
@@ -39,28 +43,33 @@ export class RecentFiles {
     lifetime.addCleanup(connection.onReconnect(() => void this.trySendOpenings()));
   }
 
-  /** Moves the file to the top of the cached list, and tells the server when it can be reached. */
+  /** Returns the last known server state of the files, latest activity first. */
+  getFiles(): FileEntry[] {
+    const { activities } = this.store.getState();
+    return sortActivities(activities).flatMap(([id]) => this.options.catalog.getEntry(id) ?? []);
+  }
+
+  /** Takes effect at once, and tells the server when it can be reached. */
   async recordOpening(fileId: string): Promise<void> {
     const { platform, catalog } = this.options;
-    const opening = { fileId, openedAt: new Date(platform.clock.getTime()).toISOString() };
-    this.store.setState(({ activities, unsentOpenings }) => ({
-      activities: { ...activities, ...toActivities([opening]) },
-      unsentOpenings: [...unsentOpenings.filter((other) => other.fileId !== fileId), opening].slice(
-        -MAX_FILE_COUNT,
+    const { activities, unsentOpenings } = this.store.getState();
+    const openedAt = new Date(platform.clock.getTime()).toISOString();
+    const folderId = catalog.getEntry(fileId)?.parentId;
+    const otherOpenings = unsentOpenings.filter((opening) => opening.fileId !== fileId);
+    this.store.setState({
+      activities: Object.fromEntries(
+        sortActivities({
+          ...activities,
+          [fileId]: { activity: 'opened', occurredAt: openedAt, folderId },
+        }).slice(0, MAX_FILE_COUNT),
       ),
-    }));
-
-    await catalog.loadCachedListing(LIST_KEY);
-    const listing = catalog.getListing(LIST_KEY);
-    const file = catalog.getEntry(fileId);
-    if (listing && file) {
-      const entries = [file, ...listing.entries.filter(({ id }) => id !== fileId)];
-      catalog.setListing(LIST_KEY, { entries: entries.slice(0, MAX_FILE_COUNT), nextCursor: null });
-    }
+      unsentOpenings: [...otherOpenings, { fileId, openedAt }].slice(-MAX_FILE_COUNT),
+    });
     await this.trySendOpenings();
   }
 
-  private fetchListing(): Promise<Listing> {
+  private async fetchListing(): Promise<Listing> {
+    if (!this.options.connection.isOnline) await this.loadOpenedFiles();
     return this.runExclusively(async () => {
       await this.sendOpenings();
       const page = await fetchRecentPage(this.options.api, { limit: MAX_FILE_COUNT });
@@ -70,11 +79,21 @@ export class RecentFiles {
         entries.push(entry);
         activities[entry.id] = { activity, occurredAt };
       }
-      this.store.setState(({ unsentOpenings }) => ({
-        activities: { ...activities, ...toActivities(unsentOpenings) },
-      }));
+      // A file can be opened during the request.
+      const { activities: localActivities, unsentOpenings } = this.store.getState();
+      for (const { fileId } of unsentOpenings) {
+        const activity = localActivities[fileId];
+        if (activity) activities[fileId] = activity;
+      }
+      this.store.setState({ activities });
       return { entries, nextCursor: null };
     });
+  }
+
+  private async loadOpenedFiles(): Promise<void> {
+    for (const { folderId } of Object.values(this.store.getState().activities)) {
+      if (folderId) await this.options.catalog.loadCachedListing(getFolderListKey(folderId));
+    }
   }
 
   /** After a failure, the openings stay in the store for the next attempt. */
@@ -93,8 +112,9 @@ export class RecentFiles {
   }
 }
 
-function toActivities(openings: Opening[]): RecentState['activities'] {
-  return Object.fromEntries(
-    openings.map(({ fileId, openedAt }) => [fileId, { activity: 'opened', occurredAt: openedAt }]),
+/** Returns pairs of file id and activity, latest first. */
+function sortActivities(activities: RecentState['activities']): [string, StoredActivity][] {
+  return Object.entries(activities).sort(
+    ([, left], [, right]) => Date.parse(right.occurredAt) - Date.parse(left.occurredAt),
   );
 }
