@@ -112,9 +112,10 @@ export class RecentFiles {
   }
 }
 
-/** Returns pairs of file id and activity, latest first. */
+/** Returns pairs of file id and activity, latest first. Timestamps in UTC compare as text. */
 function sortActivities(activities: RecentState['activities']): [string, StoredActivity][] {
-  return Object.entries(activities).sort(
-    ([, left], [, right]) => Date.parse(right.occurredAt) - Date.parse(left.occurredAt),
-  );
+  return Object.entries(activities).sort(([, left], [, right]) => {
+    if (left.occurredAt === right.occurredAt) return 0;
+    return left.occurredAt > right.occurredAt ? -1 : 1;
+  });
 }
