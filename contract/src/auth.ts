@@ -35,3 +35,8 @@ export const loginResponseSchema = z.object({
   account: userProfileSchema,
 });
 export type LoginResponse = z.infer<typeof loginResponseSchema>;
+
+/** After a 401 the app keeps only its token's hash, with which it can still learn of its removal. */
+export const removalStatusRequestSchema = z.object({ tokenHash: z.hash('sha256') });
+
+export const removalStatusSchema = z.object({ isRemoved: z.boolean() });

@@ -3,6 +3,7 @@ import type { Database } from '../database/connection';
 import { RequestError } from '../errors';
 import { publishEvent } from '../events/publish';
 import {
+  findSession,
   listSessions,
   markSessionRemoved,
   markSessionsEnded,
@@ -42,6 +43,10 @@ export async function removeDevice(
     throw new RequestError('not_found', 'This device is not signed in to the account');
   }
   await publishEvent(database, { type: 'sessions_ended', userId });
+}
+
+export async function isDeviceRemoved(database: Database, tokenHash: string): Promise<boolean> {
+  return (await findSession(database, 'token_hash', tokenHash))?.status === 'removed';
 }
 
 /** Invalidates the tokens, sockets and signed URLs of every session but `exemptSessionId`. */
