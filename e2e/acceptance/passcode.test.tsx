@@ -46,7 +46,7 @@ it('asks for the passcode after 2 minutes in the background, with a time of 1 mi
   await pressButton('Continue');
   await enterDigits('2580');
   await pressButton('Ask for passcode');
-  await pressControl('radio', 'After 1 minute');
+  await pressControl('radio', 'After 1 min');
 
   await reopenAfterMinutes(phone, 2);
 

@@ -11,7 +11,7 @@ export const createStyles = ({ colors, shadows }: Theme) =>
       paddingHorizontal: SPACING.md,
       paddingTop: SPACING.sm,
     },
-    compactContent: { gap: 0 },
+    compactContent: { gap: SPACING.sm },
     landscapeContent: { flexDirection: 'row', gap: SPACING.xl },
     prompt: { width: 288, flexShrink: 1, alignItems: 'center', gap: SPACING.md },
     centeredText: { textAlign: 'center' },

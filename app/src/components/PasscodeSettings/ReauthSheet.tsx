@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useOverlaySubmit } from '@/hooks/useOverlaySubmit';
 import { useSession } from '@/hooks/useSession';
 import { REAUTH_MINUTES, type ReauthMinutes } from '@/services/passcode/lockRules';
-import { formatCount } from '@/utils/formatting';
 import { AppText } from '../AppText';
 import { ChoiceChips } from '../ChoiceChips';
 import { ErrorText } from '../ErrorText';
 import { Sheet } from '../Sheet';
 
 export function formatReauthTime(reauthMinutes: ReauthMinutes): string {
-  return reauthMinutes === 0 ? 'Immediately' : `After ${formatCount(reauthMinutes, 'minute')}`;
+  return reauthMinutes === 0 ? 'Immediately' : `After ${reauthMinutes} min`;
 }
 
 const OPTIONS = REAUTH_MINUTES.map((value) => ({ value, label: formatReauthTime(value) }));
