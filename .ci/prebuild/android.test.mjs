@@ -46,6 +46,7 @@ it('requests exactly the expected permissions', () => {
     'ACCESS_WIFI_STATE',
     'DETECT_SCREEN_CAPTURE',
     'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'INTERNET',
     'POST_NOTIFICATIONS',
     'READ_EXTERNAL_STORAGE',

@@ -109,7 +109,7 @@ it('requests exactly the expected permissions', () => {
 
 it('requests exactly the expected background modes', () => {
   const { UIBackgroundModes } = readPlist('Hayloft', 'INFOPLIST_FILE');
-  assert.deepEqual(UIBackgroundModes, ['fetch', 'processing']);
+  assert.deepEqual(UIBackgroundModes.sort(), ['audio', 'fetch', 'processing']);
 });
 
 for (const moduleName of listLocalModules()) {
