@@ -1,5 +1,6 @@
 import {
   loginResponseSchema,
+  removalStatusSchema,
   serverStatusSchema,
   type LoginRequest,
   type LoginResponse,
@@ -18,4 +19,14 @@ export function requestToken(api: ApiClient, body: LoginRequest): Promise<LoginR
 
 export async function revokeToken(api: ApiClient): Promise<void> {
   await api.request(emptyResponseSchema, { method: 'POST', path: '/auth/logout', body: {} });
+}
+
+/** Returns true when the device whose token had the SHA-256 `tokenHash` was removed. */
+export async function fetchRemovalStatus(api: ApiClient, tokenHash: string): Promise<boolean> {
+  const { isRemoved } = await api.request(removalStatusSchema, {
+    method: 'POST',
+    path: '/auth/removal-status',
+    body: { tokenHash },
+  });
+  return isRemoved;
 }

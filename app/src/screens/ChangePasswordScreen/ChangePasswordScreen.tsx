@@ -20,8 +20,7 @@ export function ChangePasswordScreen(): ReactElement {
       <StackHeader title="Change password" />
       <ScrollContent>
         <AppText color="onSurfaceVariant">
-          This phone stays signed in. Your other devices will ask for the new password. If one of
-          them is lost, remove it under Signed-in devices first.
+          This phone stays signed in. Your other devices will ask for the new password.
         </AppText>
         <PasswordField
           label="Current password"

@@ -21,11 +21,7 @@ export function DevicesScreen(): ReactElement {
       <ConfirmDialog
         isDestructive
         title={`Remove “${device.deviceName}”?`}
-        message={
-          device.isSignedIn
-            ? 'It is signed out at once. When it next reaches your server, it erases its offline files, cache and unsent changes.'
-            : "It is signed out already. It erases its offline files and cache only if it hasn't reached your server since then."
-        }
+        message="It loses access at once. When it next reaches your server, it erases its offline files, cache and unsent changes."
         confirmLabel="Remove device"
         onConfirm={() => removeDevice(device)}
       />,
@@ -46,7 +42,7 @@ export function DevicesScreen(): ReactElement {
               ))}
             </SectionCard>
             <AppText variant="bodySmall" color="onSurfaceVariant">
-              Lost a phone? Remove it here first, then change your password.
+              Lost a phone? Remove it here, and change your password.
             </AppText>
           </>
         )}

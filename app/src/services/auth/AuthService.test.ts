@@ -159,6 +159,32 @@ describe('when the device is removed', () => {
   });
 });
 
+describe('after a password change signed the phone out', () => {
+  beforeEach(async () => {
+    await user.http.post('/account/password', {
+      currentPassword: TEST_PASSWORD,
+      newPassword: 'a new password',
+    });
+    await phone.relaunchApp();
+    await waitUntil(() => phone.platform.secureStorage.items.size === 0);
+  });
+
+  it('keeps the data for the next sign-in', async () => {
+    await phone.dependencies.auth.checkDeviceRemoval();
+
+    expect(phone.platform.sqlite.databases.size).toBe(1);
+  });
+
+  it('erases the account at the next launch once the device is removed', async () => {
+    const [{ id }] = await listPhoneSessions();
+    await user.http.delete(`/sessions/${id}`);
+
+    await phone.relaunchApp();
+
+    await expect.poll(listStoredItems, { timeout: 20_000 }).toEqual([]);
+  });
+});
+
 it("shows another account nothing of an expired account's data", async () => {
   await addDeviceWideData();
   await expireSession();

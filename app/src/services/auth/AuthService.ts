@@ -2,7 +2,7 @@ import { isSupportedVersion } from '@hayloft/contract/version';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { ApiClient } from '@/api/ApiClient';
-import { fetchServerStatus, requestToken } from '@/api/auth';
+import { fetchRemovalStatus, fetchServerStatus, requestToken } from '@/api/auth';
 import type { JsonStorage } from '@/database/JsonStorage';
 import type { Platform } from '@/platform/Platform';
 import { getUserMessage, hasErrorCode, logError, UserFacingError } from '@/utils/errors';
@@ -23,6 +23,8 @@ export interface AuthState {
   expiry: { account: Account | null; message: string } | null;
 }
 
+const REMOVAL_EXPIRY = { account: null, message: 'This phone was removed from your account.' };
+
 export class AuthService {
   readonly store = createStore<AuthState>(() => ({ session: null, expiry: null }));
   private readonly storedSignIn: StoredSignIn;
@@ -35,10 +37,11 @@ export class AuthService {
     private readonly createSession: (request: SessionRequest) => Promise<Session>,
   ) {
     this.storedSignIn = new StoredSignIn(platform, deviceStorage);
-    // An erasure in the background task leaves the image cache for the next time on screen.
     platform.lifecycle.subscribe((state) => {
-      if (state === 'active' && !this.store.getState().session)
-        this.runExclusively(() => this.storedSignIn.finishErasure()).catch(logError);
+      if (state !== 'active' || this.store.getState().session) return;
+      // An erasure in the background task leaves the image cache for the next time on screen.
+      this.runExclusively(() => this.storedSignIn.finishErasure()).catch(logError);
+      this.checkDeviceRemoval().catch(logError);
     });
   }
 
@@ -52,6 +55,7 @@ export class AuthService {
       const token = await this.storedSignIn.readToken();
       if (token) await this.openSession(account, token);
       else this.store.setState({ expiry: { account, message: 'Sign in again to continue.' } });
+      this.checkDeviceRemoval().catch(logError);
     });
   }
 
@@ -97,6 +101,22 @@ export class AuthService {
     });
   }
 
+  /** Erases an expired account when its owner has removed this phone since the expiry. */
+  async checkDeviceRemoval(): Promise<void> {
+    const account = this.store.getState().expiry?.account;
+    const tokenHash = account && (await this.storedSignIn.readExpiredTokenHash());
+    if (!account || !tokenHash) return;
+    if (!(await fetchRemovalStatus(this.createClient(account.serverUrl), tokenHash))) return;
+
+    await this.runExclusively(async () => {
+      // The user can have signed in during the request.
+      if (this.store.getState().expiry?.account !== account) return;
+      this.store.setState({ expiry: REMOVAL_EXPIRY });
+      await this.storedSignIn.startErasure(account);
+      await this.storedSignIn.finishErasure();
+    });
+  }
+
   private async signInToServer(server: Server, username: string, password: string): Promise<void> {
     const {
       token,
@@ -120,7 +140,8 @@ export class AuthService {
   private async openSession(account: Account, token: string): Promise<void> {
     const lifetime = new Lifetime();
     const onSessionError = (error: unknown): void => {
-      if (!lifetime.signal.aborted) this.expireSession(account, lifetime, error).catch(logError);
+      if (!lifetime.signal.aborted)
+        this.expireSession({ account, token, lifetime }, error).catch(logError);
     };
     try {
       const session = await this.createSession({ account, token, lifetime, onSessionError });
@@ -131,9 +152,12 @@ export class AuthService {
     }
   }
 
-  private expireSession(account: Account, lifetime: Lifetime, error: unknown): Promise<void> {
+  private expireSession(
+    { account, token, lifetime }: Omit<SessionRequest, 'onSessionError'>,
+    error: unknown,
+  ): Promise<void> {
     const isDeviceRemoved = hasErrorCode(error, 'device_removed');
-    const expiry = { account: isDeviceRemoved ? null : account, message: getUserMessage(error) };
+    const expiry = isDeviceRemoved ? REMOVAL_EXPIRY : { account, message: getUserMessage(error) };
     lifetime.abortSignal();
     return this.runExclusively(async () => {
       this.store.setState({ session: null, expiry });
@@ -143,7 +167,7 @@ export class AuthService {
         await lifetime.dispose();
       }
       if (isDeviceRemoved) await this.storedSignIn.finishErasure();
-      else await this.storedSignIn.deleteToken();
+      else await this.storedSignIn.expireToken(token);
     });
   }
 

@@ -9,6 +9,8 @@ const TOKEN_KEY = 'v1.sessionToken';
 const ACCOUNT_KEY = 'account';
 /** Holds the account whose data is being erased, so that the next launch can finish the job. */
 const ERASURE_KEY = 'accountToErase';
+/** Lets a phone that the server signed out ask whether it was removed afterwards. */
+const EXPIRED_TOKEN_HASH_KEY = 'expiredTokenHash';
 
 /** The account and the token that this phone keeps between launches. */
 export class StoredSignIn {
@@ -25,6 +27,10 @@ export class StoredSignIn {
     return this.platform.secureStorage.getItem(TOKEN_KEY);
   }
 
+  readExpiredTokenHash(): Promise<string | null> {
+    return this.deviceStorage.getValue<string>(EXPIRED_TOKEN_HASH_KEY);
+  }
+
   /** The storage of an expired account stays, with its unsent work, for its next sign-in. */
   async saveSignIn(account: Account, token: string): Promise<void> {
     await this.finishErasure();
@@ -35,14 +41,14 @@ export class StoredSignIn {
     // In this order, a crash cannot pair one server's token with another server's address.
     await this.platform.secureStorage.removeItem(TOKEN_KEY);
     await this.deviceStorage.setValue(ACCOUNT_KEY, account);
-    await this.deviceStorage.removeValues([ERASURE_KEY]);
+    await this.deviceStorage.removeValues([ERASURE_KEY, EXPIRED_TOKEN_HASH_KEY]);
     await this.platform.secureStorage.setItem(TOKEN_KEY, token);
   }
 
-  /** Also withdraws the drive from the system file browser, which has a copy of the token. */
-  async deleteToken(): Promise<void> {
-    await deleteProviderData(this.platform);
-    await this.platform.secureStorage.removeItem(TOKEN_KEY);
+  /** Replaces the stored `token` with its hash, which is not a credential. */
+  async expireToken(token: string): Promise<void> {
+    await this.deleteToken();
+    await this.deviceStorage.setValue(EXPIRED_TOKEN_HASH_KEY, await this.platform.hashText(token));
   }
 
   /** From here on the account cannot be restored, even if the app ends before `finishErasure`. */
@@ -55,10 +61,16 @@ export class StoredSignIn {
     const account = await this.deviceStorage.getValue<Account>(ERASURE_KEY);
     if (!account) return;
     await this.deleteToken();
-    await this.deviceStorage.removeValues([ACCOUNT_KEY]);
+    await this.deviceStorage.removeValues([ACCOUNT_KEY, EXPIRED_TOKEN_HASH_KEY]);
     await deleteAccountStorage(this.platform, account);
     if (await this.deleteDeviceWideData(account))
       await this.deviceStorage.removeValues([ERASURE_KEY]);
+  }
+
+  /** Also withdraws the drive from the system file browser, which has a copy of the token. */
+  private async deleteToken(): Promise<void> {
+    await deleteProviderData(this.platform);
+    await this.platform.secureStorage.removeItem(TOKEN_KEY);
   }
 
   /** Returns false when the image cache cannot be cleared until the app is on screen. */
