@@ -1,6 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestBackup, type TestBackup } from '@hayloft/dev/testing/TestBackup';
+import { Platform } from 'react-native';
 import { createUser, pressButton, pressControl, renderApp } from './support/app';
+
+/** The testing library does not recognize Android's switch, so its role and matchers do not apply. */
+const SWITCH_VALUE_PROP = Platform.OS === 'android' ? 'on' : 'value';
 
 let backup: TestBackup;
 
@@ -26,7 +30,7 @@ it('backs up a photo captured in 2021 to dest/2021 (acceptance check 10)', async
   await openBackupTab();
 
   await pressButton('Set up photo backup');
-  expect(await screen.findByRole('switch', { name: 'Sort into years' })).toBeChecked();
+  expect(await screen.findByLabelText('Sort into years')).toHaveProp(SWITCH_VALUE_PROP, true);
   await chooseDestination();
 
   await screen.findByText('1 item backed up');
@@ -112,7 +116,7 @@ describe('focused backup', () => {
     backup.library.addAsset();
     await backup.startStalledBackup();
     await openBackupTab();
-    fireEvent(await screen.findByRole('switch', { name: 'Focused backup' }), 'valueChange', true);
+    fireEvent(await screen.findByLabelText('Focused backup'), 'valueChange', true);
     await screen.findByRole('progressbar', { name: 'Focused backup progress' });
   });
 
@@ -124,7 +128,7 @@ describe('focused backup', () => {
   it('releases the display when the user ends it', async () => {
     await pressButton('End focused backup');
 
-    expect(await screen.findByRole('switch', { name: 'Focused backup' })).not.toBeChecked();
+    expect(await screen.findByLabelText('Focused backup')).toHaveProp(SWITCH_VALUE_PROP, false);
     expect(backup.phone.platform.wakeLock.isHeld).toBe(false);
   });
 });
