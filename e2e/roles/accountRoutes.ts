@@ -21,6 +21,7 @@ export const ACCOUNT_ROUTES: RouteTable = {
     'public',
     (_drive, { username }) => ({ body: { username, password: TEST_PASSWORD } }),
   ],
+  'POST /auth/removal-status': ['public', () => ({ body: { tokenHash: '0'.repeat(64) } })],
   'POST /auth/logout': ['signedIn', () => ({ sendRequest: signOut })],
   'POST /account/password': [
     'signedIn',

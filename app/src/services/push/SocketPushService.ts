@@ -1,8 +1,11 @@
 import type { Notification } from '@hayloft/contract/notifications';
 import pLimit from 'p-limit';
+import { isConnectionError } from '@/api/ApiError';
 import { fetchPushBacklog } from '@/api/notifications';
+import type { CancelTimer } from '@/platform/clock';
 import type { Unsubscribe } from '@/platform/device';
 import type { PushHandler, PushService } from '@/platform/push';
+import { getBackoffDelayMs } from '@/utils/async';
 import { logError } from '@/utils/errors';
 import type { SessionCore } from '../createSessionCore';
 import type { EventSocket } from './EventSocket';
@@ -16,17 +19,19 @@ const MAX_DELIVERED_IDS = 500;
 export class SocketPushService implements PushService {
   private readonly handlers = new Set<PushHandler>();
   private readonly runExclusively = pLimit(1);
+  private cancelRetry: CancelTimer | null = null;
 
   constructor(
     private readonly session: SessionCore,
     socket: EventSocket,
   ) {
     socket.subscribe((event) => {
-      if (event.type === 'ready') this.deliverBacklog().catch(logError);
+      if (event.type === 'ready') this.deliverBacklogWithRetry();
       if (event.type === 'notification_added')
         this.deliverEvent(event.notification).catch(logError);
     });
     session.backgroundWork.addJob((signal) => this.deliverBacklog(signal));
+    session.lifetime.addCleanup(() => this.cancelRetry?.());
     // Waits for a running delivery, which would otherwise write to storage after a sign-out.
     session.lifetime.addCleanup(() => this.runExclusively(() => this.handlers.clear()));
   }
@@ -45,6 +50,18 @@ export class SocketPushService implements PushService {
 
   unregister(): Promise<void> {
     return this.session.storage.removeValues([TOKEN_KEY]);
+  }
+
+  /** Retries after a server error. After a connection error, the next `ready` event does. */
+  private deliverBacklogWithRetry(failureCount = 0): void {
+    const { lifetime, platform } = this.session;
+    this.deliverBacklog().catch((error: unknown) => {
+      if (isConnectionError(error) || lifetime.signal.aborted) return;
+      this.cancelRetry?.();
+      this.cancelRetry = platform.clock.startTimer(getBackoffDelayMs(failureCount + 1), () =>
+        this.deliverBacklogWithRetry(failureCount + 1),
+      );
+    });
   }
 
   private async deliverBacklog(signal?: AbortSignal): Promise<void> {

@@ -62,6 +62,15 @@ describe('when registered', () => {
     expect(await waitForAlerts('During')).toEqual(['Before', 'During']);
   });
 
+  it('retries the catch-up after a server error', async () => {
+    await phone.terminateApp();
+    await postComment(invitee, sheet.id, 'During');
+    const faults = [{ status: 500, body: { code: 'internal_error', message: 'Failed' } }];
+    phone.proxy.setFaults(({ path }) => path === '/push/backlog' && faults.pop());
+    await phone.relaunchApp();
+    expect(await waitForAlerts('During')).toEqual(['During']);
+  });
+
   it('replaces a socket that has gone silent', async () => {
     setSocketFault('hang');
     await postComment(invitee, sheet.id, 'Lost');
