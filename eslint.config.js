@@ -75,7 +75,7 @@ module.exports = defineConfig([
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['dev/testing/jest/**'], languageOptions: { globals: globals.jest } },
   {
-    files: [...TEST_FILES, '**/styles.ts', 'dev/fakes/groups/*'],
+    files: [...TEST_FILES, '**/styles.ts'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
   },
 

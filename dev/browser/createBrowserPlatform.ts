@@ -1,18 +1,22 @@
-import { createBackupBrowserAdapters } from './groups/backup';
-import { createSyncBrowserAdapters } from './groups/sync';
-import { createLockBrowserAdapters } from './groups/lock';
-import { createOfflineBrowserAdapters } from './groups/offline';
-import { createSharingBrowserAdapters } from './groups/sharing';
-import { createViewerBrowserAdapters } from './groups/viewer';
 import { randomUUID } from 'expo-crypto';
 import type { ExportedFile, PickedFile } from '@/platform/files';
 import type { Platform } from '@/platform/Platform';
+import { logError } from '@/utils/errors';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import type { FakeFileSystem } from '../fakes/FakeFileSystem';
+import { browserDatePicker } from './browserDatePicker';
+import { createBrowserMedia } from './browserMedia';
+import { openBrowserWebSocket } from './browserWebSocket';
+import { createSampleDirectoryAccess } from './sampleDirectories';
+import { addSamplePhotos } from './samplePhotos';
+
+const PHONE_CAPACITY_BYTES = 32e9;
 
 /** The fakes, with the browser's file dialog and downloads in place of the phone's. */
 export function createBrowserPlatform(): Platform {
   const platform = createFakePlatform();
+  platform.fileSystem.capacityBytes = PHONE_CAPACITY_BYTES;
+  addSamplePhotos(platform.photoLibrary).catch(logError);
   keepAcrossReloads('secureStorage', platform.secureStorage.items);
   keepAcrossReloads('keyValueStorage', platform.keyValueStorage.items);
   document.addEventListener('visibilitychange', () =>
@@ -21,12 +25,12 @@ export function createBrowserPlatform(): Platform {
 
   return {
     ...platform,
-    ...createViewerBrowserAdapters(platform),
-    ...createSharingBrowserAdapters(platform),
-    ...createOfflineBrowserAdapters(platform),
-    ...createLockBrowserAdapters(platform),
-    ...createSyncBrowserAdapters(platform),
-    ...createBackupBrowserAdapters(platform),
+    ...createBrowserMedia(platform.fileSystem),
+    directoryAccess: createSampleDirectoryAccess(platform.directoryAccess),
+    datePicker: browserDatePicker,
+    shareDialog: { shareUrl: async (url) => void window.open(url) },
+    openWebSocket: openBrowserWebSocket,
+    pushService: undefined,
     deviceName: 'Browser preview',
     createUuid: randomUUID,
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },

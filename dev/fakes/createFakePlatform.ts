@@ -1,21 +1,34 @@
-import { createBackupFakes } from './groups/backup';
-import { createSyncFakes } from './groups/sync';
-import { createLockFakes } from './groups/lock';
-import { createOfflineFakes } from './groups/offline';
-import { createSharingFakes } from './groups/sharing';
-import { createViewerFakes } from './groups/viewer';
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
 import type { Platform } from '@/platform/Platform';
+import { Emitter } from '@/utils/Emitter';
+import { FakePush } from '../FakePush';
+import { FakeAppSwitcher } from './FakeAppSwitcher';
+import { FakeAudioPlayback } from './FakeAudioPlayback';
+import { FakeBiometrics } from './FakeBiometrics';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeClock } from './FakeClock';
+import { fakeDatePicker } from './fakeDatePicker';
+import { FakeDirectoryAccess } from './FakeDirectoryAccess';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeFileExporter } from './FakeFileExporter';
+import { FakeFileProvider } from './FakeFileProvider';
 import { FakeFileSystem } from './FakeFileSystem';
 import { FakeFileTransport } from './FakeFileTransport';
+import { FakeImageCache } from './FakeImageCache';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { FakeLifecycle } from './FakeLifecycle';
+import { fakeMediaViews } from './fakeMediaViews';
 import { FakeNetwork } from './FakeNetwork';
+import { FakePhotoLibrary } from './FakePhotoLibrary';
 import { FakeSecureStorage } from './FakeSecureStorage';
+import { FakeShareDialog } from './FakeShareDialog';
+import { FakeShareInbox } from './FakeShareInbox';
 import { FakeSqlite } from './FakeSqlite';
+import { FakeSystemNotifications } from './FakeSystemNotifications';
+import { FakeVideoThumbnails } from './FakeVideoThumbnails';
+import { FakeWakeLock } from './FakeWakeLock';
+import { openIdleWebSocket } from './idleWebSocket';
 
 export type FakePlatform = ReturnType<typeof createFakePlatform>;
 
@@ -25,15 +38,14 @@ export function createFakePlatform() {
   const fileSystem = new FakeFileSystem();
   const clock = new FakeClock();
   const lifecycle = new FakeLifecycle();
-  const network = new FakeNetwork();
-  const base = { fileSystem, clock, lifecycle, network };
+  const deepLinks = new Emitter<string>();
   return {
     allowsHttp: true as boolean,
     deviceName: 'Test phone',
     createUuid: (): string => crypto.randomUUID(),
     clock,
     lifecycle,
-    network,
+    network: new FakeNetwork(),
     haptics: { playSelectionTick() {} },
     clipboard: new FakeClipboard(),
     secureStorage: new FakeSecureStorage(),
@@ -43,11 +55,24 @@ export function createFakePlatform() {
     fileTransport: new FakeFileTransport(fileSystem),
     documentPicker: new FakeDocumentPicker(fileSystem),
     fileExporter: new FakeFileExporter(fileSystem),
-    ...createViewerFakes(base),
-    ...createSharingFakes(base),
-    ...createOfflineFakes(base),
-    ...createLockFakes(base),
-    ...createSyncFakes(base),
-    ...createBackupFakes(base),
+    sharedDirectory: `${fileSystem.documentDirectory}shared/`,
+    directoryAccess: new FakeDirectoryAccess(fileSystem, clock),
+    photoLibrary: new FakePhotoLibrary(fileSystem),
+    wakeLock: new FakeWakeLock(),
+    mediaViews: fakeMediaViews,
+    audioPlayback: new FakeAudioPlayback(),
+    videoThumbnails: new FakeVideoThumbnails(fileSystem),
+    imageCache: new FakeImageCache(fileSystem, lifecycle),
+    datePicker: fakeDatePicker,
+    shareDialog: new FakeShareDialog(),
+    openWebSocket: openIdleWebSocket,
+    systemNotifications: new FakeSystemNotifications(),
+    pushService: new FakePush(),
+    hashText: async (text: string) => bytesToHex(sha256(text)),
+    biometrics: new FakeBiometrics(),
+    appSwitcher: new FakeAppSwitcher(),
+    deepLinks,
+    fileProvider: new FakeFileProvider(fileSystem),
+    shareInbox: new FakeShareInbox(fileSystem, deepLinks),
   } satisfies Platform;
 }

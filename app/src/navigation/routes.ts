@@ -1,29 +1,41 @@
-import type { LockParamList } from './groups/lock';
-import type { BackupParamList } from './groups/backup';
-import type { SyncParamList } from './groups/sync';
-import type { OfflineParamList } from './groups/offline';
-import type { SharingParamList } from './groups/sharing';
-import type { EnginesParamList } from './groups/engines';
-import type { ViewerParamList } from './groups/viewer';
-import type { OrganizeParamList } from './groups/organize';
+import type { FileEntry } from '@hayloft/contract/entries';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabName = 'Files' | 'Shared' | 'Recent' | 'Backup' | 'Settings';
 
+export interface ViewerParams {
+  fileId: string;
+  /** The folder through whose photos and videos the user swipes. */
+  folderId?: string;
+  /** The photos and videos to swipe through, in a list that is not a folder. */
+  galleryIds?: string[];
+  /** Opens the comments of a suite file on arrival. */
+  showsComments?: boolean;
+}
+
 /** The screens that `pushScreen` can open. Each tab has its own stack of them. */
-export type StackParamList = LockParamList &
-  BackupParamList &
-  SyncParamList &
-  OfflineParamList &
-  SharingParamList &
-  EnginesParamList &
-  ViewerParamList &
-  OrganizeParamList & {
-    Home: undefined;
-    /** `name` is the title until the folder has loaded. */
-    Folder: { folderId: string; name: string };
-    Transfers: undefined;
-  };
+export type StackParamList = {
+  Home: undefined;
+  /** `name` is the title until the folder has loaded. */
+  Folder: { folderId: string; name: string };
+  Viewer: ViewerParams;
+  Transcription: { recording: FileEntry };
+  Search: undefined;
+  Label: { labelId: string };
+  LabelManager: undefined;
+  Trash: undefined;
+  Notifications: undefined;
+  Transfers: undefined;
+  FocusedBackup: undefined;
+  BackupFailures: undefined;
+  AddSyncTask: undefined;
+  SyncTask: { taskId: string };
+  OfflineFiles: undefined;
+  Passcode: { action: 'turnOn' | 'change' | 'turnOff' };
+  Devices: undefined;
+  ChangePassword: undefined;
+  ServerAddress: undefined;
+};
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,
@@ -31,4 +43,9 @@ export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenPr
 >;
 
 /** The screens that hide the tab bar. */
-export const FULL_SCREEN_ROUTES = ['Viewer', 'Transcription', 'FocusedBackup', 'Passcode'];
+export const FULL_SCREEN_ROUTES: string[] = [
+  'Viewer',
+  'Transcription',
+  'FocusedBackup',
+  'Passcode',
+] satisfies (keyof StackParamList)[];

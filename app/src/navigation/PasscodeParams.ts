@@ -1,3 +1,0 @@
-export interface PasscodeParams {
-  action: 'turnOn' | 'change' | 'turnOff';
-}

@@ -1,7 +1,0 @@
-import type { PhotoLibrary } from '../photoLibrary';
-import type { WakeLock } from '../wakeLock';
-
-export interface BackupPlatform {
-  photoLibrary: PhotoLibrary;
-  wakeLock: WakeLock;
-}

@@ -1,5 +1,0 @@
-import type { ImageCache } from '../imageCache';
-
-export interface OfflinePlatform {
-  imageCache: ImageCache;
-}

@@ -1,5 +1,0 @@
-import type { DirectoryAccess } from '../directories';
-
-export interface SyncPlatform {
-  directoryAccess: DirectoryAccess;
-}

@@ -1,7 +1,0 @@
-import type { BaseSession } from '../createSession';
-
-export type EnginesServices = object;
-
-export async function startEnginesServices(_session: BaseSession): Promise<EnginesServices> {
-  return {};
-}
