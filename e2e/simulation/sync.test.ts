@@ -4,6 +4,7 @@ import { TestRemoteFolder } from '@hayloft/dev/testing/TestRemoteFolder';
 import { TestSyncTask } from '@hayloft/dev/testing/TestSyncTask';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { expect, it } from 'vitest';
+import { STABILITY_WINDOW_MS } from '@/services/sync/scanning/scanLocalDirectory';
 import { runWithFault } from './runWithFault';
 import { generateScenario } from './scenario';
 import { SimulatedUser } from './SimulatedUser';
@@ -46,7 +47,10 @@ it.each(SEEDS)('converges with no content lost for seed %d', async (seed) => {
       }),
     );
   }
-  for (const task of [...tasks, ...tasks]) await runWithFault(task, user, null);
+  for (const task of [...tasks, ...tasks]) {
+    task.phone.platform.clock.advanceTime(STABILITY_WINDOW_MS);
+    await runWithFault(task, user, null);
+  }
 
   const remoteFiles = await remote.readFiles();
   const remotePaths = await remote.listPaths();

@@ -1,4 +1,5 @@
 import type { SqlDatabase } from '@/platform/storage';
+import { matchSubtree } from './matchSubtree';
 
 /** A file or directory as it was when both sides last agreed on it. */
 export interface BaselineRecord {
@@ -11,10 +12,6 @@ export interface BaselineRecord {
   revision: string | null;
   sha256: string | null;
 }
-
-/** Matches the key `?2` and the keys below it, as one index range. "0" follows "/" in ASCII. */
-const SUBTREE_CONDITION = `task_id = ?1 and path_key >= ?2 and path_key < ?2 || '0'
-  and (path_key = ?2 or path_key > ?2 || '/')`;
 
 export class SyncBaselineRepository {
   constructor(
@@ -59,7 +56,7 @@ export class SyncBaselineRepository {
     return this.database.runStatement(
       `update or replace sync_baseline
        set path_key = ?3 || substr(path_key, length(?2) + 1), name = iif(path_key = ?2, ?4, name)
-       where ${SUBTREE_CONDITION}`,
+       where task_id = ?1 and ${matchSubtree('path_key', '?2')}`,
       [this.taskId, sourceKey, targetKey, targetName],
     );
   }

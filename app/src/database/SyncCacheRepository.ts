@@ -1,6 +1,7 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import type { DirectoryEntry } from '@/platform/directories';
 import type { SqlDatabase } from '@/platform/storage';
+import { matchSubtree } from './matchSubtree';
 
 export interface CachedLocalEntry extends DirectoryEntry {
   /** Valid while the size and the modification time are unchanged. Null when not hashed. */
@@ -47,6 +48,14 @@ export class SyncCacheRepository {
     return this.database.runStatement(
       'delete from sync_local_entries where task_id = ? and path in (select value from json_each(?))',
       [this.taskId, JSON.stringify(paths)],
+    );
+  }
+
+  moveLocalEntries(sourcePath: string, targetPath: string): Promise<void> {
+    return this.database.runStatement(
+      `update or replace sync_local_entries set path = ?3 || substr(path, length(?2) + 1)
+       where task_id = ?1 and ${matchSubtree('path', '?2')}`,
+      [this.taskId, sourcePath, targetPath],
     );
   }
 

@@ -89,10 +89,12 @@ export class SyncExecutor {
   }
 
   private async moveEntry(operation: OperationOfType<'moveLocal' | 'moveRemote'>): Promise<void> {
-    const { session, writer, baseline } = this.context;
+    const { session, writer, baseline, cache } = this.context;
     const { path, baselineKey } = operation;
     if (operation.type === 'moveLocal') {
-      await writer.moveEntry(operation.local.path, await this.resolveLocalPath(path));
+      const targetPath = await this.resolveLocalPath(path);
+      await writer.moveEntry(operation.local.path, targetPath);
+      await cache.moveLocalEntries(operation.local.path, targetPath);
     } else {
       await relocateEntry(session.api, operation.remote.id, await this.resolveRemoteLocation(path));
     }
