@@ -22,3 +22,6 @@ export type EntryLocation = z.infer<typeof entryLocationSchema>;
 
 /** `version` is the `revision` of a file, or the `treeVersion` of a folder. */
 export const conditionalTrashRequestSchema = z.object({ version: idSchema });
+
+/** A counter per sync task. The server's is lower than the phone's only after a restore. */
+export const checkpointSchema = z.object({ checkpoint: z.int().min(0) });

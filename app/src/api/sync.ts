@@ -1,6 +1,7 @@
 import { emptyResponseSchema, fileEntrySchema, type FileEntry } from '@hayloft/contract/entries';
 import { MAX_IDS_PER_REQUEST } from '@hayloft/contract/limits';
 import {
+  checkpointSchema,
   revisionLookupResponseSchema,
   type EntryLocation,
   type RevisionStatus,
@@ -51,4 +52,15 @@ export async function trashUnchangedEntry(
     path: `/files/${entryId}/trash-if-unchanged`,
     body: { version },
   });
+}
+
+/** Returns a value below `checkpoint` when the server was restored from a backup since then. */
+export async function advanceCheckpoint(
+  api: ApiClient,
+  taskId: string,
+  checkpoint: number,
+): Promise<number> {
+  const path = `/sync-tasks/${taskId}/checkpoint`;
+  return (await api.request(checkpointSchema, { method: 'POST', path, body: { checkpoint } }))
+    .checkpoint;
 }

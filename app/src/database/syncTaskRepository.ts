@@ -35,6 +35,8 @@ export interface StoredSyncTask {
   skippedCount: number;
   /** The remote folder's `treeVersion` when a run left nothing to do. Null while work is left. */
   syncedTreeVersion: string | null;
+  /** The last result of `advanceCheckpoint`, which is newer than everything in the baseline. */
+  checkpoint: number;
 }
 
 export interface SyncIssues {

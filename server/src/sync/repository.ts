@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { matchAnyId, type Database } from '../database/connection';
 
 export function listRevisionOwners(
@@ -9,4 +10,24 @@ export function listRevisionOwners(
     .select(['revision', 'entry_id'])
     .where(matchAnyId('revision', revisions))
     .execute();
+}
+
+/**
+ * Increments and returns the task's checkpoint. One that is behind `knownCheckpoint` is returned
+ * unchanged, so that repeating the request cannot hide a restore.
+ */
+export async function incrementCheckpoint(
+  database: Database,
+  userId: string,
+  taskId: string,
+  knownCheckpoint: number,
+): Promise<number> {
+  const { rows } = await sql<{ checkpoint: number }>`
+    insert into sync_checkpoints as stored
+    values (${userId}, ${taskId}, case when ${knownCheckpoint}::bigint = 0 then 1 else 0 end)
+    on conflict (user_id, task_id) do update
+    set checkpoint = stored.checkpoint + case when stored.checkpoint >= ${knownCheckpoint} then 1 else 0 end
+    returning checkpoint
+  `.execute(database);
+  return rows[0]?.checkpoint ?? 0;
 }

@@ -1,7 +1,7 @@
 import type { RevisionStatus } from '@hayloft/contract/sync';
 import type { Database } from '../database/connection';
 import { listAccessible, type Access } from '../entries/access';
-import { listRevisionOwners } from './repository';
+import { incrementCheckpoint, listRevisionOwners } from './repository';
 
 /** Returns one status for each of `revisions`, in that order. */
 export async function getRevisionStatuses(
@@ -21,6 +21,15 @@ export async function getRevisionStatuses(
     const entryId = entryIds.get(revision);
     return entryId ? classifyRevision(revision, accessesByEntryId.get(entryId)) : 'unknown';
   });
+}
+
+export async function advanceCheckpoint(
+  database: Database,
+  userId: string,
+  taskId: string,
+  knownCheckpoint: number,
+): Promise<{ checkpoint: number }> {
+  return { checkpoint: await incrementCheckpoint(database, userId, taskId, knownCheckpoint) };
 }
 
 function classifyRevision(revision: string, access: Access | undefined): RevisionStatus {

@@ -1,6 +1,7 @@
 import { emptyResponseSchema, fileEntrySchema } from '@hayloft/contract/entries';
 import { idParamsSchema } from '@hayloft/contract/ids';
 import {
+  checkpointSchema,
   conditionalTrashRequestSchema,
   entryLocationSchema,
   revisionLookupRequestSchema,
@@ -8,7 +9,7 @@ import {
 } from '@hayloft/contract/sync';
 import { runWrite } from '../http/runWrite';
 import type { RoutePlugin } from '../http/types';
-import { getRevisionStatuses } from './revisionService';
+import { advanceCheckpoint, getRevisionStatuses } from './revisionService';
 import { getOrCreateFolder, relocateEntry, trashUnchangedEntry } from './writeService';
 
 export const registerSyncRoutes: RoutePlugin = async (server, { database }) => {
@@ -23,6 +24,19 @@ export const registerSyncRoutes: RoutePlugin = async (server, { database }) => {
     async ({ session, body }) => ({
       statuses: await getRevisionStatuses(database, session.userId, body.revisions),
     }),
+  );
+
+  server.post(
+    '/sync-tasks/:id/checkpoint',
+    {
+      schema: {
+        params: idParamsSchema,
+        body: checkpointSchema,
+        response: { 200: checkpointSchema },
+      },
+    },
+    ({ session, params, body }) =>
+      advanceCheckpoint(database, session.userId, params.id, body.checkpoint),
   );
 
   server.post(

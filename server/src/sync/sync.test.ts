@@ -116,3 +116,24 @@ describe('POST /files/:id/trash-if-unchanged', () => {
     expect((await trashIfUnchanged(otherUser, file)).status).toBe(403);
   });
 });
+
+describe('POST /sync-tasks/:id/checkpoint', () => {
+  async function advanceCheckpoint(user, checkpoint) {
+    return (await user.http.post(`/sync-tasks/${folder.id}/checkpoint`, { checkpoint })).data
+      .checkpoint;
+  }
+
+  it('does not advance while it is behind the phone', async () => {
+    await advanceCheckpoint(owner, 0);
+
+    expect([await advanceCheckpoint(owner, 2), await advanceCheckpoint(owner, 2)]).toEqual([1, 1]);
+  });
+
+  it('counts separately for each user', async () => {
+    await advanceCheckpoint(owner, 0);
+
+    expect([await advanceCheckpoint(otherUser, 0), await advanceCheckpoint(owner, 1)]).toEqual([
+      1, 2,
+    ]);
+  });
+});

@@ -22,7 +22,7 @@ export function SyncTaskRow({ task }: { task: SyncTask }): ReactElement {
   const direction = SYNC_DIRECTIONS[task.direction];
   const scopeText = `${direction.label} · ${task.remotePath.join(' › ')}`;
   const statusText =
-    task.lastRunAt === null || task.status === 'running'
+    task.lastRunAt === null || task.status === 'running' || task.deletionRequest
       ? status.text
       : `${status.text} · ${formatRelativeDate(task.lastRunAt, clock.getTime())}`;
 

@@ -79,6 +79,7 @@ export class FolderSync {
       pendingCount: 0,
       conflictCount: 0,
       skippedCount: 0,
+      checkpoint: 0,
       syncedTreeVersion: null,
     });
     void this.runTask(id);

@@ -6,10 +6,12 @@ import { joinUri } from '@/utils/uris';
 import type { SessionCore } from '../createSessionCore';
 import type { DirectoryWriter } from './execution/DirectoryWriter';
 import type { SlotLease } from './SlotLease';
+import type { SyncTaskRegistry } from './SyncTaskRegistry';
 
 /** What the steps of one run of one task share. */
 export interface RunContext {
   session: SessionCore;
+  registry: SyncTaskRegistry;
   /** The task as it was when the run started. */
   task: StoredSyncTask;
   directory: PickedDirectory;

@@ -1,12 +1,7 @@
 import { SyncBaselineRepository } from '@/database/SyncBaselineRepository';
 import { SyncCacheRepository } from '@/database/SyncCacheRepository';
-import {
-  saveSyncIssues,
-  type StoredSyncTask,
-  type SyncIssues,
-} from '@/database/syncTaskRepository';
+import { saveSyncIssues, type SyncIssues } from '@/database/syncTaskRepository';
 import { UserFacingError } from '@/utils/errors';
-import type { SessionCore } from '../createSessionCore';
 import { requestDeletionApproval } from './deletionGuard';
 import { DirectoryWriter } from './execution/DirectoryWriter';
 import { executePlan } from './execution/executePlan';
@@ -20,10 +15,8 @@ import {
 } from './scanning/scanLocalDirectory';
 import { fetchTreeVersion, scanRemoteFolder } from './scanning/scanRemoteFolder';
 import { verifyBaseline } from './scanning/verifyBaseline';
-import type { SlotLease } from './SlotLease';
 import { isConflictCopy } from './syncNames';
 import { filterOperations, isWriteOperation } from './SyncOperation';
-import type { SyncTaskRegistry } from './SyncTaskRegistry';
 
 /** Ends a run whose files keep changing. The scheduler starts another after a delay. */
 const MAX_PASS_COUNT = 10;
@@ -34,11 +27,7 @@ export class DirectoryUnavailableError extends UserFacingError {
   }
 }
 
-interface RunRequest {
-  session: SessionCore;
-  registry: SyncTaskRegistry;
-  task: StoredSyncTask;
-  lease: SlotLease;
+interface RunRequest extends Pick<RunContext, 'session' | 'registry' | 'task' | 'lease'> {
   /** A recent `treeVersion` of the remote folder, with which an unchanged task sends no request. */
   knownTreeVersion: string | null;
 }
@@ -46,6 +35,7 @@ interface RunRequest {
 /** Scans, plans and applies until both sides agree, or nothing more can be done now. */
 export async function runSyncTask(request: RunRequest): Promise<void> {
   const { session, registry, task, knownTreeVersion } = request;
+  if (session.writeQueue.isCreationPending(task.remoteFolderId)) return;
   const context = await createRunContext(request);
   const listLocalSide = (): Promise<LocalListing> =>
     listLocalDirectory(context).catch(throwDirectoryUnavailable);
@@ -62,13 +52,18 @@ export async function runSyncTask(request: RunRequest): Promise<void> {
   await registry.saveTask(task.id, { syncedTreeVersion: null, localScope, localName });
 
   for (let passCount = 1; ; passCount++) {
-    const needsRescan = await runPass(context, registry, listing);
+    const needsRescan = await runPass(context, listing);
     if (!needsRescan || passCount === MAX_PASS_COUNT) return;
     listing = await listLocalSide();
   }
 }
 
-async function createRunContext({ session, task, lease }: RunRequest): Promise<RunContext> {
+async function createRunContext({
+  session,
+  registry,
+  task,
+  lease,
+}: RunRequest): Promise<RunContext> {
   const { platform, database } = session;
   const directory = await platform.directoryAccess
     .openDirectory(task.localScope)
@@ -76,7 +71,7 @@ async function createRunContext({ session, task, lease }: RunRequest): Promise<R
   const baseline = new SyncBaselineRepository(database, task.id);
   const cache = new SyncCacheRepository(database, task.id);
   const writer = new DirectoryWriter(platform, directory, baseline);
-  return { session, task, lease, directory, baseline, cache, writer };
+  return { session, registry, task, lease, directory, baseline, cache, writer };
 }
 
 async function isRemoteUnchanged(
@@ -89,12 +84,8 @@ async function isRemoteUnchanged(
 }
 
 /** Returns true when another pass is needed. */
-async function runPass(
-  context: RunContext,
-  registry: SyncTaskRegistry,
-  listing: LocalListing,
-): Promise<boolean> {
-  const { session, task, writer } = context;
+async function runPass(context: RunContext, listing: LocalListing): Promise<boolean> {
+  const { session, registry, task, writer } = context;
   if (listing.entries.length === 0 && !(await writer.isListable())) throwDirectoryUnavailable();
   const localEntries = await scanLocalDirectory(context, listing);
   const treeVersion = await fetchTreeVersion(context);

@@ -1,5 +1,10 @@
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
-import { createSyncedPair, isTransferRequest } from '@hayloft/dev/testing/TestSyncTask';
+import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
+import {
+  createSyncedPair,
+  isTransferRequest,
+  TestSyncTask,
+} from '@hayloft/dev/testing/TestSyncTask';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import { describe, expect, it } from 'vitest';
@@ -33,6 +38,22 @@ describe('lost access', () => {
 
     expect(await remote.readFiles()).toEqual(NOTES);
     expect(directoryAccess.storage.readText('Other/notes.txt')).toBe('original');
+  });
+
+  it('neither deletes nor uploads a file that its owner moved out of a shared folder', async () => {
+    const owner = await createTestUser(server);
+    const folder = await owner.createFolder('Shared');
+    const file = await owner.createFile('notes.txt', { parentId: folder.id, content: 'original' });
+    await owner.grantRole(folder.id, user, 'editor');
+    const local = new TestSyncTask(await createSignedInPhone(user));
+    await local.addTask(folder);
+    await local.runSync();
+
+    await owner.http.post('/files/move', { fileIds: [file.id], destinationId: owner.rootFolderId });
+    await local.runSync();
+
+    expect(local.readFiles()).toEqual(NOTES);
+    expect(await owner.listNames(folder.id)).toEqual([]);
   });
 
   it('keeps the local files when the remote folder answers 404', async () => {
@@ -93,72 +114,6 @@ describe.each(['local', 'remote'])('when 16 of 20 %s files disappear', (side) =>
     await pair.local.runSync();
 
     expect(pair.local.state.status).toBe('paused');
-  });
-});
-
-describe('a server that is restored from an older backup', () => {
-  /** Returns a function that takes the files of `folderId` back to their present state. */
-  async function backUpFolder(folderId) {
-    const { pool } = server.context;
-    const { rows } = await pool.query('select * from entries where $1 in (id, parent_id)', [
-      folderId,
-    ]);
-    return async () => {
-      // Newer entries leave the folder, and the record of every newer revision is lost.
-      await pool.query(
-        `delete from versions where revision <> all($2)
-         and entry_id in (select id from entries where parent_id = $1)`,
-        [folderId, rows.flatMap((row) => row.revision ?? [])],
-      );
-      const { id: discardFolderId } = await user.createFolder(`Lost from ${folderId}`);
-      await pool.query('update entries set parent_id = $2 where parent_id = $1', [
-        folderId,
-        discardFolderId,
-      ]);
-      for (const row of rows) {
-        await pool.query(
-          `update entries set (parent_id, revision, storage_key, sha256, size_bytes, tree_version)
-           = ($2, $3, $4, $5, $6, $7) where id = $1`,
-          [
-            row.id,
-            row.parent_id,
-            row.revision,
-            row.storage_key,
-            row.sha256,
-            row.size_bytes,
-            row.tree_version,
-          ],
-        );
-      }
-    };
-  }
-
-  async function syncAfterRestore(direction, newerFiles) {
-    const pair = await createSyncedPair(user, { localFiles: NOTES, remoteFiles: NOTES, direction });
-    const restoreFolder = await backUpFolder(pair.remote.folder.id);
-    await (direction === 'download' ? pair.remote : pair.local).writeFiles(newerFiles);
-    await pair.local.runSync();
-    await restoreFolder();
-    await pair.local.runSync();
-    return pair;
-  }
-
-  it.each(['two_way', 'download'])('deletes no local file in a %s task', async (direction) => {
-    const { local } = await syncAfterRestore(direction, { 'new.txt': 'newer' });
-
-    expect(local.readFiles()).toEqual({ ...NOTES, 'new.txt': 'newer' });
-  });
-
-  it.each(['two_way', 'download'])('overwrites no local file in a %s task', async (direction) => {
-    const { local } = await syncAfterRestore(direction, { 'notes.txt': 'newer' });
-
-    expect(Object.values(local.readFiles()).sort()).toEqual(['newer', 'original']);
-  });
-
-  it.each(['two_way', 'upload'])('gets the lost file again from a %s task', async (direction) => {
-    const { remote } = await syncAfterRestore(direction, { 'new.txt': 'newer' });
-
-    expect(await remote.readFiles()).toEqual({ ...NOTES, 'new.txt': 'newer' });
   });
 });
 

@@ -79,9 +79,8 @@ function buildIndex(input: PlanInput): { index: PlanIndex; operations: SyncOpera
   }
   for (const entry of input.baselineEntries) {
     const { pathKey, verification } = entry;
-    if (verification === 'unknown') operations.push({ type: 'deleteBaseline', path: pathKey });
-    else if (verification === 'deferred') index.lockedKeys.add(pathKey);
-    else index.baselineByKey.set(pathKey, entry);
+    if (verification === 'deferred') index.lockedKeys.add(pathKey);
+    else if (verification !== 'unknown') index.baselineByKey.set(pathKey, entry);
   }
   return { index, operations };
 }

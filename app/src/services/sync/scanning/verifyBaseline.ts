@@ -1,4 +1,4 @@
-import { fetchRevisionStatuses } from '@/api/sync';
+import { advanceCheckpoint, fetchRevisionStatuses } from '@/api/sync';
 import type { BaselineRecord } from '@/database/SyncBaselineRepository';
 import type { RunContext } from '../RunContext';
 import type { BaselineEntry, ExcludedEntry, RemoteEntry } from '../syncEntries';
@@ -10,7 +10,8 @@ export async function verifyBaseline(
   remoteEntries: (RemoteEntry | ExcludedEntry)[],
   scannedTreeVersion: string,
 ): Promise<BaselineEntry[]> {
-  const records = await context.baseline.listRecords();
+  const { session, registry, task, baseline } = context;
+  const records = await baseline.listRecords();
   const revisionsById = new Map<string, string>();
   for (const entry of remoteEntries) {
     if (entry.type === 'file') revisionsById.set(entry.id, entry.revision);
@@ -19,8 +20,10 @@ export async function verifyBaseline(
   const missingRevisions = records.flatMap(({ remoteId, revision }) =>
     revision && revision !== revisionsById.get(remoteId) ? revision : [],
   );
-  const statuses = await fetchRevisionStatuses(context.session.api, missingRevisions);
-  const isServerRestored = [...statuses.values()].includes('unknown');
+  const statuses = await fetchRevisionStatuses(session.api, missingRevisions);
+  const knownCheckpoint = registry.findTask(task.id)?.checkpoint ?? task.checkpoint;
+  const checkpoint = await advanceCheckpoint(session.api, task.id, knownCheckpoint);
+  const isServerRestored = checkpoint < knownCheckpoint;
   const hasMissingFile = records.some(
     ({ remoteId, revision }) => revision && !revisionsById.has(remoteId),
   );
@@ -35,5 +38,11 @@ export async function verifyBaseline(
     if (isServerRestored) return 'unknown';
     return isScanOutdated && status !== 'deleted' ? 'deferred' : 'confirmed';
   }
-  return records.map((record) => ({ ...record, verification: getVerification(record) }));
+  const entries = records.map((record) => ({ ...record, verification: getVerification(record) }));
+
+  // A restore is detectable only until the new checkpoint is saved, so these records go first.
+  const unknownEntries = entries.filter((entry) => entry.verification === 'unknown');
+  await baseline.deleteRecords(unknownEntries.map((entry) => entry.pathKey));
+  await registry.saveTask(task.id, { checkpoint });
+  return entries;
 }
