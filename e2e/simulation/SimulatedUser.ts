@@ -13,7 +13,8 @@ export class SimulatedUser {
   applyAction(task: TestSyncTask, action: UserAction): void {
     const files = task.readFiles();
     const paths = action.type === 'edit' ? Object.keys(files).sort() : task.listPaths();
-    const path = paths[action.entryIndex % paths.length];
+    const visiblePaths = paths.filter((path) => !/(^|\/)\./.test(path));
+    const path = visiblePaths[action.entryIndex % visiblePaths.length];
 
     if (action.type === 'write')
       return this.writeFile(task, joinPath(action.parentPath, action.fileName));

@@ -4,12 +4,14 @@ import { getBaseName, replaceBaseName } from '@/utils/paths';
 
 /** Precedes a random id in the name of a download that is not in place yet. */
 export const INCOMING_PREFIX = '.hayloft-incoming-';
-/** Precedes the name that an entry gets back if the app ends in the middle of a change. */
+/** Precedes the name of a file that is about to be replaced or deleted. */
 export const DISPLACED_PREFIX = '.hayloft-displaced-';
+/** Precedes the name of an entry between the steps of a move. */
+export const MOVING_PREFIX = '.hayloft-moving-';
 
 /** Unfinished downloads, lock files of office suites, and the system's trash and metadata. */
 const TEMPORARY_NAME =
-  /^(\.hayloft-(incoming|displaced)-|\.(pending|trashed)-\d|\.~lock\.|~\$)|^\.(DS_Store|Trash)$|\.crdownload$/;
+  /^(\.hayloft-(incoming|displaced|moving)-|\.(pending|trashed)-\d|\.~lock\.|~\$)|^\.(DS_Store|Trash)$|\.crdownload$/;
 const CONFLICT_SUFFIX = / \(conflict \d{4}-\d\d-\d\d\)[^/]*$/;
 
 export function isTemporaryName(name: string): boolean {

@@ -4,8 +4,10 @@ import type { DirectoryEntry, PickedDirectory } from '@/platform/directories';
 import type { Platform } from '@/platform/Platform';
 import { getBaseName, getParentPath, joinPath, replaceBaseName } from '@/utils/paths';
 import { hasSameAttributes, type LocalFile } from '../syncEntries';
-import { DISPLACED_PREFIX, findConflictPath, INCOMING_PREFIX } from '../syncNames';
+import { DISPLACED_PREFIX, findConflictPath, INCOMING_PREFIX, MOVING_PREFIX } from '../syncNames';
 import { StalePlanError } from './StalePlanError';
+
+const TEMPORARY_PREFIXES = [INCOMING_PREFIX, DISPLACED_PREFIX, MOVING_PREFIX];
 
 /**
  * Changes a picked directory in atomic steps, none of which overwrites. A file is deleted only
@@ -25,14 +27,11 @@ export class DirectoryWriter {
   /** Completes or reverts the changes that an earlier run left unfinished. */
   async recoverAndListEntries(): Promise<DirectoryEntry[]> {
     const entries = await this.directory.listEntries();
-    const hasPrefix = ({ path }: DirectoryEntry, prefix: string): boolean =>
-      getBaseName(path).startsWith(prefix);
-    const incomingEntries = entries.filter((entry) => hasPrefix(entry, INCOMING_PREFIX));
-    const displacedEntries = entries.filter((entry) => hasPrefix(entry, DISPLACED_PREFIX));
-    if (incomingEntries.length + displacedEntries.length === 0) return entries;
+    const unfinishedEntries = entries.filter(({ path }) => findTemporaryPrefix(path));
+    if (unfinishedEntries.length === 0) return entries;
 
-    for (const { path } of incomingEntries) await this.directory.deleteEntry(path);
-    for (const entry of displacedEntries.reverse()) await this.recoverDisplacedEntry(entry);
+    // Children first, because renaming a directory changes the paths below it.
+    for (const entry of unfinishedEntries.reverse()) await this.recoverEntry(entry);
     return this.directory.listEntries();
   }
 
@@ -82,7 +81,7 @@ export class DirectoryWriter {
     if (!hasSameAttributes(file, await this.directory.getEntry(path)))
       throw new StalePlanError(path);
 
-    const displacedPath = await this.displaceEntry(path);
+    const displacedPath = await this.addNamePrefix(path, DISPLACED_PREFIX);
     try {
       await installReplacement?.();
       if ((await this.computeSha256(displacedPath)) !== sha256) throw new StalePlanError(path);
@@ -106,7 +105,7 @@ export class DirectoryWriter {
     }
 
     // A change of case, or of both the name and the parent, needs an intermediate name.
-    let currentPath = await this.displaceEntry(sourcePath);
+    let currentPath = await this.addNamePrefix(sourcePath, MOVING_PREFIX);
     try {
       if (!hasSameParent) await this.directory.moveEntry(currentPath, targetParentPath);
       currentPath = joinPath(targetParentPath, getBaseName(currentPath));
@@ -121,32 +120,27 @@ export class DirectoryWriter {
     return (await this.directory.getEntry(path)) !== null;
   }
 
-  private async displaceEntry(path: string): Promise<string> {
-    const displacedName = toLocalFileName(DISPLACED_PREFIX + getBaseName(path));
-    await this.directory.renameEntry(path, displacedName);
-    return replaceBaseName(path, displacedName);
+  private async addNamePrefix(path: string, prefix: string): Promise<string> {
+    const temporaryName = toLocalFileName(prefix + getBaseName(path));
+    await this.directory.renameEntry(path, temporaryName);
+    return replaceBaseName(path, temporaryName);
   }
 
-  private async recoverDisplacedEntry({
-    path: displacedPath,
-    type,
-  }: DirectoryEntry): Promise<void> {
-    const path = replaceBaseName(
-      displacedPath,
-      getBaseName(displacedPath).slice(DISPLACED_PREFIX.length),
-    );
+  private async recoverEntry({ path: temporaryPath, type }: DirectoryEntry): Promise<void> {
+    const prefix = findTemporaryPrefix(temporaryPath);
+    const path = replaceBaseName(temporaryPath, getBaseName(temporaryPath).slice(prefix?.length));
     const isReplaced =
-      type === 'file' &&
+      prefix === DISPLACED_PREFIX &&
       (await this.hasEntry(path)) &&
-      (await this.computeSha256(displacedPath)) ===
+      (await this.computeSha256(temporaryPath)) ===
         (await this.baseline.findSha256(getNameKey(path)));
-    if (isReplaced) await this.directory.deleteEntry(displacedPath);
-    else await this.restoreEntry(displacedPath, { path, type });
+    if (isReplaced || prefix === INCOMING_PREFIX) await this.directory.deleteEntry(temporaryPath);
+    else await this.restoreEntry(temporaryPath, { path, type });
   }
 
-  /** Gives a displaced entry its original name or, if that is taken, the name of a conflict copy. */
+  /** Gives an entry its original name or, if that is taken, the name of a conflict copy. */
   private async restoreEntry(
-    displacedPath: string,
+    temporaryPath: string,
     original: Pick<DirectoryEntry, 'path' | 'type'>,
   ): Promise<void> {
     const restoredPath = (await this.hasEntry(original.path))
@@ -154,6 +148,11 @@ export class DirectoryWriter {
           this.hasEntry(path),
         )
       : original.path;
-    await this.directory.renameEntry(displacedPath, getBaseName(restoredPath));
+    await this.directory.renameEntry(temporaryPath, getBaseName(restoredPath));
   }
+}
+
+function findTemporaryPrefix(path: string): string | undefined {
+  const name = getBaseName(path);
+  return TEMPORARY_PREFIXES.find((prefix) => name.startsWith(prefix));
 }
