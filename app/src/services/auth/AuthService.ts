@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { ApiClient } from '@/api/ApiClient';
 import { fetchRemovalStatus, fetchServerStatus, requestToken } from '@/api/auth';
 import type { JsonStorage } from '@/database/JsonStorage';
+import type { Unsubscribe } from '@/platform/device';
 import type { Platform } from '@/platform/Platform';
 import { getUserMessage, hasErrorCode, logError, UserFacingError } from '@/utils/errors';
 import type { Session } from '../createSession';
@@ -30,6 +31,8 @@ export class AuthService {
   private readonly storedSignIn: StoredSignIn;
   /** A session must be fully closed before the next one opens the same database. */
   private readonly runExclusively = pLimit(1);
+  /** Set while no session is open. */
+  private unsubscribeFromLifecycle: Unsubscribe | null = null;
 
   constructor(
     private readonly platform: Platform,
@@ -37,17 +40,12 @@ export class AuthService {
     private readonly createSession: (request: SessionRequest) => Promise<Session>,
   ) {
     this.storedSignIn = new StoredSignIn(platform, deviceStorage);
-    platform.lifecycle.subscribe((state) => {
-      if (state !== 'active' || this.store.getState().session) return;
-      // An erasure in the background task leaves the image cache for the next time on screen.
-      this.runExclusively(() => this.storedSignIn.finishErasure()).catch(logError);
-      this.checkDeviceRemoval().catch(logError);
-    });
   }
 
   /** Opens the stored session without waiting for the server. */
   restoreSession(): Promise<void> {
     retryRevocations(this.platform).catch(logError);
+    this.subscribeToLifecycle();
     return this.runExclusively(async () => {
       await this.storedSignIn.finishErasure();
       const account = await this.storedSignIn.readAccount();
@@ -145,6 +143,8 @@ export class AuthService {
     };
     try {
       const session = await this.createSession({ account, token, lifetime, onSessionError });
+      this.unsubscribeFromLifecycle?.();
+      this.unsubscribeFromLifecycle = null;
       this.store.setState({ session, expiry: null });
     } catch (error) {
       await lifetime.dispose();
@@ -161,6 +161,7 @@ export class AuthService {
     lifetime.abortSignal();
     return this.runExclusively(async () => {
       this.store.setState({ session: null, expiry });
+      this.subscribeToLifecycle();
       try {
         if (isDeviceRemoved) await this.storedSignIn.startErasure(account);
       } finally {
@@ -168,6 +169,15 @@ export class AuthService {
       }
       if (isDeviceRemoved) await this.storedSignIn.finishErasure();
       else await this.storedSignIn.expireToken(token);
+    });
+  }
+
+  private subscribeToLifecycle(): void {
+    this.unsubscribeFromLifecycle ??= this.platform.lifecycle.subscribe((state) => {
+      if (state !== 'active') return;
+      // An erasure in the background task leaves the image cache for the next time on screen.
+      this.runExclusively(() => this.storedSignIn.finishErasure()).catch(logError);
+      this.checkDeviceRemoval().catch(logError);
     });
   }
 

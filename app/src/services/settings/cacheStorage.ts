@@ -27,6 +27,7 @@ export async function clearCache(session: BaseSession): Promise<void> {
   for (const download of listFinishedDownloads(session))
     await userTransfers.removeTransfer(download);
   await platform.imageCache.clearImages();
+  await platform.fileProvider.evictCopies();
 }
 
 function listFinishedDownloads({ userTransfers }: BaseSession): Transfer[] {

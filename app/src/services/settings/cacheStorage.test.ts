@@ -1,0 +1,46 @@
+import { listCachedNames } from '@hayloft/dev/testing/offlineCopies';
+import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
+import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
+import { createTestUser } from '@hayloft/dev/testing/TestUser';
+import { beforeEach, expect, it } from 'vitest';
+import { cacheFolderListing } from '../offline/ancestorListings';
+import { getRemoteContent } from '../transfers/remoteContent';
+import { clearCache, getCacheBytes } from './cacheStorage';
+
+const server = await setUpTestServer();
+let user, phone;
+
+beforeEach(async () => {
+  user = await createTestUser(server);
+  phone = await createSignedInPhone(user);
+});
+
+it('removes the listing of a folder that leads to no offline file', async () => {
+  const folder = await user.createFolder('a');
+  await cacheFolderListing(phone.session, folder.id);
+
+  await clearCache(phone.session);
+
+  expect(await listCachedNames(phone, folder.id)).toBeNull();
+});
+
+it('frees the space of a finished download', async () => {
+  const { userTransfers, directories } = phone.session;
+  await userTransfers.addDownload(
+    getRemoteContent(await user.createFile('a.bin', { content: '12345' })),
+  );
+  await userTransfers.waitUntilIdle();
+  expect(await getCacheBytes(phone.session)).toBe(5);
+
+  await clearCache(phone.session);
+
+  expect(await phone.platform.fileSystem.getDirectorySize(directories.downloads)).toBe(0);
+});
+
+it('deletes what the system file browser has downloaded', async () => {
+  phone.platform.fileProvider.hasCopies = true;
+
+  await clearCache(phone.session);
+
+  expect(phone.platform.fileProvider.hasCopies).toBe(false);
+});
