@@ -60,6 +60,18 @@ it('marks a file that is available offline', async () => {
   expect(await screen.findByLabelText('Available offline')).toBeOnTheScreen();
 });
 
+it('shows a running offline download on the Transfers screen', async () => {
+  const file = await user.createFile('backup.zip');
+  const phone = await launchApp(user);
+  phone.proxy.setFaults(({ path }) => path.includes('/content') && 'hang');
+  await phone.session.offlineFiles.pinEntries([file]);
+
+  await pressControl('tab', 'Settings');
+  await pressButton('Transfers');
+
+  expect(await screen.findByLabelText('Progress of backup.zip')).toBeOnTheScreen();
+});
+
 describe('the Offline files screen', () => {
   let phone, file;
 
