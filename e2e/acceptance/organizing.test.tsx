@@ -125,6 +125,20 @@ describe('search', () => {
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });
 
+  it('includes the last day of a custom modified range', async () => {
+    await user.createFile('Old.bin', { modifiedAt: new Date(2020, 2, 4, 23, 30).toISOString() });
+    await launchApp(user);
+    await pressButton('Search');
+    await pressButton('Modified');
+
+    await pressButton('To');
+    await fillField('Date', '2020-03-04');
+    await pressButton('Set date');
+    await pressButton('Use this range');
+
+    await waitForNames(['Old.bin']);
+  });
+
   it('searches only cached entries offline, below a banner', async () => {
     const phone = await launchApp(user);
     await waitForNames(['Taxes']);

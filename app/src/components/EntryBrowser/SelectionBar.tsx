@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import type { MultiSelect } from '@/hooks/entries/useMultiSelect';
 import type { GetEntryActions } from '@/hooks/entryActions/EntryAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -21,6 +22,7 @@ export function SelectionBar({ selection, getActions }: SelectionBarProps): Reac
   const openOverlay = useOpenOverlay();
   const isOnline = useIsOnline();
 
+  useEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => {
     const tabNavigation = navigation.getParent();
     tabNavigation?.setOptions({ tabBarStyle: { display: 'none' } });

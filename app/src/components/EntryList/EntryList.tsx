@@ -1,6 +1,6 @@
 import type { FileEntry } from '@hayloft/contract/entries';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, useWindowDimensions } from 'react-native';
 import type { EntryListState } from '@/hooks/entries/useEntryList';
 import type { MultiSelect } from '@/hooks/entries/useMultiSelect';
@@ -23,6 +23,8 @@ export interface EntryListOptions {
   list: EntryListState;
   emptyState: StatusMessageProps;
   view?: 'list' | 'grid';
+  /** The list scrolls to its top when this value changes. */
+  scrollResetKey?: unknown;
   /** Replaces the size and time below an entry's name. */
   getDetail?(entry: FileEntry): string;
   /** In list view, groups consecutive entries that have the same title. */
@@ -39,6 +41,7 @@ export function EntryList({
   list,
   emptyState,
   view = 'list',
+  scrollResetKey,
   getDetail,
   getSectionTitle,
   selection,
@@ -54,6 +57,9 @@ export function EntryList({
   const openEntry = useStableCallback(onOpen);
   const showActions = useStableCallback(onShowActions);
   const { entries } = list;
+
+  const listRef = useRef<FlashListRef<FileEntry>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -128,6 +134,7 @@ export function EntryList({
   return (
     <FlashList
       key={columnCount}
+      ref={listRef}
       testID="entry-list"
       data={entries}
       numColumns={columnCount}

@@ -26,7 +26,7 @@ export function LabelScreen({ route, navigation }: ScreenProps<'Label'>): ReactE
     <EntryBrowser
       list={list}
       getDetail={getDetail}
-      offlineMessage="Showing only the files that this phone has listed before."
+      offlineMessage="Showing only the files you have browsed."
       header={
         <StackHeader title={label?.name}>
           {label && <ActionsButton name={label.name} onPress={() => showMenu(label)} />}

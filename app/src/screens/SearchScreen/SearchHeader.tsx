@@ -1,6 +1,7 @@
 import { MAX_QUERY_LENGTH } from '@hayloft/contract/search';
-import { useEffect, type ReactElement } from 'react';
-import { ActivityIndicator, TextInput, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactElement } from 'react';
+import { ActivityIndicator, Keyboard, TextInput, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -22,6 +23,8 @@ export function SearchHeader({ text, isSearching, onChange }: SearchHeaderProps)
   const expansion = useSharedValue(0);
   const expansionStyle = useAnimatedStyle(() => ({ flexGrow: expansion.get() }));
   useEffect(() => expansion.set(withTiming(1)), [expansion]);
+  // The keyboard would otherwise stay open above the result that the user opens.
+  useFocusEffect(useCallback(() => () => Keyboard.dismiss(), []));
 
   return (
     <View style={styles.header}>

@@ -40,8 +40,9 @@ export function SearchScreen(): ReactElement {
   return (
     <EntryBrowser
       list={list}
+      scrollResetKey={criteria}
       getDetail={getDetail}
-      offlineMessage="Searching only the files that this phone has listed before."
+      offlineMessage="Searching only the files you have browsed."
       header={<SearchHeader text={text} isSearching={list.isLoading} onChange={setText} />}
       emptyState={hasCriteria(criteria) ? noMatches : PROMPT}
     >
