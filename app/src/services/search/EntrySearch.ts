@@ -5,7 +5,7 @@ import type { ListSource } from '../entries/listSources';
 import { getLabelListKey } from '../labels/LabelCatalog';
 import type { OfflineSearch } from '../offline/OfflineSearch';
 
-export interface EntrySearchOptions extends Pick<SessionCore, 'catalog' | 'writeQueue'> {
+interface EntrySearchOptions extends Pick<SessionCore, 'catalog' | 'writeQueue'> {
   offlineSearch: OfflineSearch;
 }
 
