@@ -152,6 +152,17 @@ describe('failure', () => {
     });
   });
 
+  it.each([
+    ['sample.odt', 'budget.ods'],
+    ['sample.xlsx', 'report.docx'],
+    ['sample.xls', 'report.doc'],
+    ['sample.doc', 'budget.xls'],
+  ])('says that %s, renamed to %s, has another type', async (fixtureName, name) => {
+    const job = await uploadAndConvert(name, readFixture(`formats/${fixtureName}`));
+
+    expect(job.error).toContain("isn't the type of file that its name says");
+  });
+
   it('leaves no entry and no temporary file', async () => {
     await uploadAndConvert('notes.odt', readFixture('invalid/truncated.odt'));
 

@@ -59,7 +59,8 @@ async function writeSuiteFile(
   // Many web applications export tab-separated text under an Excel extension.
   const isDelimitedText =
     getMimeType(name) === 'text/csv' ||
-    (targetType === 'sheet' && (await detectContainer(inputPath)) === 'tabSeparated');
+    (targetType === 'sheet' &&
+      (await detectContainer(inputPath, 'spreadsheet')) === 'tabSeparated');
   if (isDelimitedText) return convertCsvFile(context, inputPath, outputPath);
   await convertOfficeFile(
     context,

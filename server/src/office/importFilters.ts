@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { text } from 'node:stream/consumers';
-import type { FileKind } from '@hayloft/contract/fileTypes';
+import { getFileKind, type FileKind } from '@hayloft/contract/fileTypes';
 
 type Container =
   'openXml' | 'openDocument' | 'compoundFile' | 'rtf' | 'officeXml' | 'html' | 'tabSeparated';
@@ -46,13 +46,19 @@ export async function findImportFilter(
   inputPath: string,
   kind: FileKind,
 ): Promise<string | undefined> {
-  const container = await detectContainer(inputPath);
+  const container = await detectContainer(inputPath, kind);
   return container && IMPORT_FILTERS[kind]?.[container];
 }
 
-export async function detectContainer(inputPath: string): Promise<Container | undefined> {
+export async function detectContainer(
+  inputPath: string,
+  kind: FileKind,
+): Promise<Container | undefined> {
   const { fileTypeFromFile } = await import('file-type');
-  const extension = (await fileTypeFromFile(inputPath))?.ext ?? '';
+  const { ext: extension = '', mime = '' } = (await fileTypeFromFile(inputPath)) ?? {};
+  // LibreOffice would convert a workbook that is named `.docx` to an empty document.
+  const contentKind = getFileKind(mime);
+  if (contentKind in IMPORT_FILTERS && contentKind !== kind) return undefined;
   const container = CONTAINER_PATTERNS.find(([, pattern]) => pattern.test(extension))?.[0];
   if (container) return container;
 

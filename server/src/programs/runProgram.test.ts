@@ -48,10 +48,10 @@ it('kills the program after its timeout', async () => {
   await expect(result).rejects.toMatchObject({ code: 'limit_exceeded' });
 });
 
-it('kills the program when the server stops', async () => {
+it('kills the program and its children when the server stops', async () => {
   const context = createContext();
 
-  const result = runProgram(context, ['sh', '-c', 'echo started; exec sleep 600'], {
+  const result = runProgram(context, ['sh', '-c', 'sleep 600 & echo started; wait'], {
     timeoutMs: 600_000,
     onOutputLine: async () => context.shutdown.abort(new Error('Stopping')),
   });

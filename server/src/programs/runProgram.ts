@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline';
 import type { ServerContext } from '../context';
-import { RequestError } from '../errors';
+import { hasErrorCode, RequestError } from '../errors';
 import { requireProgram } from './prerequisites';
 
 /** Leaves the processor to requests first. */
@@ -43,9 +43,8 @@ export async function runProgram(
 
   const inheritedVariables = INHERITED_VARIABLES.map((name) => [name, process.env[name]]);
   const subprocess = execa('nice', ['-n', NICENESS, ...command], {
-    timeout: timeoutMs,
-    cancelSignal: signal,
-    killSignal: 'SIGKILL',
+    // Starts a process group, so that the program's children are killed with it.
+    detached: true,
     // The server's environment holds the database password.
     extendEnv: false,
     env: { ...Object.fromEntries(inheritedVariables), LANG: 'C.UTF-8', ...environment },
@@ -54,26 +53,46 @@ export async function runProgram(
     stripFinalNewline: false,
     reject: false,
   });
-  if (onOutputLine) {
-    try {
+  const killProgram = (): void => killProcessGroup(subprocess.pid);
+  let isTimedOut = false;
+  const timer = setTimeout(() => {
+    isTimedOut = true;
+    killProgram();
+  }, timeoutMs);
+  signal.addEventListener('abort', killProgram);
+  try {
+    if (onOutputLine) {
       for await (const line of createInterface(subprocess.stdout)) await onOutputLine(line);
-    } catch (error) {
-      subprocess.kill();
-      throw error;
     }
+    await subprocess;
+  } catch (error) {
+    killProgram();
+    throw error;
+  } finally {
+    clearTimeout(timer);
+    signal.removeEventListener('abort', killProgram);
   }
-  const result = await subprocess;
 
   signal.throwIfAborted();
-  if (result.timedOut) {
+  if (isTimedOut) {
     throw new RequestError(
       'limit_exceeded',
       `The server needed more than ${Math.round(timeoutMs / 1000)} seconds for this file, and stopped`,
     );
   }
+  const result = await subprocess;
   if (result.failed) {
     const message = `${result.shortMessage}\n${Buffer.from(result.stderr).toString()}`;
     throw new ProgramError(message, result.exitCode);
   }
   return Buffer.from(result.stdout);
+}
+
+function killProcessGroup(leaderPid: number | undefined): void {
+  try {
+    if (leaderPid) process.kill(-leaderPid, 'SIGKILL');
+  } catch (error) {
+    // The group has already exited. macOS reports that as EPERM.
+    if (!hasErrorCode(error, 'ESRCH') && !hasErrorCode(error, 'EPERM')) throw error;
+  }
 }

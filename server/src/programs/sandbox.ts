@@ -20,9 +20,10 @@ const READ_ONLY_PATHS = [
   '/var/cache/fontconfig',
 ];
 
+/** `runProgram` starts a new session. `--new-session` would leave the group that it kills. */
 const wrapWithBubblewrap: Sandbox = (command, jobDirectory) => [
   'bwrap',
-  ...['--unshare-all', '--die-with-parent', '--new-session'],
+  ...['--unshare-all', '--die-with-parent'],
   ...['--cap-drop', 'ALL'],
   ...READ_ONLY_PATHS.flatMap((systemPath) => ['--ro-bind-try', systemPath, systemPath]),
   ...['--proc', '/proc'],

@@ -8,7 +8,7 @@ const DELAY_WINDOW_COUNT = countWindows(0.6);
 /** An utterance outlasts shorter gaps in detection, which can hide quiet words. */
 const HOLD_WINDOW_COUNT = countWindows(0.6);
 /** Bounds the recognizer's time and memory for speech without a long pause. */
-const MAX_UTTERANCE_WINDOW_COUNT = countWindows(20);
+const MAX_UTTERANCE_WINDOW_COUNT = countWindows(16);
 const PAUSE_WINDOW_COUNT = countWindows(0.4);
 const SILENCE_MARKER_WINDOW_COUNT = countWindows(30);
 const DETECTOR_BUFFER_SECONDS = 60;
