@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import { App } from '@/App';
 import { createDependencies } from '@/services/createDependencies';
 import { createBrowserPlatform } from './browser/createBrowserPlatform';
+import './browser/preview.css';
 
 // BottomSheetTextInput calls this on blur, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
