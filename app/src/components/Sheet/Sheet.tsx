@@ -3,15 +3,16 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/themes';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { useCloseOverlay } from '@/hooks/useOverlays';
+import { useCloseOverlay, useOpenOverlay } from '@/hooks/useOverlays';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { IsInsideSheetContext } from '@/providers/contexts';
 import { AppText } from '../AppText';
+import { ConfirmDialog } from '../ConfirmDialog';
 import { IconButton } from '../IconButton';
 import { createStyles } from './styles';
 
@@ -22,7 +23,7 @@ interface SheetProps {
   subtitle?: string;
   /** A tall sheet has a fixed height, for `children` that hold their own scrolling list. */
   isTall?: boolean;
-  /** While true, a swipe or a tap on the backdrop does not close the sheet. */
+  /** While true, Close and Back ask for confirmation, and a swipe or a backdrop tap does nothing. */
   hasUnsavedInput?: boolean;
   children: ReactNode;
 }
@@ -38,8 +39,26 @@ export function Sheet({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const closeOverlay = useCloseOverlay();
-  useAndroidBack(closeOverlay);
+  const openOverlay = useOpenOverlay();
+  useAndroidBack(requestClose);
   useEffect(() => Keyboard.dismiss(), []);
+
+  function requestClose(): void {
+    if (!hasUnsavedInput) {
+      closeOverlay();
+      return;
+    }
+    Keyboard.dismiss();
+    openOverlay(
+      <ConfirmDialog
+        isDestructive
+        title="Discard your changes?"
+        message="They haven't been saved."
+        confirmLabel="Discard"
+        onConfirm={async () => closeOverlay()}
+      />,
+    );
+  }
 
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + SPACING.md }];
   const content = (
@@ -55,7 +74,7 @@ export function Sheet({
             </AppText>
           )}
         </View>
-        <IconButton icon="close" label="Close" iconSize={20} hasBackground onPress={closeOverlay} />
+        <IconButton icon="close" label="Close" iconSize={20} hasBackground onPress={requestClose} />
       </View>
       {children}
     </IsInsideSheetContext>
@@ -86,20 +105,12 @@ export function Sheet({
   );
 }
 
-function ClosingBackdrop(props: BottomSheetBackdropProps): ReactElement {
+function ClosingBackdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   return (
     <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
   );
 }
 
 function StaticBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior="none"
-    />
-  );
+  return <ClosingBackdrop {...props} pressBehavior="none" />;
 }
