@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
@@ -23,6 +24,7 @@ export function Banner({ icon, message, isError, action }: BannerProps): ReactEl
         variant="bodySmall"
         color={isError ? 'danger' : 'onSurface'}
         aria-live="polite"
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         style={styles.message}
       >
         {message}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { IconName } from '@/constants/icons';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { useAppTheme, useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -53,6 +54,8 @@ export function Button({
       <AppText
         variant={variant === 'text' ? 'label' : 'bodyStrong'}
         color={color}
+        // A text button shares its row with a title or a message.
+        maxFontSizeMultiplier={variant === 'text' ? MAX_FIXED_TEXT_SCALE : undefined}
         style={styles.label}
       >
         {label}

@@ -1,9 +1,12 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { createStyles } from './styles';
+
+/** Above this font scale, one line holds too little of a name. */
+const MAX_SINGLE_LINE_SCALE = 1.3;
 
 interface CardRowProps {
   leading: ReactNode;
@@ -26,11 +29,17 @@ export function CardRow({
   pressProps,
 }: CardRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const wrapsTitle = useWindowDimensions().fontScale > MAX_SINGLE_LINE_SCALE;
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="itemTitle" numberOfLines={1} ellipsizeMode="middle">
+        <AppText
+          variant="itemTitle"
+          numberOfLines={wrapsTitle ? 3 : 1}
+          // Android truncates in the middle only on a single line.
+          ellipsizeMode={wrapsTitle ? 'tail' : 'middle'}
+        >
           {title}
         </AppText>
         {children}

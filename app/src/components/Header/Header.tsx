@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { styles } from './styles';
-
-const MAX_TITLE_SCALE = 1.4;
 
 interface HeaderProps {
   title?: string;
@@ -68,7 +67,7 @@ function HeaderTitle({
           role="heading"
           variant={variant}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         >
           {title}
         </AppText>

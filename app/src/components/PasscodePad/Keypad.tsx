@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from '../AppText';
@@ -9,7 +10,6 @@ import { Touchable } from '../Touchable';
 import { createStyles } from './styles';
 
 const DIGIT_ROWS = ['123', '456', '789'];
-const MAX_DIGIT_SCALE = 1.4;
 
 export interface KeypadAction {
   icon: IconName;
@@ -51,7 +51,7 @@ export function Keypad({
       onPress={() => enterDigit(digit)}
       style={[keyStyle, styles.digitKey]}
     >
-      <AppText variant="display" maxFontSizeMultiplier={MAX_DIGIT_SCALE}>
+      <AppText variant="display" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
         {digit}
       </AppText>
     </Touchable>

@@ -17,4 +17,7 @@ export const TEXT_STYLES = {
   captionStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 17 },
 } satisfies Record<string, TextStyle & { fontFamily: keyof typeof FONT_ASSETS }>;
 
+/** Limits the text that does not scroll, so that large text sizes leave room for the content. */
+export const MAX_FIXED_TEXT_SCALE = 1.4;
+
 export type TextVariant = keyof typeof TEXT_STYLES;
