@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useStore } from 'zustand';
+import { useSession } from '@/hooks/useSession';
 import { getUserMessage } from '@/utils/errors';
 import { StatusMessage } from '../StatusMessage';
 
 /** Shown in place of content that is neither cached nor available from the server. */
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
+  const { isOnline, errorMessage } = useStore(useSession().connection.store);
   const action = { label: 'Retry', onPress: onRetry };
-  return useIsOnline() ? (
+  return isOnline ? (
     <StatusMessage
       icon="alert-circle-outline"
       title="Couldn't load this"
@@ -16,7 +18,7 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): voi
   ) : (
     <StatusMessage
       icon="cloud-offline-outline"
-      title="Not available offline"
+      title={errorMessage ?? 'Not available offline'}
       message="This isn't saved on your phone yet. It will load when your server can be reached."
       action={action}
     />

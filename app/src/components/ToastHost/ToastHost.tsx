@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
-import { DARK_THEME } from '@/constants/themes';
+import { DARK_THEME, SPACING } from '@/constants/themes';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { ThemeContext } from '@/providers/contexts';
@@ -16,6 +17,8 @@ export function ToastHost(): ReactElement | null {
   const { toastStore, platform } = useDependencies();
   const toast = useStore(toastStore, (state) => state.toast);
   const { contentInset } = useTabBarLayout();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottom = Math.max(contentInset, keyboardHeight + SPACING.sm);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -34,7 +37,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   return (
     <ThemeContext value={DARK_THEME}>
-      <View style={[styles.toast, { bottom: contentInset }]}>
+      <View style={[styles.toast, { bottom }]}>
         <AppText variant="bodySmall" numberOfLines={4} style={styles.message}>
           {toast.message}
         </AppText>

@@ -3,17 +3,24 @@ import { NameDialog } from '@/components/NameDialog';
 import { getDisplayName } from '@/utils/formatting';
 import { useOpenOverlay } from '../useOverlays';
 import { useSession } from '../useSession';
+import { useToast } from '../useToast';
 import { canOrganizeEntry, getSingleEntry, type GetEntryActions } from './EntryAction';
 
 export function useRenameActions(): GetEntryActions {
   const { entryCommands } = useSession();
+  const { showToast } = useToast();
   const openOverlay = useOpenOverlay();
 
   function openRenameDialog(entry: FileEntry): void {
     const displayName = getDisplayName(entry);
     const hiddenExtension = entry.name.slice(displayName.length);
-    const renameEntry = (name: string): Promise<void> =>
-      entryCommands.renameEntry(entry, name && name + hiddenExtension);
+
+    async function renameEntry(name: string): Promise<void> {
+      if (name === displayName) return;
+      await entryCommands.renameEntry(entry, name && name + hiddenExtension);
+      showToast(`Renamed to “${name}”`);
+    }
+
     openOverlay(
       <NameDialog
         title="Rename"
