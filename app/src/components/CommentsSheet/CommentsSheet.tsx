@@ -9,10 +9,10 @@ import { getDisplayName } from '@/utils/formatting';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
-import { LoadFailure } from '../LoadFailure';
+import { LoadStatus } from '../LoadStatus';
 import { RetryBanner } from '../RetryBanner';
 import { Sheet } from '../Sheet';
-import { LoadingIndicator, StatusMessage } from '../StatusMessage';
+import { StatusMessage } from '../StatusMessage';
 import { CommentCard } from './CommentCard';
 import { CommentField } from './CommentField';
 
@@ -31,8 +31,7 @@ export function CommentsSheet({ entry }: { entry: FileEntry }): ReactElement {
   const nextPage = useAsyncAction(loadNextPage);
 
   function renderFooter(): ReactElement | null {
-    if (!isLoaded)
-      return error ? <LoadFailure error={error} onRetry={reloadComments} /> : <LoadingIndicator />;
+    if (!isLoaded) return <LoadStatus error={error} onRetry={reloadComments} />;
     if (hasMore) {
       return (
         <>

@@ -6,8 +6,7 @@ import { AppText } from '../AppText';
 import { CardRow } from '../CardRow';
 import { NextPageFooter } from '../EntryList';
 import { EntryThumbnail } from '../EntryThumbnail';
-import { LoadFailure } from '../LoadFailure';
-import { LoadingIndicator } from '../StatusMessage';
+import { LoadStatus } from '../LoadStatus';
 import { styles } from './styles';
 
 interface SubFolderListProps {
@@ -20,16 +19,11 @@ export function SubFolderList({ list, onOpen }: SubFolderListProps): ReactElemen
   const mayHaveMoreFolders = !list.folder || list.entries?.at(-1)?.isFolder === true;
 
   function renderEmptyState(): ReactElement {
-    if (list.entries)
-      return (
-        <AppText color="onSurfaceVariant" style={styles.emptyText}>
-          No folders in here
-        </AppText>
-      );
-    return list.error ? (
-      <LoadFailure error={list.error} onRetry={list.refreshList} />
-    ) : (
-      <LoadingIndicator />
+    if (!list.entries) return <LoadStatus error={list.error} onRetry={list.refreshList} />;
+    return (
+      <AppText color="onSurfaceVariant" style={styles.emptyText}>
+        No folders in here
+      </AppText>
     );
   }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '@/hooks/useSession';
-import { LoadFailure } from '../LoadFailure';
-import { LoadingIndicator, StatusMessage } from '../StatusMessage';
+import { LoadStatus } from '../LoadStatus';
+import { StatusMessage } from '../StatusMessage';
 
 /** Shown when no label is known: the user has none, or they have not loaded. */
 export function EmptyLabelList({ onCreate }: { onCreate(): void }): ReactElement {
@@ -18,6 +18,5 @@ export function EmptyLabelList({ onCreate }: { onCreate(): void }): ReactElement
       />
     );
   }
-  if (error) return <LoadFailure error={error} onRetry={() => labelCatalog.refreshLabels()} />;
-  return <LoadingIndicator />;
+  return <LoadStatus error={error} onRetry={() => labelCatalog.refreshLabels()} />;
 }

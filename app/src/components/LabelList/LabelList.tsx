@@ -1,14 +1,14 @@
 import type { Label } from '@hayloft/contract/labels';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { SPACING } from '@/constants/themes';
 import { useLabelMenu } from '@/hooks/labels/useLabelMenu';
 import { useLabelRevalidation, useLabels } from '@/hooks/labels/useLabels';
 import { useOpenOverlay } from '@/hooks/useOverlays';
-import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useSession } from '@/hooks/useSession';
 import { formatCount } from '@/utils/formatting';
 import { ActionsButton } from '../ActionsButton';
 import { AppText } from '../AppText';
+import { CardList } from '../CardList';
 import { CardRow } from '../CardRow';
 import { LabelIcon } from '../LabelChip';
 import { LabelEditorSheet } from '../LabelEditorSheet';
@@ -18,10 +18,11 @@ import { EmptyLabelList } from './EmptyLabelList';
 
 /** The body of a screen that lists the user's labels. */
 export function LabelList({ onSelect }: { onSelect(label: Label): void }): ReactElement {
+  const { labelCatalog } = useSession();
   const labels = useLabels();
   const showMenu = useLabelMenu();
   const openOverlay = useOpenOverlay();
-  const { contentInset } = useTabBarLayout();
+  const refreshControl = useRefreshControl(() => labelCatalog.refreshLabels());
   useLabelRevalidation();
 
   function renderLabel({ item: label }: { item: Label }): ReactElement {
@@ -48,12 +49,11 @@ export function LabelList({ onSelect }: { onSelect(label: Label): void }): React
           <EmptyLabelList onCreate={() => openOverlay(<LabelEditorSheet />)} />
         </ScrollContent>
       ) : (
-        <FlashList
+        <CardList
           data={labels}
           keyExtractor={(label) => label.id}
           renderItem={renderLabel}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: SPACING.md, paddingBottom: contentInset }}
+          refreshControl={refreshControl}
         />
       )}
     </>

@@ -1,35 +1,26 @@
 import { linkPasswordSchema } from '@hayloft/contract/links';
-import { useState, type ReactElement } from 'react';
-import { useOverlaySubmit } from '@/hooks/useOverlaySubmit';
+import type { ReactElement } from 'react';
 import { UserFacingError } from '@/utils/errors';
-import { Dialog } from '../Dialog';
-import { PasswordField } from '../PasswordField';
+import { PasswordDialog } from '../PasswordDialog';
 
 export function LinkPasswordDialog({
   onSubmit,
 }: {
   onSubmit(password: string): Promise<void>;
 }): ReactElement {
-  const [password, setPassword] = useState('');
-  const { runAction, isPending, errorMessage } = useOverlaySubmit(async () => {
+  async function submitPassword(password: string): Promise<void> {
     const { error } = linkPasswordSchema.safeParse(password);
     if (error) throw new UserFacingError(error.issues[0]?.message);
     await onSubmit(password);
-  });
+  }
 
   return (
-    <Dialog title="Link password" action={{ label: 'Save', isBusy: isPending, onPress: runAction }}>
-      <PasswordField
-        label="New password"
-        value={password}
-        errorMessage={errorMessage}
-        autoFocus
-        autoComplete="off"
-        returnKeyType="done"
-        submitBehavior="submit"
-        onChangeText={setPassword}
-        onSubmitEditing={runAction}
-      />
-    </Dialog>
+    <PasswordDialog
+      title="Link password"
+      message="People need it to open the link."
+      fieldLabel="New password"
+      submitLabel="Save"
+      onSubmit={submitPassword}
+    />
   );
 }

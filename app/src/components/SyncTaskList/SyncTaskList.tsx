@@ -1,29 +1,26 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSyncTask, useSyncTaskIds } from '@/hooks/sync/useSyncTasks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { CardList } from '../CardList';
 import { OptionRow } from '../OptionRow';
 import { SectionCard } from '../SectionCard';
 import { styles } from './styles';
 import { SyncTaskRow } from './SyncTaskRow';
 
 /** The scrolling body of the Backup tab: `header`, followed by the sync tasks. */
-export function SyncTaskList({ header }: { header?: ReactElement }): ReactElement {
+export function SyncTaskList({ header }: { header: ReactElement }): ReactElement {
   const taskIds = useSyncTaskIds();
   const { pushScreen } = useAppNavigation();
-  const { contentInset } = useTabBarLayout();
 
   return (
-    <FlashList
+    <CardList
       data={taskIds}
       keyExtractor={(taskId) => taskId}
       renderItem={({ item }) => <SyncTaskItem taskId={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...styles.list, paddingBottom: contentInset }}
+      ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <>
           {header}

@@ -7,9 +7,9 @@ import { useOpenOverlay } from '@/hooks/useOverlays';
 import { useSession } from '@/hooks/useSession';
 import type { SyncTask } from '@/services/sync/SyncTaskRegistry';
 import { formatRelativeDate } from '@/utils/formatting';
+import { ActionsButton } from '../ActionsButton';
 import { AppText } from '../AppText';
 import { CardRow } from '../CardRow';
-import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
 import { MenuSheet } from '../MenuSheet';
 
@@ -35,11 +35,8 @@ export function SyncTaskRow({ task }: { task: SyncTask }): ReactElement {
         onPress: () => pushScreen('SyncTask', { taskId: task.id }),
       }}
       trailing={
-        <IconButton
-          icon="ellipsis-vertical"
-          iconSize={20}
-          color="onSurfaceVariant"
-          label={`Actions for ${task.localName}`}
+        <ActionsButton
+          name={task.localName}
           onPress={() =>
             openOverlay(<MenuSheet title={task.localName} subtitle={scopeText} actions={actions} />)
           }

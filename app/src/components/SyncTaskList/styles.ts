@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/themes';
 
 export const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  header: { paddingTop: SPACING.sm },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,10 +1,11 @@
 import type { FileEntry, PathSegment } from '@hayloft/contract/entries';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useMemo } from 'react';
+import { useCallback, useContext, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { getFolderListKey, type ListSource } from '@/services/entries/listSources';
 import { applyOperations, getVisibleEntries } from '@/services/entries/visibleEntries';
 import { resolveListing } from '@/stores/entryStore';
+import { useRevalidation } from '../useRevalidation';
 import { useSession } from '../useSession';
 import { usePendingOperations } from './usePendingOperations';
 
@@ -28,7 +29,7 @@ export function useEntryList(source: ListSource): EntryListState {
   const storedListing = useStore(catalog.store, (state) => state.listings.get(source.key));
   const status = useStore(listLoader.statusStore, (statuses) => statuses[source.key]);
   const operations = usePendingOperations();
-  useRevalidation(source);
+  useListRevalidation(source);
 
   const listing = useMemo(
     () => (storedListing ? resolveListing(catalog.store.getState(), storedListing) : null),
@@ -61,26 +62,20 @@ export function useEntryList(source: ListSource): EntryListState {
 }
 
 /** Revalidates a focused list on mount, focus, reconnection, a remote change and opening the app. */
-function useRevalidation(source: ListSource): void {
-  const { listLoader, connection, platform, remoteChanges } = useSession();
+function useListRevalidation(source: ListSource): void {
+  const { listLoader, remoteChanges } = useSession();
   // Undefined in a sheet, which counts as focused.
   const navigation = useContext(NavigationContext);
+  const revalidateIfFocused = useCallback(() => {
+    if (navigation?.isFocused() ?? true) void listLoader.revalidateList(source);
+  }, [navigation, listLoader, source]);
 
-  useEffect(() => {
-    function revalidateIfFocused(): void {
-      if (navigation?.isFocused() ?? true) void listLoader.revalidateList(source);
-    }
-    revalidateIfFocused();
-    const subscriptions = [
-      navigation?.addListener('focus', revalidateIfFocused),
-      connection.onReconnect(revalidateIfFocused),
+  useRevalidation(revalidateIfFocused);
+  useEffect(
+    () =>
       remoteChanges.subscribe((folderIds) => {
         if (folderIds.map(getFolderListKey).includes(source.key)) revalidateIfFocused();
       }),
-      platform.lifecycle.subscribe((state) => {
-        if (state === 'active') revalidateIfFocused();
-      }),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
-  }, [source, navigation, listLoader, connection, platform, remoteChanges]);
+    [remoteChanges, source, revalidateIfFocused],
+  );
 }

@@ -9,7 +9,7 @@ import { OptionRow } from '@/components/OptionRow';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionCard } from '@/components/SectionCard';
-import { SwitchRow } from '@/components/SwitchRow';
+import { WifiOnlyRow } from '@/components/WifiOnlyRow';
 import { SYNC_DIRECTIONS } from '@/constants/syncDirections';
 import { useSyncTaskForm } from '@/hooks/sync/useSyncTaskForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -57,13 +57,7 @@ export function AddSyncTaskScreen(): ReactElement {
             hasChevron
             onPress={openFolderPicker}
           />
-          <SwitchRow
-            icon="wifi"
-            label="Wi-Fi only"
-            description="Waits when you are on mobile data"
-            value={wifiOnly}
-            onChange={(value) => updateValues({ wifiOnly: value })}
-          />
+          <WifiOnlyRow value={wifiOnly} onChange={(value) => updateValues({ wifiOnly: value })} />
         </SectionCard>
         <ChoiceChips
           title="Direction"

@@ -1,19 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { AssetThumbnail } from '@/components/AssetThumbnail';
 import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
 import { CardRow } from '@/components/CardRow';
 import { StackHeader } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
-import { LoadFailure } from '@/components/LoadFailure';
+import { LoadStatus } from '@/components/LoadStatus';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { LoadingIndicator, StatusMessage } from '@/components/StatusMessage';
+import { StatusMessage } from '@/components/StatusMessage';
 import { useBackupProgress } from '@/hooks/backup/useBackupProgress';
 import { useFailedAssets } from '@/hooks/backup/useFailedAssets';
 import { useSession } from '@/hooks/useSession';
-import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useToast } from '@/hooks/useToast';
 import { formatCount } from '@/utils/formatting';
 import { styles } from './styles';
@@ -21,7 +20,6 @@ import { styles } from './styles';
 export function BackupFailuresScreen(): ReactElement {
   const { photoBackup } = useSession();
   const { showError } = useToast();
-  const { contentInset } = useTabBarLayout();
   const { data: assets, error, reloadData } = useFailedAssets();
   const { counts, title, detail } = useBackupProgress();
   const unlistedCount = counts.failed - (assets?.length ?? 0);
@@ -31,8 +29,7 @@ export function BackupFailuresScreen(): ReactElement {
   }
 
   function renderEmptyState(): ReactElement {
-    if (error) return <LoadFailure error={error} onRetry={reloadData} />;
-    if (!assets) return <LoadingIndicator />;
+    if (!assets || error) return <LoadStatus error={error} onRetry={reloadData} />;
     return (
       <StatusMessage
         icon="checkmark-circle-outline"
@@ -50,7 +47,7 @@ export function BackupFailuresScreen(): ReactElement {
         )}
       </StackHeader>
       {assets?.length ? (
-        <FlashList
+        <CardList
           data={assets}
           keyExtractor={(asset) => asset.id}
           renderItem={({ item: asset }) => (
@@ -78,8 +75,6 @@ export function BackupFailuresScreen(): ReactElement {
               </AppText>
             ) : null
           }
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ ...styles.list, paddingBottom: contentInset }}
         />
       ) : (
         <ScrollContent>{renderEmptyState()}</ScrollContent>

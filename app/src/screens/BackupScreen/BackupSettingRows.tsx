@@ -5,6 +5,7 @@ import { AlbumPickerSheet } from '@/components/AlbumPickerSheet';
 import { Button } from '@/components/Button';
 import { OptionRow } from '@/components/OptionRow';
 import { SwitchRow } from '@/components/SwitchRow';
+import { WifiOnlyRow } from '@/components/WifiOnlyRow';
 import { useBackupConfig } from '@/hooks/backup/useBackupConfig';
 import { useDestinationPicker } from '@/hooks/backup/useDestinationPicker';
 import { usePhotoAccess } from '@/hooks/backup/usePhotoAccess';
@@ -49,10 +50,7 @@ export function BackupSettingRows(): ReactElement {
         value={config.byYear}
         onChange={(byYear) => photoBackup.updateSettings({ byYear })}
       />
-      <SwitchRow
-        icon="wifi-outline"
-        label="Wi-Fi only"
-        description="Waits when you are on mobile data"
+      <WifiOnlyRow
         value={config.wifiOnly}
         onChange={(wifiOnly) => photoBackup.updateSettings({ wifiOnly })}
       />

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { StackHeader } from '@/components/Header';
-import { LoadFailure } from '@/components/LoadFailure';
+import { LoadStatus } from '@/components/LoadStatus';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionCard } from '@/components/SectionCard';
-import { LoadingIndicator } from '@/components/StatusMessage';
 import { useDevices } from '@/hooks/settings/useDevices';
 import { useOpenOverlay } from '@/hooks/useOverlays';
 import { DeviceRow } from './DeviceRow';
@@ -32,8 +31,7 @@ export function DevicesScreen(): ReactElement {
     <Screen>
       <StackHeader title="Signed-in devices" />
       <ScrollContent>
-        {!devices &&
-          (error ? <LoadFailure error={error} onRetry={reloadData} /> : <LoadingIndicator />)}
+        {!devices && <LoadStatus error={error} onRetry={reloadData} />}
         {devices && (
           <>
             <SectionCard>

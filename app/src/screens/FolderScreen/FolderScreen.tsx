@@ -6,6 +6,8 @@ import { AppText } from '@/components/AppText';
 import { FolderBrowser } from '@/components/FolderBrowser';
 import { FolderPath } from '@/components/FolderPath';
 import { StackHeader } from '@/components/Header';
+import { SearchButton } from '@/components/SearchButton';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { useFolderList } from '@/hooks/entries/useFolderList';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useSession } from '@/hooks/useSession';
@@ -43,6 +45,7 @@ export function FolderScreen({ route, navigation }: ScreenProps<'Folder'>): Reac
       list={list}
       header={
         <StackHeader>
+          <SearchButton />
           <AddButton folder={list.folder} />
         </StackHeader>
       }
@@ -52,7 +55,7 @@ export function FolderScreen({ route, navigation }: ScreenProps<'Folder'>): Reac
           role="heading"
           variant="display"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
           style={styles.title}
         >
           {name}

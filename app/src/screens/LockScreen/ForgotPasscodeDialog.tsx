@@ -1,8 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { Dialog } from '@/components/Dialog';
-import { PasswordField } from '@/components/PasswordField';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { ReactElement } from 'react';
+import { PasswordDialog } from '@/components/PasswordDialog';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { resetPasscode } from '@/services/passcode/resetPasscode';
@@ -10,36 +7,19 @@ import { resetPasscode } from '@/services/passcode/resetPasscode';
 export function ForgotPasscodeDialog(): ReactElement {
   const session = useSession();
   const { showToast } = useToast();
-  const [password, setPassword] = useState('');
-  const { runAction, isPending, errorMessage, clearError } = useAsyncAction(async () => {
+
+  async function submitPassword(password: string): Promise<void> {
     await resetPasscode(session, password);
     showToast('Passcode turned off. You can set a new one in Settings.');
-  });
-
-  function changePassword(text: string): void {
-    clearError();
-    setPassword(text);
   }
 
   return (
-    <Dialog
+    <PasswordDialog
       title="Forgot passcode"
-      action={{ label: 'Unlock', isBusy: isPending, onPress: runAction }}
-    >
-      <AppText color="onSurfaceVariant">
-        Enter the password that you sign in with. This turns the passcode off, and needs a
-        connection to your server.
-      </AppText>
-      <PasswordField
-        label="Account password"
-        value={password}
-        errorMessage={errorMessage}
-        autoFocus
-        returnKeyType="go"
-        submitBehavior="submit"
-        onChangeText={changePassword}
-        onSubmitEditing={runAction}
-      />
-    </Dialog>
+      message="Enter the password that you sign in with. This turns the passcode off, and needs a connection to your server."
+      fieldLabel="Account password"
+      submitLabel="Unlock"
+      onSubmit={submitPassword}
+    />
   );
 }

@@ -1,39 +1,34 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/Banner';
+import { CardList } from '@/components/CardList';
 import { StackHeader } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
-import { LoadFailure } from '@/components/LoadFailure';
+import { LoadStatus } from '@/components/LoadStatus';
 import { RetryBanner } from '@/components/RetryBanner';
 import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { StatusBanners } from '@/components/StatusBanners';
-import { LoadingIndicator, StatusMessage } from '@/components/StatusMessage';
+import { StatusMessage } from '@/components/StatusMessage';
 import { useInbox } from '@/hooks/notifications/useInbox';
 import { useOpenNotification } from '@/hooks/notifications/useOpenNotification';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useSession } from '@/hooks/useSession';
-import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useToast } from '@/hooks/useToast';
 import { NotificationRow } from './NotificationRow';
-import { styles } from './styles';
 
 export function NotificationsScreen(): ReactElement {
   const { notificationInbox, platform, pushRegistration } = useSession();
   const { showError } = useToast();
-  const { contentInset } = useTabBarLayout();
   const { page, error } = useInbox();
   const pushStatus = useStore(pushRegistration.store, (state) => state.status);
   const opening = useAsyncAction(useOpenNotification());
-  const refresh = useAsyncAction(() => notificationInbox.refreshInbox());
+  const refreshInbox = (): Promise<unknown> => notificationInbox.refreshInbox();
+  const refreshControl = useRefreshControl(refreshInbox);
 
   function renderEmptyState(): ReactElement {
-    if (!page)
-      return error ? (
-        <LoadFailure error={error} onRetry={refresh.runAction} />
-      ) : (
-        <LoadingIndicator />
-      );
+    if (!page) return <LoadStatus error={error} onRetry={refreshInbox} />;
     return (
       <StatusMessage
         icon="notifications-outline"
@@ -55,7 +50,7 @@ export function NotificationsScreen(): ReactElement {
         )}
       </StackHeader>
       <StatusBanners offlineMessage="New notifications arrive when you reconnect.">
-        {page && <RetryBanner error={error} onRetry={refresh.runAction} />}
+        {page && <RetryBanner error={error} onRetry={refreshInbox} />}
         {pushStatus === 'denied' && (
           <Banner
             icon="notifications-off-outline"
@@ -67,19 +62,19 @@ export function NotificationsScreen(): ReactElement {
           />
         )}
       </StatusBanners>
-      <FlashList
-        data={page?.notifications}
-        keyExtractor={(notification) => notification.id}
-        renderItem={({ item }) => (
-          <NotificationRow notification={item} onPress={() => opening.runAction(item)} />
-        )}
-        ListEmptyComponent={renderEmptyState()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={refresh.isPending}
-        onRefresh={refresh.runAction}
-        onEndReached={error ? undefined : () => notificationInbox.loadNextPage()}
-        contentContainerStyle={{ ...styles.content, paddingBottom: contentInset }}
-      />
+      {page?.notifications.length ? (
+        <CardList
+          data={page.notifications}
+          keyExtractor={(notification) => notification.id}
+          renderItem={({ item }) => (
+            <NotificationRow notification={item} onPress={() => opening.runAction(item)} />
+          )}
+          refreshControl={refreshControl}
+          onEndReached={error ? undefined : () => notificationInbox.loadNextPage()}
+        />
+      ) : (
+        <ScrollContent>{renderEmptyState()}</ScrollContent>
+      )}
     </Screen>
   );
 }

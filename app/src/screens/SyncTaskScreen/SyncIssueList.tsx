@@ -1,15 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
+import { CardList } from '@/components/CardList';
 import { CardRow } from '@/components/CardRow';
 import { IconTile } from '@/components/IconTile';
+import { ListHeading } from '@/components/ListHeading';
 import type { IconName } from '@/constants/icons';
 import type { SyncIssues } from '@/database/syncTaskRepository';
 import { useSyncIssues } from '@/hooks/sync/useSyncTasks';
-import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import type { SyncTask } from '@/services/sync/SyncTaskRegistry';
 import { getBaseName, getParentPath } from '@/utils/paths';
-import { styles } from './styles';
 
 const CONFLICT_REASON =
   'Changed in two places, so both copies were kept. Delete or rename this one when you have compared them.';
@@ -24,17 +23,14 @@ export function SyncIssueList({
   task: SyncTask;
   header: ReactElement;
 }): ReactElement {
-  const { contentInset } = useTabBarLayout();
   const issues = useSyncIssues(task);
   const items = useMemo(() => listIssueItems(issues), [issues]);
   return (
-    <FlashList
+    <CardList
       data={items}
       getItemType={(item) => typeof item}
       renderItem={renderIssueItem}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...styles.list, paddingBottom: contentInset }}
     />
   );
 }
@@ -53,13 +49,7 @@ function listIssueItems({ conflictPaths, skippedFiles }: SyncIssues): IssueItem[
 }
 
 function renderIssueItem({ item }: { item: IssueItem }): ReactElement {
-  if (typeof item === 'string') {
-    return (
-      <AppText role="heading" variant="label" color="onSurfaceVariant" style={styles.heading}>
-        {item}
-      </AppText>
-    );
-  }
+  if (typeof item === 'string') return <ListHeading title={item} />;
   const parentPath = getParentPath(item.path);
   return (
     <CardRow

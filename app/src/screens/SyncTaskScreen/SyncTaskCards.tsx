@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { OptionRow } from '@/components/OptionRow';
 import { SectionCard } from '@/components/SectionCard';
-import { SwitchRow } from '@/components/SwitchRow';
+import { WifiOnlyRow } from '@/components/WifiOnlyRow';
 import { SYNC_DIRECTIONS } from '@/constants/syncDirections';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useSyncTaskActions } from '@/hooks/sync/useSyncTaskActions';
@@ -47,10 +47,7 @@ export function SyncTaskCards({ task }: { task: SyncTask }): ReactElement {
             pushScreen('Folder', { folderId: remoteFolderId, name: remotePath.at(-1) ?? '' })
           }
         />
-        <SwitchRow
-          icon="wifi"
-          label="Wi-Fi only"
-          description="Waits when you are on mobile data"
+        <WifiOnlyRow
           value={task.wifiOnly}
           onChange={(wifiOnly) => folderSync.setWifiOnly(id, wifiOnly).catch(showError)}
         />

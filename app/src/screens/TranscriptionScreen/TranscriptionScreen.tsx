@@ -3,10 +3,9 @@ import type { TranscriptionState } from '@hayloft/contract/jobs';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { StackHeader } from '@/components/Header';
-import { LoadFailure } from '@/components/LoadFailure';
+import { LoadStatus } from '@/components/LoadStatus';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { LoadingIndicator } from '@/components/StatusMessage';
 import { useTranscriptionJob, useTranscriptionState } from '@/hooks/jobs/useTranscription';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScreenProps } from '@/navigation/routes';
@@ -14,19 +13,17 @@ import { JobStatusMessage } from './JobStatusMessage';
 import { RecordingCard } from './RecordingCard';
 import { Transcript } from './Transcript';
 
-export interface TranscriptionParams {
-  recording: FileEntry;
-}
-
 export function TranscriptionScreen({ route }: ScreenProps<'Transcription'>): ReactElement {
   const { recording } = route.params;
-  const { data: state, error, isLoading, reloadData } = useTranscriptionState(recording.id);
+  const { data: state, error, reloadData } = useTranscriptionState(recording.id);
   return (
     <Screen>
       <StackHeader title="Transcription" />
-      {state && <TranscriptionContent recording={recording} state={state} />}
-      {!state && isLoading && <LoadingIndicator />}
-      {!state && !isLoading && <LoadFailure error={error} onRetry={reloadData} />}
+      {state ? (
+        <TranscriptionContent recording={recording} state={state} />
+      ) : (
+        <LoadStatus error={error} onRetry={reloadData} />
+      )}
     </Screen>
   );
 }

@@ -1,1 +1,1 @@
-export { TranscriptionScreen, type TranscriptionParams } from './TranscriptionScreen';
+export { TranscriptionScreen } from './TranscriptionScreen';

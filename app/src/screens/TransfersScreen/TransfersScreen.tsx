@@ -1,24 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
 import { StackHeader } from '@/components/Header';
+import { ListHeading } from '@/components/ListHeading';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StatusMessage } from '@/components/StatusMessage';
 import { useQueueItems, type QueueItem } from '@/hooks/transfers/useQueueItems';
 import { useSession } from '@/hooks/useSession';
-import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useToast } from '@/hooks/useToast';
 import { BackgroundTransferRow } from './BackgroundTransferRow';
-import { styles } from './styles';
 import { TransferRow } from './TransferRow';
 import { WriteRow } from './WriteRow';
 
 export function TransfersScreen(): ReactElement {
   const { userTransfers } = useSession();
   const { showError } = useToast();
-  const { contentInset } = useTabBarLayout();
   const items = useQueueItems();
   const hasFinishedTransfers = items.some(
     (item) => item.type === 'transfer' && item.transfer.status === 'done',
@@ -44,13 +41,11 @@ export function TransfersScreen(): ReactElement {
           />
         </ScrollContent>
       ) : (
-        <FlashList
+        <CardList
           data={items}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
           renderItem={renderQueueItem}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ ...styles.list, paddingBottom: contentInset }}
         />
       )}
     </Screen>
@@ -60,11 +55,7 @@ export function TransfersScreen(): ReactElement {
 function renderQueueItem({ item }: { item: QueueItem }): ReactElement {
   switch (item.type) {
     case 'heading':
-      return (
-        <AppText role="heading" variant="label" color="onSurfaceVariant" style={styles.heading}>
-          {item.key}
-        </AppText>
-      );
+      return <ListHeading title={item.key} />;
     case 'write':
       return <WriteRow write={item.write} description={item.description} />;
     case 'transfer':

@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/themes';
 
 export const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.md },
-  heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   writeRow: { marginVertical: SPACING.xs },
   writeButtons: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm },
 });

@@ -1,11 +1,10 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StackHeader } from '@/components/Header';
-import { LoadFailure } from '@/components/LoadFailure';
+import { LoadStatus } from '@/components/LoadStatus';
 import { Screen } from '@/components/Screen';
-import { LoadingIndicator } from '@/components/StatusMessage';
 import { useRecordOpening } from '@/hooks/recent/useRecordOpening';
-import { useCloseOnRemoval } from '@/hooks/viewer/useCloseOnRemoval';
+import { useCloseOnRemoval } from '@/hooks/useCloseOnRemoval';
 import { useGalleryIndex } from '@/hooks/viewer/useGalleryIndex';
 import { isGalleryEntry } from '@/utils/gallery';
 import { FilePreview } from './FilePreview';
@@ -48,8 +47,7 @@ export function Viewer({
     return (
       <Screen>
         <StackHeader />
-        {!isClosing &&
-          (error ? <LoadFailure error={error} onRetry={onRetry} /> : <LoadingIndicator />)}
+        {!isClosing && <LoadStatus error={error} onRetry={onRetry} />}
       </Screen>
     );
   }

@@ -2,5 +2,5 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/themes';
 
 export const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.md },
+  heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

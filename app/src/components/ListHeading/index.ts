@@ -1,0 +1,1 @@
+export { ListHeading } from './ListHeading';

@@ -1,0 +1,1 @@
+export { LoadStatus } from './LoadStatus';

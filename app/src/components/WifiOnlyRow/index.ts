@@ -1,0 +1,1 @@
+export { WifiOnlyRow } from './WifiOnlyRow';

@@ -1,4 +1,0 @@
-export type SyncParamList = {
-  AddSyncTask: undefined;
-  SyncTask: { taskId: string };
-};
