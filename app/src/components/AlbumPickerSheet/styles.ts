@@ -3,7 +3,7 @@ import { SPACING } from '@/constants/themes';
 
 export const styles = StyleSheet.create({
   // The list spans the sheet's width, so that it does not clip the shadows of its cards.
-  list: { flex: 1, marginHorizontal: -SPACING.lg },
-  listContent: { paddingHorizontal: SPACING.lg },
+  list: { flex: 1, marginHorizontal: -SPACING.md },
+  listContent: { paddingHorizontal: SPACING.md },
   note: { paddingVertical: SPACING.md, textAlign: 'center' },
 });

@@ -14,6 +14,8 @@ interface ChipProps {
   hasChevron?: boolean;
   /** Marks a chip that a tap removes. */
   isRemovable?: boolean;
+  /** Takes a share of the free width in its row. */
+  isStretched?: boolean;
   onPress(): void;
 }
 
@@ -23,6 +25,7 @@ export function Chip({
   isSelected,
   hasChevron,
   isRemovable,
+  isStretched,
   onPress,
 }: ChipProps): ReactElement {
   const styles = useThemedStyles(createStyles);
@@ -35,7 +38,7 @@ export function Chip({
       aria-label={isRemovable ? `Remove ${label}` : label}
       {...stateProps}
       onPress={() => onPress()}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, isStretched && styles.stretchedTarget]}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         <AppText variant="label" color={color} style={styles.label} numberOfLines={1}>

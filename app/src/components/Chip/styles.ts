@@ -4,12 +4,13 @@ import { MIN_TOUCH_TARGET, RADII, SPACING, type Theme } from '@/constants/themes
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     touchTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+    stretchedTarget: { flexGrow: 1 },
     chip: {
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: SPACING.xs,
-      paddingHorizontal: 14,
+      paddingHorizontal: 12,
       paddingVertical: 7,
       borderRadius: RADII.pill,
       borderWidth: 1,

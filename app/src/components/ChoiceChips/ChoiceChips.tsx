@@ -4,6 +4,9 @@ import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { styles } from './styles';
 
+/** This many options fit in one row, which they fill like a segmented control. */
+const MAX_STRETCHED_OPTIONS = 4;
+
 export interface ChoiceProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -29,6 +32,7 @@ export function ChoiceChips<Value>({
             role="radio"
             label={option.label}
             isSelected={option.value === value}
+            isStretched={options.length <= MAX_STRETCHED_OPTIONS}
             onPress={() => onChange(option.value)}
           />
         ))}

@@ -66,6 +66,7 @@ export function FolderPickerSheet({
               role="radio"
               label={label}
               isSelected={source === rootSource}
+              isStretched
               onPress={() => selectLocation(source)}
             />
           ))}

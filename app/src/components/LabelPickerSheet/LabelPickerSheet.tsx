@@ -1,12 +1,12 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import type { Label } from '@hayloft/contract/labels';
 import { useState, type ReactElement } from 'react';
+import { getSheetSubtitle } from '@/hooks/entryActions/EntryAction';
 import { useLabelRevalidation, useLabels } from '@/hooks/labels/useLabels';
 import { useOpenOverlay } from '@/hooks/useOverlays';
 import { useOverlaySubmit } from '@/hooks/useOverlaySubmit';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
-import { describeEntries } from '@/utils/formatting';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
 import { LabelEditorSheet } from '../LabelEditorSheet';
@@ -49,7 +49,7 @@ export function LabelPickerSheet({ entries }: { entries: FileEntry[] }): ReactEl
   }
 
   return (
-    <Sheet title="Labels" subtitle={describeEntries(entries)} hasUnsavedInput={hasChanges}>
+    <Sheet title="Labels" subtitle={getSheetSubtitle(entries)} hasUnsavedInput={hasChanges}>
       {labels.length === 0 ? (
         <EmptyLabelList onCreate={openEditor} />
       ) : (

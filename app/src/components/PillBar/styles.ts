@@ -17,6 +17,8 @@ export const createStyles = ({ colors, shadows }: Theme) =>
       flexDirection: 'row',
       paddingHorizontal: SPACING.xs,
       borderRadius: RADII.xl,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.outline,
       backgroundColor: colors.surface,
       boxShadow: shadows.floating,
     },

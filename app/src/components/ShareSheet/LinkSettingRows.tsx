@@ -50,7 +50,7 @@ export function LinkSettingRows({ link, onSave }: LinkSettingRowsProps): ReactEl
       <MenuSheet
         title={title}
         actions={[
-          { label: 'Change', icon: 'pencil-outline', onPress: editSetting },
+          { label: 'Change', icon: 'create-outline', onPress: editSetting },
           {
             label: 'Remove',
             icon: 'trash-outline',

@@ -1,10 +1,9 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import type { Person } from '@hayloft/contract/shares';
 import { useState, type ReactElement } from 'react';
-import { getSingleEntry } from '@/hooks/entryActions/EntryAction';
+import { getSheetSubtitle, getSingleEntry } from '@/hooks/entryActions/EntryAction';
 import { useAccessSummaries } from '@/hooks/shares/useAccessSummaries';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { formatCount, getDisplayName } from '@/utils/formatting';
 import { Banner } from '../Banner';
 import { Sheet } from '../Sheet';
 import { AccessList } from './AccessList';
@@ -18,11 +17,7 @@ export function ShareSheet({ entries }: { entries: FileEntry[] }): ReactElement 
   const entry = getSingleEntry(entries);
 
   return (
-    <Sheet
-      title="Share"
-      subtitle={entry ? getDisplayName(entry) : formatCount(entries.length, 'item')}
-      hasUnsavedInput={invitees.length > 0}
-    >
+    <Sheet title="Share" subtitle={getSheetSubtitle(entries)} hasUnsavedInput={invitees.length > 0}>
       {!isOnline && (
         <Banner icon="cloud-offline-outline" message="Sharing is unavailable offline." />
       )}

@@ -5,5 +5,5 @@ import { ROLE_LABELS } from '@/constants/roleLabels';
 export const ROLE_OPTIONS: { value: ShareRole; label: string; icon: IconName }[] = [
   { value: 'viewer', label: ROLE_LABELS.viewer, icon: 'eye-outline' },
   { value: 'commenter', label: ROLE_LABELS.commenter, icon: 'chatbubble-outline' },
-  { value: 'editor', label: ROLE_LABELS.editor, icon: 'pencil-outline' },
+  { value: 'editor', label: ROLE_LABELS.editor, icon: 'create-outline' },
 ];

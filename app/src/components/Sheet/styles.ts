@@ -11,7 +11,7 @@ export const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.background,
     },
     handle: { width: 40, backgroundColor: colors.outline },
-    content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.md },
     tallContent: { flex: 1 },
     header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     titles: { flex: 1 },

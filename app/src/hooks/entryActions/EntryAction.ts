@@ -1,6 +1,7 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import { hasRole } from '@hayloft/contract/roles';
 import type { IconName } from '@/constants/icons';
+import { formatCount, getDisplayName } from '@/utils/formatting';
 
 export interface EntryAction {
   label: string;
@@ -18,6 +19,12 @@ export type GetEntryActions = (entries: FileEntry[]) => EntryAction[];
 
 export function getSingleEntry(entries: FileEntry[]): FileEntry | undefined {
   return entries.length === 1 ? entries[0] : undefined;
+}
+
+/** Returns the subtitle of a sheet that acts on `entries`: one name, or a count. */
+export function getSheetSubtitle(entries: FileEntry[]): string {
+  const entry = getSingleEntry(entries);
+  return entry ? getDisplayName(entry) : formatCount(entries.length, 'item');
 }
 
 /** True when the user may rename, move or delete `entry` within its folder. */

@@ -1,11 +1,10 @@
 import { MOVE_INTO_SELF_MESSAGE, type FileEntry } from '@hayloft/contract/entries';
 import { FolderPickerSheet, type PickedFolder } from '@/components/FolderPickerSheet';
 import { UserFacingError } from '@/utils/errors';
-import { describeEntries } from '@/utils/formatting';
 import { useOpenOverlay } from '../useOverlays';
 import { useSession } from '../useSession';
 import { useToast } from '../useToast';
-import { canOrganizeEntry, type GetEntryActions } from './EntryAction';
+import { canOrganizeEntry, getSheetSubtitle, type GetEntryActions } from './EntryAction';
 
 export function useMoveActions(): GetEntryActions {
   const { entryCommands } = useSession();
@@ -30,7 +29,7 @@ export function useMoveActions(): GetEntryActions {
     openOverlay(
       <FolderPickerSheet
         title="Move"
-        subtitle={describeEntries(entries)}
+        subtitle={getSheetSubtitle(entries)}
         submitLabel="Move here"
         onSubmit={(destination) => moveEntries(entries, destination)}
       />,

@@ -34,6 +34,6 @@ export function useRenameActions(): GetEntryActions {
   return (entries) => {
     const entry = getSingleEntry(entries);
     if (!entry || !canOrganizeEntry(entry)) return [];
-    return [{ label: 'Rename', icon: 'pencil-outline', onPress: () => openRenameDialog(entry) }];
+    return [{ label: 'Rename', icon: 'create-outline', onPress: () => openRenameDialog(entry) }];
   };
 }

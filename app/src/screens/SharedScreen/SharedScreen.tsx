@@ -9,7 +9,7 @@ import { useEntryList } from '@/hooks/entries/useEntryList';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useSubTab } from '@/hooks/useSubTab';
 import { SHARED_BY_ME_SOURCE, SHARED_WITH_ME_SOURCE } from '@/services/shares/sharedSources';
-import { formatEntryDetail } from '@/utils/formatting';
+import { formatRelativeDate } from '@/utils/formatting';
 
 const SUB_TABS = [
   { value: 'withMe', label: 'Shared with me' },
@@ -42,7 +42,7 @@ export function SharedScreen(): ReactElement {
   const list = useEntryList(source);
 
   const getDetailWithRole = (entry: FileEntry): string =>
-    `${ROLE_LABELS[entry.permission]} · ${formatEntryDetail(entry, clock.getTime())}`;
+    `${ROLE_LABELS[entry.permission]} · ${formatRelativeDate(entry.modifiedAt, clock.getTime())}`;
 
   return (
     <EntryBrowser

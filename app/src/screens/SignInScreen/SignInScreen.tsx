@@ -26,7 +26,7 @@ export function SignInScreen(): ReactElement {
               Hayloft
             </AppText>
             <AppText color="onSurfaceVariant" style={styles.tagline}>
-              Your files and photos, on your own server
+              {'Your files and photos,\non your own server'}
             </AppText>
           </View>
           {form.expiryMessage !== null && (
