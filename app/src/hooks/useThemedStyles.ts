@@ -1,9 +1,9 @@
 import { useContext, useMemo } from 'react';
 import type { Theme } from '@/constants/themes';
-import { ThemeContext } from '@/providers/contexts';
+import { AppThemeContext } from '@/providers/contexts';
 
 export function useAppTheme(): Theme {
-  return useContext(ThemeContext);
+  return useContext(AppThemeContext);
 }
 
 export function useThemedStyles<Styles>(createStyles: (theme: Theme) => Styles): Styles {

@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { DARK_THEME, LIGHT_THEME } from '@/constants/themes';
 import type { Dependencies } from '@/services/createDependencies';
-import { DependenciesContext, ThemeContext } from './contexts';
+import { DependenciesContext, AppThemeContext } from './contexts';
 
 interface AppProvidersProps {
   dependencies: Dependencies;
@@ -24,7 +24,7 @@ export function AppProviders({ dependencies, children }: AppProvidersProps): Rea
       <SafeAreaProvider>
         <KeyboardProvider>
           <DependenciesContext value={dependencies}>
-            <ThemeContext value={theme}>{children}</ThemeContext>
+            <AppThemeContext value={theme}>{children}</AppThemeContext>
           </DependenciesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -8,7 +8,7 @@ export const DependenciesContext = createContext<Dependencies | null>(null);
 
 export const SessionContext = createContext<Session | null>(null);
 
-export const ThemeContext = createContext(LIGHT_THEME);
+export const AppThemeContext = createContext(LIGHT_THEME);
 
 export const OverlayStoreContext = createContext<OverlayStore | null>(null);
 

@@ -23,15 +23,15 @@ export function AlbumPickerSheet({
 }: AlbumPickerSheetProps): ReactElement {
   const closeOverlay = useCloseOverlay();
   const { data: albums, error, reloadData } = useAlbums();
-  const [chosenIds, setChosenIds] = useState(initialAlbumIds);
-  const albumIds = chosenIds?.filter((id) => albums?.some((album) => album.id === id)) ?? null;
+  const [selectedIds, setSelectedIds] = useState(initialAlbumIds);
+  const albumIds = selectedIds?.filter((id) => albums?.some((album) => album.id === id)) ?? null;
 
-  function toggleAlbum(albumId: string): void {
+  function toggleAlbumId(albumId: string): void {
     const otherIds = albumIds?.filter((id) => id !== albumId) ?? [];
-    setChosenIds(albumIds?.includes(albumId) ? otherIds : [...otherIds, albumId]);
+    setSelectedIds(albumIds?.includes(albumId) ? otherIds : [...otherIds, albumId]);
   }
 
-  function saveChoice(): void {
+  function saveSelection(): void {
     onSubmit(albumIds);
     closeOverlay();
   }
@@ -56,11 +56,11 @@ export function AlbumPickerSheet({
   }
 
   return (
-    <Sheet isTall title="Albums to back up" hasUnsavedInput={chosenIds !== initialAlbumIds}>
+    <Sheet isTall title="Albums to back up" hasUnsavedInput={selectedIds !== initialAlbumIds}>
       <View style={styles.list}>
         <BottomSheetFlatList<AlbumWithCover>
           data={albums}
-          extraData={chosenIds}
+          extraData={selectedIds}
           keyExtractor={(album) => album.id}
           ListHeaderComponent={
             <AlbumRow
@@ -68,7 +68,7 @@ export function AlbumPickerSheet({
               detail="Including new albums"
               coverAssetId={null}
               isChecked={albumIds === null}
-              onPress={() => setChosenIds(albumIds === null ? [] : null)}
+              onPress={() => setSelectedIds(albumIds === null ? [] : null)}
             />
           }
           renderItem={({ item: album }) => (
@@ -77,14 +77,14 @@ export function AlbumPickerSheet({
               detail={formatCount(album.assetCount, 'item')}
               coverAssetId={album.coverAssetId}
               isChecked={albumIds?.includes(album.id) ?? false}
-              onPress={() => toggleAlbum(album.id)}
+              onPress={() => toggleAlbumId(album.id)}
             />
           )}
           ListFooterComponent={renderFooter()}
           contentContainerStyle={styles.listContent}
         />
       </View>
-      <Button label="Save" isDisabled={albumIds?.length === 0} onPress={saveChoice} />
+      <Button label="Save" isDisabled={albumIds?.length === 0} onPress={saveSelection} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { DARK_THEME, SPACING } from '@/constants/themes';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
-import { ThemeContext } from '@/providers/contexts';
+import { AppThemeContext } from '@/providers/contexts';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { styles } from './styles';
@@ -36,13 +36,13 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <ThemeContext value={DARK_THEME}>
+    <AppThemeContext value={DARK_THEME}>
       <View style={[styles.toast, { bottom }]}>
         <AppText variant="bodySmall" numberOfLines={4} style={styles.message}>
           {toast.message}
         </AppText>
         {toast.action && <Button variant="text" label={toast.action.label} onPress={runAction} />}
       </View>
-    </ThemeContext>
+    </AppThemeContext>
   );
 }

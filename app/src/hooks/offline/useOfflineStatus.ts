@@ -10,14 +10,14 @@ import { useSession } from '../useSession';
 
 /** Returns null for an entry that is not offline. */
 export function useEntryOfflineStatus(entryId: string): OfflineStatus | null {
-  return useStatus((session) => getEntryStatus(session, entryId));
+  return useOfflineStatus((session) => getEntryStatus(session, entryId));
 }
 
 export function useOverallOfflineStatus(): OfflineStatus {
-  return useStatus(getOverallStatus);
+  return useOfflineStatus(getOverallStatus);
 }
 
-function useStatus<Status>(getStatus: (session: Session) => Status): Status {
+function useOfflineStatus<Status>(getStatus: (session: Session) => Status): Status {
   const session = useSession();
   const getStableStatus = useShallow(getStatus);
   const subscribe = useCallback(

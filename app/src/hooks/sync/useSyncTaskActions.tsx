@@ -10,7 +10,7 @@ export function useSyncTaskActions({ id, localName, isPaused }: SyncTask): Entry
   const { showToast, showError } = useToast();
   const openOverlay = useOpenOverlay();
 
-  async function syncNow(): Promise<void> {
+  async function startSync(): Promise<void> {
     const isOnline = connection.isOnline || (await connection.checkConnection());
     if (!isOnline) showToast('Server unreachable');
     else if (!folderSync.canRunTask(id)) showToast('This task syncs only on Wi-Fi');
@@ -38,7 +38,7 @@ export function useSyncTaskActions({ id, localName, isPaused }: SyncTask): Entry
         },
       ]
     : [
-        { label: 'Sync now', icon: 'refresh', onPress: syncNow },
+        { label: 'Sync now', icon: 'refresh', onPress: startSync },
         {
           label: 'Pause',
           icon: 'pause-outline',

@@ -91,7 +91,7 @@ function SourceRow(): ReactElement {
   const albumPicker = (
     <AlbumPickerSheet
       initialAlbumIds={albumIds}
-      onSubmit={(chosenIds) => photoBackup.updateSettings({ albumIds: chosenIds })}
+      onSubmit={(selectedIds) => photoBackup.updateSettings({ albumIds: selectedIds })}
     />
   );
   return (

@@ -11,14 +11,14 @@ import { DARK_THEME } from '@/constants/themes';
 import { useBackupProgress } from '@/hooks/backup/useBackupProgress';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSession } from '@/hooks/useSession';
-import { ThemeContext } from '@/providers/contexts';
+import { AppThemeContext } from '@/providers/contexts';
 import { isInProgress } from '@/services/backup/backupStatus';
 import { styles } from './styles';
 
 export function FocusedBackupScreen(): ReactElement {
   const { photoBackup } = useSession();
   const { goBack } = useAppNavigation();
-  const isVisible = useIsFocused();
+  const isFocused = useIsFocused();
   const { status, title, detail, fraction, currentAsset, errorMessage } = useBackupProgress();
   const isRunning = isInProgress(status);
 
@@ -30,8 +30,8 @@ export function FocusedBackupScreen(): ReactElement {
   );
 
   return (
-    <ThemeContext value={DARK_THEME}>
-      {isVisible && <StatusBar style="light" />}
+    <AppThemeContext value={DARK_THEME}>
+      {isFocused && <StatusBar style="light" />}
       <SafeAreaView style={styles.screen}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.dimmed}>
@@ -69,6 +69,6 @@ export function FocusedBackupScreen(): ReactElement {
           />
         </View>
       </SafeAreaView>
-    </ThemeContext>
+    </AppThemeContext>
   );
 }

@@ -17,7 +17,7 @@ const ACTIVITY_LABELS: Record<Activity['activity'], string> = {
   changed: 'Changed',
 };
 
-function formatDay(timestamp: string, nowMs: number): string {
+function formatDayHeading(timestamp: string, nowMs: number): string {
   const dayCount = differenceInCalendarDays(nowMs, timestamp);
   if (dayCount <= 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
@@ -43,7 +43,9 @@ export function RecentScreen(): ReactElement {
       list={list}
       header={<TabHeader title="Recent" />}
       getDetail={describeActivity}
-      getSectionTitle={(file) => formatDay(getActivity(file).occurredAt, platform.clock.getTime())}
+      getSectionTitle={(file) =>
+        formatDayHeading(getActivity(file).occurredAt, platform.clock.getTime())
+      }
       emptyState={{
         icon: 'time-outline',
         title: 'Nothing recent',

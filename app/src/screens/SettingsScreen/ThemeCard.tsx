@@ -7,7 +7,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { Touchable } from '@/components/Touchable';
 import { useDependencies } from '@/hooks/useDependencies';
 
-const THEME_OPTIONS = [
+const THEME_ROWS = [
   {
     theme: 'system',
     icon: 'contrast-outline',
@@ -24,7 +24,7 @@ export function ThemeCard(): ReactElement {
   return (
     <SectionCard title="Theme">
       <View role="radiogroup" aria-label="Theme">
-        {THEME_OPTIONS.map(({ theme, ...row }) => (
+        {THEME_ROWS.map(({ theme, ...row }) => (
           <Touchable
             key={theme}
             role="radio"

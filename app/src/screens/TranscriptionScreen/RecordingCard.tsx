@@ -24,9 +24,9 @@ interface RecordingCardProps {
 
 export function RecordingCard({ recording, state }: RecordingCardProps): ReactElement {
   const { job, language } = state;
-  const durationSeconds = job?.durationSec ?? state.durationSec;
+  const durationSec = job?.durationSec ?? state.durationSec;
   const details = [];
-  if (durationSeconds > 0) details.push(formatLength(durationSeconds));
+  if (durationSec > 0) details.push(formatLength(durationSec));
   if (language) details.push(`${language} speech model`);
 
   return (

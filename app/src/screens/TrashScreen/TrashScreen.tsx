@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EntryBrowser } from '@/components/EntryBrowser';
 import { StackHeader } from '@/components/Header';
-import { useTrashActions } from '@/hooks/trash/useTrashActions';
+import { useTrashedEntryActions } from '@/hooks/trash/useTrashedEntryActions';
 import { useTrashList } from '@/hooks/trash/useTrashList';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOpenOverlay } from '@/hooks/useOverlays';
@@ -32,7 +32,7 @@ export function TrashScreen(): ReactElement {
   const openOverlay = useOpenOverlay();
   const isOnline = useIsOnline();
   const list = useTrashList();
-  const getActions = useTrashActions();
+  const getActions = useTrashedEntryActions();
   const newestEntry = list.entries?.[0];
 
   function confirmEmptying(trashedUntil: string): void {

@@ -17,10 +17,10 @@ interface PreviewFailureProps {
 }
 
 export function PreviewFailure({ entry, error, onRetry }: PreviewFailureProps): ReactElement {
-  const isReachable = useIsOnline();
+  const isOnline = useIsOnline();
   if (RENDER_ERROR_CODES.some((code) => hasErrorCode(error, code)))
     return <NoPreview entry={entry} message={getUserMessage(error)} />;
-  if (error || !isReachable) return <LoadFailure error={error} onRetry={onRetry} />;
+  if (error || !isOnline) return <LoadFailure error={error} onRetry={onRetry} />;
   return (
     <NoPreview
       entry={entry}

@@ -6,7 +6,7 @@ import { useFolderList } from '@/hooks/entries/useFolderList';
 import { useEntriesById } from '@/hooks/viewer/useEntriesById';
 import { useEntryRevalidation } from '@/hooks/viewer/useEntryRevalidation';
 import type { ScreenProps, ViewerParams } from '@/navigation/routes';
-import { ThemeContext } from '@/providers/contexts';
+import { AppThemeContext } from '@/providers/contexts';
 import { isGalleryEntry } from '@/utils/gallery';
 import { Viewer } from './Viewer';
 
@@ -17,14 +17,14 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): Reac
   useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   return (
-    <ThemeContext value={DARK_THEME}>
+    <AppThemeContext value={DARK_THEME}>
       {isFocused && <StatusBar style="light" />}
       {folderId ? (
         <FolderViewer fileId={fileId} folderId={folderId} />
       ) : (
         <FileViewer {...route.params} />
       )}
-    </ThemeContext>
+    </AppThemeContext>
   );
 }
 

@@ -7,7 +7,7 @@ import { useOpenOverlay } from '../useOverlays';
 import { useSession } from '../useSession';
 import { useToast } from '../useToast';
 
-export function useTrashActions(): GetEntryActions {
+export function useTrashedEntryActions(): GetEntryActions {
   const { catalog, entryCommands, trashCatalog } = useSession();
   const { showToast, showError } = useToast();
   const openOverlay = useOpenOverlay();
