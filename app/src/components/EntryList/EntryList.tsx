@@ -1,23 +1,27 @@
 import type { FileEntry } from '@hayloft/contract/entries';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { RefreshControl, ScrollView, useWindowDimensions } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { SPACING } from '@/constants/themes';
 import type { EntryListState } from '@/hooks/entries/useEntryList';
 import type { MultiSelect } from '@/hooks/entries/useMultiSelect';
 import { useLabels } from '@/hooks/labels/useLabels';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useSession } from '@/hooks/useSession';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
-import { useAppTheme } from '@/hooks/useThemedStyles';
 import { formatEntryDetail } from '@/utils/formatting';
-import { AppText } from '../AppText';
+import { CardList } from '../CardList';
 import { EntryRow, EntryTile } from '../EntryItem';
-import { LoadFailure } from '../LoadFailure';
-import { LoadingIndicator, StatusMessage, type StatusMessageProps } from '../StatusMessage';
+import { ListHeading } from '../ListHeading';
+import { LoadStatus } from '../LoadStatus';
+import { StatusMessage, type StatusMessageProps } from '../StatusMessage';
 import { NextPageFooter } from './NextPageFooter';
 import { styles } from './styles';
 
 const MIN_TILE_WIDTH = 112;
+/** With a tile's own margin, the grid lines up with the header. */
+const GRID_PADDING = SPACING.md - SPACING.xs;
 
 export interface EntryListOptions {
   list: EntryListState;
@@ -50,10 +54,8 @@ export function EntryList({
 }: EntryListProps): ReactElement {
   const { platform, labelCatalog } = useSession();
   const allLabels = useLabels();
-  const { colors } = useAppTheme();
   const { contentInset } = useTabBarLayout();
   const { width } = useWindowDimensions();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const openEntry = useStableCallback(onOpen);
   const showActions = useStableCallback(onShowActions);
   const { entries } = list;
@@ -61,17 +63,8 @@ export function EntryList({
   const listRef = useRef<FlashListRef<FileEntry>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([list.refreshList(), labelCatalog.refreshLabels()]);
-    setIsRefreshing(false);
-  }
-  const refreshControl = (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
-      tintColor={colors.accentText}
-    />
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([list.refreshList(), labelCatalog.refreshLabels()]),
   );
 
   if (!entries || (entries.length === 0 && !list.hasMore)) {
@@ -81,13 +74,11 @@ export function EntryList({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.statusContent, { paddingBottom: contentInset }]}
       >
-        {entries && <StatusMessage {...emptyState} />}
-        {!entries &&
-          (list.error ? (
-            <LoadFailure error={list.error} onRetry={list.refreshList} />
-          ) : (
-            <LoadingIndicator />
-          ))}
+        {entries ? (
+          <StatusMessage {...emptyState} />
+        ) : (
+          <LoadStatus error={list.error} onRetry={list.refreshList} />
+        )}
       </ScrollView>
     );
   }
@@ -107,16 +98,7 @@ export function EntryList({
     const startsSection = sectionTitle !== (previousEntry && getSectionTitle?.(previousEntry));
     return (
       <>
-        {startsSection && (
-          <AppText
-            role="heading"
-            variant="label"
-            color="onSurfaceVariant"
-            style={styles.sectionTitle}
-          >
-            {sectionTitle}
-          </AppText>
-        )}
+        {sectionTitle !== undefined && startsSection && <ListHeading title={sectionTitle} />}
         <Item
           entry={entry}
           detail={getDetail?.(entry) ?? formatEntryDetail(entry, platform.clock.getTime())}
@@ -132,7 +114,7 @@ export function EntryList({
   };
 
   return (
-    <FlashList
+    <CardList
       key={columnCount}
       ref={listRef}
       testID="entry-list"
@@ -140,15 +122,11 @@ export function EntryList({
       numColumns={columnCount}
       keyExtractor={(entry) => entry.id}
       renderItem={renderEntry}
-      // The default would scroll to follow the first visible row when the sort order changes.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={list.error ? undefined : list.loadNextPage}
       onEndReachedThreshold={3}
       ListFooterComponent={<NextPageFooter list={list} />}
       refreshControl={refreshControl}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ ...styles[view], paddingBottom: contentInset }}
+      paddingHorizontal={view === 'grid' ? GRID_PADDING : undefined}
     />
   );
 }

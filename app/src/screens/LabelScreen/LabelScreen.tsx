@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActionsButton } from '@/components/ActionsButton';
 import { EntryBrowser } from '@/components/EntryBrowser';
 import { StackHeader } from '@/components/Header';
@@ -7,20 +6,16 @@ import { useLabelledEntries } from '@/hooks/labels/useLabelledEntries';
 import { useLabelMenu } from '@/hooks/labels/useLabelMenu';
 import { useLabels } from '@/hooks/labels/useLabels';
 import { useLocationDetail } from '@/hooks/search/useLocationDetail';
+import { useCloseOnRemoval } from '@/hooks/useCloseOnRemoval';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function LabelScreen({ route, navigation }: ScreenProps<'Label'>): ReactElement {
+export function LabelScreen({ route }: ScreenProps<'Label'>): ReactElement {
   const { labelId } = route.params;
   const label = useLabels().find(({ id }) => id === labelId);
   const list = useLabelledEntries(labelId);
   const getDetail = useLocationDetail();
   const showMenu = useLabelMenu();
-  const isFocused = useIsFocused();
-
-  const isDeleted = label === undefined;
-  useEffect(() => {
-    if (isDeleted && isFocused) navigation.goBack();
-  }, [isDeleted, isFocused, navigation]);
+  useCloseOnRemoval(label !== undefined);
 
   return (
     <EntryBrowser

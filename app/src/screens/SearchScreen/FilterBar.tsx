@@ -16,15 +16,15 @@ const TYPE_OPTIONS = FILE_KINDS.map((kind) => ({
   label: kind === 'other' ? 'Other' : FILE_KIND_APPEARANCES[kind].title,
 }));
 
-export interface SearchFilters {
+export interface FilterValues {
   type?: FileKind;
   labelId?: string;
   period?: Period;
 }
 
 interface FilterBarProps {
-  filters: SearchFilters;
-  onChange(changes: SearchFilters): void;
+  filters: FilterValues;
+  onChange(changes: FilterValues): void;
 }
 
 export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {

@@ -5,7 +5,7 @@ import { useLocationDetail } from '@/hooks/search/useLocationDetail';
 import { useSearchResults } from '@/hooks/search/useSearchResults';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { hasCriteria } from '@/services/search/EntrySearch';
-import { FilterBar, type SearchFilters } from './FilterBar';
+import { FilterBar, type FilterValues } from './FilterBar';
 import { SearchHeader } from './SearchHeader';
 
 const SEARCH_DELAY_MS = 200;
@@ -18,7 +18,7 @@ const PROMPT: StatusMessageProps = {
 
 export function SearchScreen(): ReactElement {
   const [text, setText] = useState('');
-  const [filters, setFilters] = useState<SearchFilters>({});
+  const [filters, setFilters] = useState<FilterValues>({});
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
   const criteria = useMemo(
     () => ({ query, type: filters.type, labelId: filters.labelId, ...filters.period?.range }),
