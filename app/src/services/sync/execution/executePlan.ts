@@ -47,7 +47,8 @@ export async function executePlan(
   async function applyOperation(operation: WriteOperation, signal: AbortSignal): Promise<void> {
     try {
       await executor.applyOperation(operation, signal);
-      outcome.needsRescan = true;
+      // Replacing a local file changes no path and no tree version, so nothing follows from it.
+      outcome.needsRescan ||= operation.type !== 'download' || !operation.replacedFile;
       onApplied();
     } catch (error) {
       if (signal.aborted || !session.connection.isOnline || isSessionError(error)) throw error;
