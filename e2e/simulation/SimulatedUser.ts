@@ -54,15 +54,13 @@ export class SimulatedUser {
 function moveEntry(task: TestSyncTask, sourcePath: string, targetPath: string): void {
   const [sourceKey, targetKey] = [getNameKey(sourcePath), getNameKey(targetPath)];
   const isRespelling =
-    sourceKey === targetKey && getParentPath(sourcePath) === getParentPath(targetPath);
+    sourceKey === targetKey && task.phone.platform.directoryAccess.storage.ignoresCase;
   if (isRespelling || (isAvailablePath(task, targetPath) && !isInSubtree(targetKey, sourceKey)))
     task.moveEntry(sourcePath, targetPath);
 }
 
-/** Also false for a second spelling of an existing name, which sync reports and leaves alone. */
 function isAvailablePath(task: TestSyncTask, path: string): boolean {
-  const key = getNameKey(path);
-  if (task.listPaths().some((existingPath) => getNameKey(existingPath) === key)) return false;
+  if (task.findEntry(path)) return false;
   const parentPath = getParentPath(path);
   return (
     parentPath === '' ||

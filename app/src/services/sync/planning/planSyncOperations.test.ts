@@ -146,12 +146,14 @@ it('matches moved files of equal content by name', () => {
   ]);
 });
 
-it('skips two local names that differ only in case', () => {
-  const input = createInput({
-    local: { a: 'x', A: 'y' },
-    remote: { a: 'z' },
-    baseline: { a: 'x' },
-  });
+it.each([
+  ['two_way', 'renameToConflictCopy A'],
+  ['upload', 'skip a'],
+])(
+  'plans, for two local names that differ only in case in a %s task, %s',
+  (direction, expectedOperation) => {
+    const trees = { local: { A: 'y', a: 'x' }, remote: { a: 'z' }, baseline: { a: 'x' } };
 
-  expect(describePlan(input)).toEqual(['skip A']);
-});
+    expect(describePlan(createInput({ ...trees, direction }))).toEqual([expectedOperation]);
+  },
+);

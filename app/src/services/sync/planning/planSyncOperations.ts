@@ -3,13 +3,11 @@ import type { SyncDirection } from '@/database/syncTaskRepository';
 import { isInAnySubtree } from '@/utils/paths';
 import type { BaselineEntry, ExcludedEntry, LocalEntry, RemoteEntry } from '../syncEntries';
 import type { SyncOperation } from '../SyncOperation';
+import { planDuplicateName } from './planDuplicateName';
 import type { PlanIndex } from './PlanIndex';
 import { planMoves } from './planMoves';
 import { planPath, planTypeMismatch } from './planPath';
 import { resolveDirectoryDeletions } from './resolveDirectoryDeletions';
-
-const DUPLICATE_NAME_REASON =
-  'Another item in this folder has the same name apart from capitals. Rename one of them.';
 
 export interface PlanInput {
   localEntries: (LocalEntry | ExcludedEntry)[];
@@ -63,10 +61,11 @@ function buildIndex(input: PlanInput): { index: PlanIndex; operations: SyncOpera
     if (reason) operations.push({ type: 'skip', path, reason });
   }
 
+  const duplicateEntries: LocalEntry[] = [];
   for (const entry of input.localEntries) {
     const key = getNameKey(entry.path);
     if (entry.type === 'excluded') excludePath(entry.path, entry.reason);
-    else if (index.localByKey.has(key)) excludePath(entry.path, DUPLICATE_NAME_REASON);
+    else if (index.localByKey.has(key)) duplicateEntries.push(entry);
     else index.localByKey.set(key, entry);
   }
   for (const entry of input.remoteEntries) {
@@ -82,5 +81,6 @@ function buildIndex(input: PlanInput): { index: PlanIndex; operations: SyncOpera
     if (verification === 'deferred') index.lockedKeys.add(pathKey);
     else if (verification !== 'unknown') index.baselineByKey.set(pathKey, entry);
   }
+  for (const entry of duplicateEntries) operations.push(...planDuplicateName(index, entry));
   return { index, operations };
 }
