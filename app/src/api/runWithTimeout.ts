@@ -1,4 +1,5 @@
 import type { Clock } from '@/platform/clock';
+import { Timer } from '@/utils/Timer';
 import { createCancelledError, createConnectionError } from './ApiError';
 
 interface TimeoutOptions {
@@ -19,24 +20,22 @@ export async function runWithTimeout<Result>(
 
   const controller = new AbortController();
   const abortOperation = (): void => controller.abort();
-  const abortion = new Promise<never>((_resolve, reject) => {
+  const abortRejection = new Promise<never>((_resolve, reject) => {
     controller.signal.addEventListener('abort', () => {
       const isCancelled = signals.some((signal) => signal?.aborted);
       reject(isCancelled ? createCancelledError() : createConnectionError('unreachable'));
     });
   });
 
-  let cancelTimer = clock.startTimer(timeoutMs, abortOperation);
-  function restartTimeout(): void {
-    cancelTimer();
-    cancelTimer = clock.startTimer(timeoutMs, abortOperation);
-  }
+  const timer = new Timer(clock);
+  const restartTimeout = (): void => timer.scheduleCallback(timeoutMs, abortOperation);
+  restartTimeout();
 
   for (const signal of signals) signal?.addEventListener('abort', abortOperation);
   try {
-    return await Promise.race([abortion, runOperation(controller.signal, restartTimeout)]);
+    return await Promise.race([abortRejection, runOperation(controller.signal, restartTimeout)]);
   } finally {
-    cancelTimer();
+    timer.cancelCallback();
     for (const signal of signals) signal?.removeEventListener('abort', abortOperation);
   }
 }

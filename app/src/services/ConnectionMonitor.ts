@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { isConnectionError } from '@/api/ApiError';
-import type { CancelTimer } from '@/platform/clock';
 import type { NetworkType, Unsubscribe } from '@/platform/device';
 import type { Platform } from '@/platform/Platform';
 import { getBackoffDelayMs } from '@/utils/async';
 import { hasErrorCode } from '@/utils/errors';
+import { Timer } from '@/utils/Timer';
 import type { Lifetime } from './Lifetime';
 
 export interface ConnectionState {
@@ -23,14 +23,16 @@ export class ConnectionMonitor {
     errorMessage: null,
   }));
   private failureCount = 0;
-  private cancelProbe: CancelTimer | null = null;
+  private readonly probeTimer: Timer;
 
   constructor(
     private readonly platform: Pick<Platform, 'network' | 'lifecycle' | 'clock'>,
     private readonly lifetime: Lifetime,
     /** Sends a request whose outcome reaches `reportOutcome`. */
     private readonly sendProbe: () => Promise<unknown>,
-  ) {}
+  ) {
+    this.probeTimer = new Timer(platform.clock);
+  }
 
   get isOnline(): boolean {
     return this.store.getState().isOnline;
@@ -47,7 +49,7 @@ export class ConnectionMonitor {
         if (state === 'active' && !this.isOnline) void this.checkConnection();
       }),
     );
-    this.lifetime.addCleanup(() => this.cancelProbe?.());
+    this.lifetime.addCleanup(() => this.probeTimer.cancelCallback());
   }
 
   /** Probes the server now, and returns whether it answered. */
@@ -84,10 +86,9 @@ export class ConnectionMonitor {
   }
 
   private scheduleProbe(): void {
-    if (this.cancelProbe || this.store.getState().networkType === 'none') return;
+    if (this.probeTimer.isPending || this.store.getState().networkType === 'none') return;
     this.failureCount += 1;
-    this.cancelProbe = this.platform.clock.startTimer(getBackoffDelayMs(this.failureCount), () => {
-      this.cancelProbe = null;
+    this.probeTimer.scheduleCallback(getBackoffDelayMs(this.failureCount), () => {
       if (!this.isOnline) void this.checkConnection();
     });
   }

@@ -1,3 +1,5 @@
+import { logError } from '@/utils/errors';
+
 /** The lifetime of a session. Services register their teardown here. */
 export class Lifetime {
   private readonly controller = new AbortController();
@@ -16,9 +18,15 @@ export class Lifetime {
     this.controller.abort();
   }
 
-  /** Aborts `signal`, then runs and awaits the cleanups, last registered first. */
+  /** Aborts `signal`, then awaits each cleanup, last registered first. Never rejects. */
   async dispose(): Promise<void> {
     this.abortSignal();
-    for (const cleanup of this.cleanups.splice(0).reverse()) await cleanup();
+    for (const cleanup of this.cleanups.splice(0).reverse()) {
+      try {
+        await cleanup();
+      } catch (error) {
+        logError(error);
+      }
+    }
   }
 }

@@ -7,6 +7,7 @@ import {
   type PendingAsset,
 } from '@/database/backupAssetRepository';
 import type { PhotoAsset } from '@/platform/photoLibrary';
+import { waitForAll } from '@/utils/async';
 import { getUserMessage } from '@/utils/errors';
 import { joinUri } from '@/utils/uris';
 import type { SessionCore } from '../createSessionCore';
@@ -51,7 +52,7 @@ export class AssetUploader {
 
         this.progress.reportCurrentAsset(stagedAssets[0]?.asset ?? nextAssets[0]);
         const staging = this.stageBatch(nextAssets, stagedAssets.length > 0);
-        await waitForAll([staging, this.uploadBatch(stagedAssets)]);
+        await waitForAll<unknown>([staging, this.uploadBatch(stagedAssets)]);
         stagedAssets = await staging;
       }
     } finally {
@@ -116,10 +117,4 @@ export class AssetUploader {
     await markAssetFailed(database, asset.id, message, platform.clock.getTime());
     this.progress.reportFailure();
   }
-}
-
-/** Unlike `Promise.all`, rejects only after all have settled, when no staged file is in use. */
-async function waitForAll(promises: Promise<unknown>[]): Promise<void> {
-  await Promise.allSettled(promises);
-  await Promise.all(promises);
 }

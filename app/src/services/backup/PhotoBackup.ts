@@ -28,14 +28,13 @@ export class PhotoBackup {
   }
 
   async start(): Promise<void> {
-    const { storage, database, platform, lifetime } = this.session;
+    const { storage, database, lifetime } = this.session;
     await persistStore(this.configStore, storage, 'backupConfig');
     // The app can have been killed with the focused backup screen open.
     if (this.configStore.getState().focused) this.configStore.setState({ focused: false });
-    this.stateStore.setState({
-      permission: await platform.photoLibrary.getPermission(),
-      counts: await countAssets(database),
-    });
+    this.stateStore.setState({ counts: await countAssets(database) });
+    // The rest of the app works without the photo library.
+    await this.refreshPermission().catch(logError);
 
     this.subscribeToChanges();
     lifetime.addCleanup(() => this.watcher.dispose());
@@ -121,9 +120,14 @@ export class PhotoBackup {
     this.runner.requestRun();
   }
 
-  private async runBackup(signal: AbortSignal): Promise<void> {
+  private async refreshPermission(): Promise<void> {
     const permission = await this.session.platform.photoLibrary.getPermission();
     this.stateStore.setState({ permission });
+  }
+
+  private async runBackup(signal: AbortSignal): Promise<void> {
+    await this.refreshPermission();
+    const { permission } = this.stateStore.getState();
     const { destFolderId } = this.configStore.getState();
     if (destFolderId === null || !canReadLibrary(permission)) return;
 

@@ -31,7 +31,7 @@ export function getUploadName(
   file: Pick<AssetFile, 'name' | 'isEdited'>,
   files: Pick<AssetFile, 'name' | 'isEdited'>[],
 ): string {
-  if (!file.isEdited) return sanitizeName(file.name, '');
+  if (!file.isEdited) return sanitizeName(file.name);
   // iOS names every rendering "FullSizeRender".
   const original = files.find(({ isEdited }) => !isEdited) ?? file;
   const name = splitExtension(original.name).stem + splitExtension(file.name).extension;

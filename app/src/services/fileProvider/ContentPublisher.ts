@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
-import type { CancelTimer } from '@/platform/clock';
 import { logError } from '@/utils/errors';
+import { Timer } from '@/utils/Timer';
 import type { SessionCore } from '../createSessionCore';
 import { FORMAT_VERSION, getListingId } from './manifests';
 import { getProviderUri } from './providerStorage';
@@ -23,9 +23,10 @@ export class ContentPublisher {
   private readonly runExclusively = pLimit(1);
   private readonly markerUri: string;
   private needsFullScan = true;
-  private cancelTimer: CancelTimer | null = null;
+  private readonly publicationTimer: Timer;
 
   constructor(private readonly options: ContentPublisherOptions) {
+    this.publicationTimer = new Timer(options.platform.clock);
     this.markerUri = getProviderUri(options.platform, MARKER_FILE_NAME);
   }
 
@@ -56,8 +57,7 @@ export class ContentPublisher {
 
   /** Publishes the waiting changes now, unless the session has ended. Never rejects. */
   publishChanges(): Promise<void> {
-    this.cancelTimer?.();
-    this.cancelTimer = null;
+    this.publicationTimer.cancelCallback();
     return this.runExclusively(() => this.writeManifests()).catch((error: unknown) => {
       this.needsFullScan = true;
       logError(error);
@@ -65,11 +65,11 @@ export class ContentPublisher {
   }
 
   private schedulePublication(): void {
-    const { fileSystem, clock, lifecycle } = this.options.platform;
-    if (this.cancelTimer) return;
+    const { fileSystem, lifecycle } = this.options.platform;
+    if (this.publicationTimer.isPending) return;
     fileSystem.deleteFile(this.markerUri).catch(logError);
     if (lifecycle.getState() !== 'active') void this.publishChanges();
-    else this.cancelTimer = clock.startTimer(PUBLISH_DELAY_MS, () => this.publishChanges());
+    else this.publicationTimer.scheduleCallback(PUBLISH_DELAY_MS, () => this.publishChanges());
   }
 
   private async writeManifests(): Promise<void> {

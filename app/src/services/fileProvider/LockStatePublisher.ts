@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
-import type { CancelTimer } from '@/platform/clock';
 import { logError } from '@/utils/errors';
+import { Timer } from '@/utils/Timer';
 import type { SessionCore } from '../createSessionCore';
 import { getUnlockInterval, isInInterval, type TimeInterval } from '../passcode/lockRules';
 import type { PasscodeLock } from '../passcode/PasscodeLock';
@@ -12,12 +12,14 @@ const UNBOUNDED_INTERVAL: TimeInterval = { startMs: 0, endMs: Number.MAX_SAFE_IN
 /** Publishes the credentials, and the interval in which the file providers may answer. */
 export class LockStatePublisher {
   private readonly runExclusively = pLimit(1);
-  private cancelExpiryTimer: CancelTimer | null = null;
+  private readonly expiryTimer: Timer;
 
   constructor(
     private readonly session: Pick<SessionCore, 'platform' | 'account' | 'token' | 'lifetime'>,
     private readonly passcodeLock: PasscodeLock,
-  ) {}
+  ) {
+    this.expiryTimer = new Timer(session.platform.clock);
+  }
 
   start(): void {
     const { platform, account, token, lifetime } = this.session;
@@ -26,7 +28,7 @@ export class LockStatePublisher {
     );
     this.schedulePublication();
 
-    lifetime.addCleanup(() => this.cancelExpiryTimer?.());
+    lifetime.addCleanup(() => this.expiryTimer.cancelCallback());
     lifetime.addCleanup(() => this.waitUntilIdle());
     // The store also changes when the app is opened, which restores a state that a provider deleted.
     lifetime.addCleanup(this.passcodeLock.store.subscribe(() => this.schedulePublication()));
@@ -52,10 +54,10 @@ export class LockStatePublisher {
 
     const timeMs = clock.getTime();
     const isUnlocked = isInInterval(timeMs, unlockInterval);
-    this.cancelExpiryTimer?.();
+    this.expiryTimer.cancelCallback();
     if (prefs && unlockInterval && isUnlocked) {
       const delayMs = unlockInterval.endMs + 1 - timeMs;
-      this.cancelExpiryTimer = clock.startTimer(delayMs, () => this.schedulePublication());
+      this.expiryTimer.scheduleCallback(delayMs, () => this.schedulePublication());
     }
     if (!isUnlocked) await fileProvider.evictCopies();
     if (hasChanged || !isUnlocked) await fileProvider.signalChange();

@@ -1,4 +1,5 @@
 import type { Platform } from '@/platform/Platform';
+import { logError } from '@/utils/errors';
 import { joinUri } from '@/utils/uris';
 
 type ProviderPlatform = Pick<Platform, 'sharedDirectory' | 'fileSystem' | 'fileProvider'>;
@@ -42,6 +43,7 @@ export async function deleteProviderData(platform: ProviderPlatform): Promise<vo
   await fileSystem.deleteFile(getProviderUri(platform, STATE_FILE_NAME));
   await fileProvider.deleteCredentials();
   await fileSystem.deleteDirectory(getProviderUri(platform));
-  await fileProvider.evictCopies();
-  await fileProvider.signalChange();
+  // A locked provider evicts its copies by itself, so a failure here must not block a sign-out.
+  await fileProvider.evictCopies().catch(logError);
+  await fileProvider.signalChange().catch(logError);
 }

@@ -27,7 +27,7 @@ it.each([
   expect(await user.listNames()).toEqual([expectedName]);
 });
 
-it('hands out a share only once', async () => {
+it('returns a share only once', async () => {
   shareInbox.shareFiles({ 'a.bin': 'a' });
   const shares = await Promise.all([incomingShares.takeShare(), incomingShares.takeShare()]);
   expect(shares).toMatchObject([{ files: [{ name: 'a.bin' }] }, null]);

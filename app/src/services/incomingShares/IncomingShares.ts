@@ -3,7 +3,7 @@ import type { PickedFile } from '@/platform/files';
 import { UserFacingError } from '@/utils/errors';
 import { sanitizeName } from '@/utils/sanitizeName';
 import { joinUri } from '@/utils/uris';
-import type { BaseSession } from '../createSession';
+import type { Session } from '../createSession';
 
 export interface IncomingShare {
   /** The files that are not yet in the transfer queue. */
@@ -16,7 +16,7 @@ export class IncomingShares {
   private readonly runExclusively = pLimit(1);
 
   constructor(
-    private readonly session: Pick<BaseSession, 'platform' | 'directories' | 'userTransfers'>,
+    private readonly session: Pick<Session, 'platform' | 'directories' | 'userTransfers'>,
   ) {}
 
   /** Empties the inbox into the staging directory. Returns null when nothing was shared. */

@@ -203,7 +203,7 @@ describe('wrong attempts', () => {
     expect(results).not.toContain(true);
   });
 
-  it('are forgotten after an unlock', async () => {
+  it('are reset by an unlock', async () => {
     await failAttempts(4);
     await lock.unlockWithPasscode('2580');
     await failAttempts(4);

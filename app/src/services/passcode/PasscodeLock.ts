@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import type { CancelTimer } from '@/platform/clock';
 import type { LifecycleState } from '@/platform/device';
 import type { Platform } from '@/platform/Platform';
 import { logError, UserFacingError } from '@/utils/errors';
+import { Timer } from '@/utils/Timer';
 import type { Account } from '../auth/Account';
 import type { Lifetime } from '../Lifetime';
 import {
@@ -43,12 +43,14 @@ export class PasscodeLock {
   }));
   private readonly runExclusively = pLimit(1);
   private wasInBackground = false;
-  private cancelBlockTimer: CancelTimer | null = null;
+  private readonly blockTimer: Timer;
 
   constructor(
     private readonly platform: Platform,
     private readonly account: Pick<Account, 'serverId' | 'id'>,
-  ) {}
+  ) {
+    this.blockTimer = new Timer(platform.clock);
+  }
 
   async start(lifetime: Lifetime): Promise<void> {
     const { lifecycle, deepLinks, clock } = this.platform;
@@ -60,7 +62,7 @@ export class PasscodeLock {
     if (prefs?.blockedUntilMs) await this.blockInput(prefs.blockedUntilMs - clock.getTime());
 
     lifetime.addCleanup(() => this.waitUntilSaved());
-    lifetime.addCleanup(() => this.cancelBlockTimer?.());
+    lifetime.addCleanup(() => this.blockTimer.cancelCallback());
     lifetime.addCleanup(lifecycle.subscribe((state) => this.handleLifecycleChange(state)));
     // In split screen, another app can open this one without a lifecycle change.
     lifetime.addCleanup(deepLinks.subscribe(() => this.lockIfDue()));
@@ -143,10 +145,7 @@ export class PasscodeLock {
     const { clock } = this.platform;
     const durationMs = Math.min(remainingMs, BLOCK_DURATION_MS);
     if (durationMs <= 0) return this.recordState(NO_FAILED_ATTEMPTS);
-    this.cancelBlockTimer?.();
-    this.cancelBlockTimer = clock.startTimer(durationMs, () =>
-      this.recordState(NO_FAILED_ATTEMPTS),
-    );
+    this.blockTimer.scheduleCallback(durationMs, () => this.recordState(NO_FAILED_ATTEMPTS));
     return this.recordState({ blockedUntilMs: clock.getTime() + durationMs });
   }
 

@@ -1,6 +1,7 @@
 import { ApiClient } from '@/api/ApiClient';
-import { requestToken, revokeToken } from '@/api/auth';
+import { requestToken } from '@/api/auth';
 import { hasErrorCode, logError, UserFacingError } from '@/utils/errors';
+import { requestRevocation } from '../auth/tokenRevocation';
 import type { Session } from '../createSession';
 
 /** Removes a forgotten passcode if the server accepts `password` for the session's account. */
@@ -9,9 +10,10 @@ export async function resetPasscode(
   password: string,
 ): Promise<void> {
   if (password === '') throw new UserFacingError('Enter your password');
-  // The session's own client would take the 401 for a wrong password as an expired token.
-  const clientOptions = { serverUrl: account.serverUrl, clock: platform.clock };
-  const { token } = await requestToken(new ApiClient(clientOptions), {
+  const { serverUrl } = account;
+  // The session's own client would treat the 401 for a wrong password as an expired token.
+  const api = new ApiClient({ serverUrl, clock: platform.clock });
+  const { token } = await requestToken(api, {
     username: account.username,
     password,
     deviceName: platform.deviceName,
@@ -20,6 +22,6 @@ export async function resetPasscode(
       ? new UserFacingError('Wrong password')
       : error;
   });
-  await revokeToken(new ApiClient({ ...clientOptions, token })).catch(logError);
+  await requestRevocation(platform, { serverUrl, token }).catch(logError);
   await passcodeLock.removePasscode();
 }
