@@ -16,9 +16,13 @@ export function formatRelativeDate(date: string | number, nowMs: number): string
   return format(date, isSameYear(date, nowMs) ? 'MMM d' : 'MMM d, yyyy');
 }
 
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
 /** Returns "1 item" or "1,284 items". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Suite files are listed without their extension. */

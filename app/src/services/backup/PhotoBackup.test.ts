@@ -85,7 +85,15 @@ describe('selection', () => {
   });
 });
 
-describe('saved work', () => {
+it('stages one more batch, and no further one, while a batch uploads', async () => {
+  backup.addAssets(100);
+
+  await backup.startStalledBackup();
+
+  await expect.poll(() => library.exportCount).toBe(48);
+});
+
+describe('redundant work', () => {
   it('exports no backed-up asset after a relaunch', async () => {
     backup.addAssets(3);
     await backup.runBackup();

@@ -1,5 +1,5 @@
 import { getTotalCount, type BackupState } from '@/stores/backupStores';
-import { formatCount } from '@/utils/formatting';
+import { formatCount, formatNumber } from '@/utils/formatting';
 import type { BackupStatus } from './backupStatus';
 
 const TITLES: Record<BackupStatus, string> = {
@@ -48,8 +48,4 @@ function formatTimeLeft(remainingMs: number): string {
   return hourCount < 48
     ? `about ${hourCount} h left`
     : `about ${Math.round(hourCount / 24)} days left`;
-}
-
-function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
 }

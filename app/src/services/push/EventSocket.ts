@@ -4,11 +4,11 @@ import {
   socketEventSchema,
   type SocketEvent,
 } from '@hayloft/contract/events';
-import type { CancelTimer } from '@/platform/clock';
 import type { ClientSocket } from '@/platform/webSocket';
 import { API_TIMEOUT_MS } from '@/api/ApiClient';
 import { getBackoffDelayMs } from '@/utils/async';
 import { Emitter } from '@/utils/Emitter';
+import { Timer } from '@/utils/Timer';
 import type { SessionCore } from '../createSessionCore';
 
 const IDLE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + API_TIMEOUT_MS;
@@ -17,19 +17,20 @@ const IDLE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + API_TIMEOUT_MS;
 export class EventSocket extends Emitter<SocketEvent | { type: 'session_ended' }> {
   private socket: ClientSocket | null = null;
   private failureCount = 0;
-  /** Cancels the idle timeout of `socket` or, without a socket, the next connection attempt. */
-  private cancelTimer: CancelTimer | null = null;
+  /** Holds the idle timeout of `socket` or, without a socket, the next connection attempt. */
+  private readonly timer: Timer;
 
   constructor(
     private readonly session: Pick<SessionCore, 'platform' | 'api' | 'connection' | 'lifetime'>,
   ) {
     super();
+    this.timer = new Timer(session.platform.clock);
   }
 
   start(): void {
     const { platform, connection, lifetime } = this.session;
     lifetime.addCleanup(() => this.closeSocket());
-    // A socket can die without a close event when the network changes or the app is suspended.
+    // A socket can disconnect without a close event when the network changes or the app is suspended.
     lifetime.addCleanup(
       connection.store.subscribe((state, previousState) => {
         const hasReconnected = state.isOnline && !previousState.isOnline;
@@ -52,7 +53,7 @@ export class EventSocket extends Emitter<SocketEvent | { type: 'session_ended' }
     const url = api.getUrl('/events').replace(/^http/, 'ws');
     const socket = platform.openWebSocket(url, api.getAuthHeaders());
     this.socket = socket;
-    this.restartTimer(API_TIMEOUT_MS, () => this.scheduleReconnect());
+    this.timer.scheduleCallback(API_TIMEOUT_MS, () => this.scheduleReconnect());
     socket.addEventListener('message', ({ data }) => {
       if (socket === this.socket) this.handleMessage(String(data));
       // Android ignores `close` while a socket is connecting, so an abandoned one can still open.
@@ -70,7 +71,7 @@ export class EventSocket extends Emitter<SocketEvent | { type: 'session_ended' }
 
   private handleMessage(message: string): void {
     this.failureCount = 0;
-    this.restartTimer(IDLE_TIMEOUT_MS, () => this.scheduleReconnect());
+    this.timer.scheduleCallback(IDLE_TIMEOUT_MS, () => this.scheduleReconnect());
     const event = parseEvent(message);
     if (event) this.emitEvent(event);
   }
@@ -78,19 +79,14 @@ export class EventSocket extends Emitter<SocketEvent | { type: 'session_ended' }
   private scheduleReconnect(): void {
     this.closeSocket();
     this.failureCount += 1;
-    this.restartTimer(getBackoffDelayMs(this.failureCount), () => this.openSocket());
+    this.timer.scheduleCallback(getBackoffDelayMs(this.failureCount), () => this.openSocket());
   }
 
   private closeSocket(): void {
     const { socket } = this;
     this.socket = null;
-    this.cancelTimer?.();
+    this.timer.cancelCallback();
     socket?.close();
-  }
-
-  private restartTimer(delayMs: number, callback: () => void): void {
-    this.cancelTimer?.();
-    this.cancelTimer = this.session.platform.clock.startTimer(delayMs, callback);
   }
 }
 

@@ -2,11 +2,11 @@ import type { Notification } from '@hayloft/contract/notifications';
 import pLimit from 'p-limit';
 import { isConnectionError } from '@/api/ApiError';
 import { fetchPushBacklog } from '@/api/notifications';
-import type { CancelTimer } from '@/platform/clock';
 import type { Unsubscribe } from '@/platform/device';
 import type { PushHandler, PushService } from '@/platform/push';
 import { getBackoffDelayMs } from '@/utils/async';
 import { logError } from '@/utils/errors';
+import { Timer } from '@/utils/Timer';
 import type { SessionCore } from '../createSessionCore';
 import type { EventSocket } from './EventSocket';
 
@@ -19,19 +19,20 @@ const MAX_DELIVERED_IDS = 500;
 export class SocketPushService implements PushService {
   private readonly handlers = new Set<PushHandler>();
   private readonly runExclusively = pLimit(1);
-  private cancelRetry: CancelTimer | null = null;
+  private readonly retryTimer: Timer;
 
   constructor(
     private readonly session: SessionCore,
     socket: EventSocket,
   ) {
+    this.retryTimer = new Timer(session.platform.clock);
     socket.subscribe((event) => {
       if (event.type === 'ready') this.deliverBacklogWithRetry();
       if (event.type === 'notification_added')
         this.deliverEvent(event.notification).catch(logError);
     });
     session.backgroundWork.addJob((signal) => this.deliverBacklog(signal));
-    session.lifetime.addCleanup(() => this.cancelRetry?.());
+    session.lifetime.addCleanup(() => this.retryTimer.cancelCallback());
     // Waits for a running delivery, which would otherwise write to storage after a sign-out.
     session.lifetime.addCleanup(() => this.runExclusively(() => this.handlers.clear()));
   }
@@ -54,11 +55,10 @@ export class SocketPushService implements PushService {
 
   /** Retries after a server error. After a connection error, the next `ready` event does. */
   private deliverBacklogWithRetry(failureCount = 0): void {
-    const { lifetime, platform } = this.session;
+    const { lifetime } = this.session;
     this.deliverBacklog().catch((error: unknown) => {
       if (isConnectionError(error) || lifetime.signal.aborted) return;
-      this.cancelRetry?.();
-      this.cancelRetry = platform.clock.startTimer(getBackoffDelayMs(failureCount + 1), () =>
+      this.retryTimer.scheduleCallback(getBackoffDelayMs(failureCount + 1), () =>
         this.deliverBacklogWithRetry(failureCount + 1),
       );
     });

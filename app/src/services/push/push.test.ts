@@ -71,7 +71,7 @@ describe('when registered', () => {
     expect(await waitForAlerts('During')).toEqual(['During']);
   });
 
-  it('replaces a socket that has gone silent', async () => {
+  it('reconnects after the idle timeout', async () => {
     setSocketFault('hang');
     await postComment(invitee, sheet.id, 'Lost');
     phone.proxy.clearFaults();
