@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { AppText } from '../AppText';
 import { AssetThumbnail } from '../AssetThumbnail';
 import { CardRow } from '../CardRow';
-import { CheckMark } from '../CheckMark';
 
 interface AlbumRowProps {
   title: string;
@@ -22,19 +21,14 @@ export function AlbumRow({
   return (
     <CardRow
       title={title}
-      isHighlighted={isChecked}
+      isChecked={isChecked}
       pressProps={{
         role: 'checkbox',
         'aria-checked': isChecked,
         accessibilityHint: detail,
         onPress,
       }}
-      leading={
-        <>
-          <CheckMark isChecked={isChecked} />
-          <AssetThumbnail assetId={coverAssetId} />
-        </>
-      }
+      leading={<AssetThumbnail assetId={coverAssetId} />}
     >
       <AppText variant="caption" color="onSurfaceVariant">
         {detail}

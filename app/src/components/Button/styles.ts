@@ -9,7 +9,7 @@ export const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: SPACING.sm,
-      paddingHorizontal: SPACING.lg,
+      paddingHorizontal: 20,
       paddingVertical: SPACING.sm,
       borderRadius: RADII.md,
     },

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from '../AppText';
+import { CheckMark } from '../CheckMark';
 import { Touchable } from '../Touchable';
 import { createStyles } from './styles';
 
@@ -15,6 +16,8 @@ interface CardRowProps {
   children?: ReactNode;
   /** Buttons beside the pressable area, where a screen reader can reach them. */
   trailing?: ReactNode;
+  /** When set, the row ends with a check mark, and is highlighted while checked. */
+  isChecked?: boolean;
   isHighlighted?: boolean;
   /** Makes the row pressable. */
   pressProps?: ComponentProps<typeof Touchable>;
@@ -25,7 +28,8 @@ export function CardRow({
   title,
   children,
   trailing,
-  isHighlighted,
+  isChecked,
+  isHighlighted = isChecked,
   pressProps,
 }: CardRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
@@ -44,6 +48,11 @@ export function CardRow({
         </AppText>
         {children}
       </View>
+      {isChecked !== undefined && (
+        <View style={styles.checkMark}>
+          <CheckMark isChecked={isChecked} />
+        </View>
+      )}
     </>
   );
 

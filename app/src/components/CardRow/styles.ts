@@ -13,4 +13,6 @@ export const createStyles = (theme: Theme) =>
     highlightedCard: { backgroundColor: theme.colors.accentContainer },
     content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: SPACING.sm },
     texts: { flex: 1, gap: 1 },
+    // Occupies the width of an actions button, so that selecting does not reflow the text.
+    checkMark: { marginLeft: 6, marginRight: 2 },
   });

@@ -5,31 +5,22 @@ import { getDisplayName } from '@/utils/formatting';
 import { ActionsButton } from '../ActionsButton';
 import { AppText } from '../AppText';
 import { CardRow } from '../CardRow';
-import { CheckMark } from '../CheckMark';
 import { EntryThumbnail } from '../EntryThumbnail';
 import { LabelChips } from '../LabelChip';
-import { Touchable } from '../Touchable';
 import { EntryMarks } from './EntryMarks';
 import { getPressProps, MAX_VISIBLE_LABELS, type EntryItemProps } from './itemProps';
 import { styles } from './styles';
 
 export const EntryRow = memo(function EntryRow(props: EntryItemProps): ReactElement {
-  const { entry, detail, allLabels, isSelecting, isSelected, onToggle, onShowActions } = props;
+  const { entry, detail, allLabels, isSelecting, isSelected, onShowActions } = props;
   const name = getDisplayName(entry);
-  const trailing = isSelecting ? (
-    <Touchable aria-hidden onPress={() => onToggle(entry)} style={styles.rowCheckMark}>
-      <CheckMark isChecked={isSelected} />
-    </Touchable>
-  ) : (
-    <ActionsButton name={name} onPress={() => onShowActions(entry)} />
-  );
 
   return (
     <CardRow
       leading={<EntryThumbnail entry={entry} />}
       title={name}
-      trailing={trailing}
-      isHighlighted={isSelected}
+      trailing={!isSelecting && <ActionsButton name={name} onPress={() => onShowActions(entry)} />}
+      isChecked={isSelecting ? isSelected : undefined}
       pressProps={getPressProps(props)}
     >
       <View style={styles.markedText}>

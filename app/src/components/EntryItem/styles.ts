@@ -2,12 +2,6 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/themes';
 
 export const styles = StyleSheet.create({
-  rowCheckMark: {
-    width: MIN_TOUCH_TARGET,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   markedText: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { flexShrink: 1 },
   tile: { margin: SPACING.xs },

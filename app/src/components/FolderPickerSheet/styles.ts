@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -SPACING.md, marginTop: -SPACING.md },
   listContent: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   emptyText: { padding: SPACING.xl, textAlign: 'center' },
-  locations: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  locations: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   rootList: { marginTop: 0 },
   note: { textAlign: 'center' },
   footer: { gap: SPACING.xs },

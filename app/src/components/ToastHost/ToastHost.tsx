@@ -1,14 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
-import { DARK_THEME, SPACING } from '@/constants/themes';
+import { DARK_THEME } from '@/constants/themes';
 import { useDependencies } from '@/hooks/useDependencies';
-import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { AppThemeContext } from '@/providers/contexts';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { styles } from './styles';
+import { useToastPosition } from './useToastPosition';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
@@ -16,9 +15,7 @@ const ACTION_TOAST_DURATION_MS = 8000;
 export function ToastHost(): ReactElement | null {
   const { toastStore, platform } = useDependencies();
   const toast = useStore(toastStore, (state) => state.toast);
-  const { contentInset } = useTabBarLayout();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const bottom = Math.max(contentInset, keyboardHeight + SPACING.sm);
+  const position = useToastPosition();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -37,7 +34,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   return (
     <AppThemeContext value={DARK_THEME}>
-      <View style={[styles.toast, { bottom }]}>
+      <View style={[styles.toast, position]}>
         <AppText variant="bodySmall" numberOfLines={4} style={styles.message}>
           {toast.message}
         </AppText>

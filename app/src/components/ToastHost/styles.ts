@@ -16,5 +16,5 @@ export const styles = StyleSheet.create({
     boxShadow: LIGHT_THEME.shadows.floating,
     pointerEvents: 'box-none',
   },
-  message: { flex: 1, paddingVertical: SPACING.sm, pointerEvents: 'none' },
+  message: { flex: 1, minWidth: 0, marginVertical: SPACING.sm, pointerEvents: 'none' },
 });
