@@ -31,7 +31,7 @@ export function MenuSheet({ title, subtitle, actions }: MenuSheetProps): ReactEl
               key={action.label}
               icon={action.icon}
               label={action.label}
-              description={isDisabled ? 'Unavailable offline' : undefined}
+              description={isDisabled ? 'Unavailable offline' : action.description}
               isDestructive={action.isDestructive}
               isDisabled={isDisabled}
               onPress={() => runAction(action)}

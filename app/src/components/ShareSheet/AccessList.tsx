@@ -30,6 +30,7 @@ export function AccessList({ access, entryCount }: AccessListProps): ReactElemen
       shareService.changeRole(shares, newRole).catch(showError).finally(access.reloadData);
     const roleActions = ROLE_OPTIONS.map(({ value, label, icon }): EntryAction => ({
       label,
+      description: value === role ? 'Current role' : undefined,
       icon: value === role ? 'checkmark' : icon,
       requiresConnection: true,
       onPress: () => changeRole(value),

@@ -7,6 +7,8 @@ export interface EntryAction {
   label: string;
   /** Replaces `label` in the selection bar. */
   shortLabel?: string;
+  /** Shown below `label` in a menu. */
+  description?: string;
   icon: IconName;
   isDestructive?: boolean;
   /** Disables the action while the server is unreachable. */
