@@ -10,25 +10,31 @@ import { createStyles } from './styles';
 
 interface BannerProps {
   icon: IconName;
+  title?: string;
   message: string;
   isError?: boolean;
   action?: ButtonProps;
 }
 
-export function Banner({ icon, message, isError, action }: BannerProps): ReactElement {
+export function Banner({ icon, title, message, isError, action }: BannerProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.banner}>
       <Icon name={icon} size={20} color={isError ? 'danger' : 'accentText'} />
-      <AppText
-        variant="bodySmall"
-        color={isError ? 'danger' : 'onSurface'}
-        aria-live="polite"
-        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
+      <View accessible aria-live="polite" style={styles.texts}>
+        {title !== undefined && (
+          <AppText variant="label" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
+            {title}
+          </AppText>
+        )}
+        <AppText
+          variant={title === undefined ? 'bodySmall' : 'caption'}
+          color={isError ? 'danger' : 'onSurface'}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        >
+          {message}
+        </AppText>
+      </View>
       {action && <Button variant="text" {...action} />}
     </View>
   );

@@ -14,5 +14,5 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: RADII.md,
       backgroundColor: colors.accentContainer,
     },
-    message: { flex: 1, paddingVertical: SPACING.sm },
+    texts: { flex: 1, paddingVertical: SPACING.sm },
   });

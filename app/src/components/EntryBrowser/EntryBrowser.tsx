@@ -44,6 +44,7 @@ export function EntryBrowser({
   const openFolder = useOpenFolder();
   const openOverlay = useOpenOverlay();
   const getActions = getCustomActions ?? getStandardActions;
+  const showsLoadFailure = !list.entries && Boolean(list.error);
 
   function getLocationActions({ parentId }: FileEntry): EntryAction[] {
     if (!parentId || list.folder || !canOpenEntries) return [];
@@ -73,9 +74,11 @@ export function EntryBrowser({
       )}
       <View style={selection.isSelecting && { display: 'none' }}>{header}</View>
       {children}
-      <StatusBanners offlineMessage={offlineMessage}>
-        {list.entries && <RetryBanner error={list.error} onRetry={list.refreshList} />}
-      </StatusBanners>
+      {!showsLoadFailure && (
+        <StatusBanners offlineMessage={offlineMessage}>
+          <RetryBanner error={list.error} onRetry={list.refreshList} />
+        </StatusBanners>
+      )}
       <EntryList
         {...listOptions}
         selection={selection}

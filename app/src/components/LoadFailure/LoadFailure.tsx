@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { useSession } from '@/hooks/useSession';
+import { useConnectionError } from '@/hooks/useConnectionError';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { getUserMessage } from '@/utils/errors';
 import { StatusMessage } from '../StatusMessage';
 
 /** Shown in place of content that is neither cached nor available from the server. */
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
-  const { isOnline, errorMessage } = useStore(useSession().connection.store);
+  const isOnline = useIsOnline();
+  const connectionError = useConnectionError();
   const action = { label: 'Retry', onPress: onRetry };
   return isOnline ? (
     <StatusMessage
@@ -18,7 +19,7 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): voi
   ) : (
     <StatusMessage
       icon="cloud-offline-outline"
-      title={errorMessage ?? 'Not available offline'}
+      title={connectionError ?? 'Not available offline'}
       message="This isn't saved on your phone yet. It will load when your server can be reached."
       action={action}
     />

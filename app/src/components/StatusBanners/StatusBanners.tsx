@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useQueueSummary } from '@/hooks/transfers/useQueueSummary';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useConnectionError } from '@/hooks/useConnectionError';
 import { useSession } from '@/hooks/useSession';
 import { Banner } from '../Banner';
 import { styles } from './styles';
@@ -22,7 +23,8 @@ export function StatusBanners({
 }: StatusBannersProps): ReactElement {
   const { connection } = useSession();
   const { pushScreen } = useAppNavigation();
-  const { isOnline, errorMessage, networkType } = useStore(connection.store);
+  const { isOnline, networkType } = useStore(connection.store);
+  const connectionError = useConnectionError();
   const connectionCheck = useAsyncAction(() => connection.checkConnection());
   const queueSummary = useQueueSummary();
   const hasNetwork = networkType !== 'none';
@@ -38,7 +40,8 @@ export function StatusBanners({
       {!isOnline && (
         <Banner
           icon="cloud-offline-outline"
-          message={`${hasNetwork && errorMessage ? errorMessage : "You're offline"}\n${offlineMessage}`}
+          title={connectionError ?? "You're offline"}
+          message={offlineMessage}
           action={hasNetwork ? retryAction : undefined}
         />
       )}

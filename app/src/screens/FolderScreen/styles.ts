@@ -1,7 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '@/constants/themes';
+import { MIN_TOUCH_TARGET, SPACING, TEXT_STYLES } from '@/constants/themes';
 
 export const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SPACING.md },
+  // Reserves the path's row, so that the list does not move when the path loads.
+  heading: {
+    minHeight: TEXT_STYLES.display.lineHeight + MIN_TOUCH_TARGET,
+    paddingHorizontal: SPACING.md,
+  },
   title: { textAlign: 'center' },
 });
