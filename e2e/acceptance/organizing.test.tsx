@@ -66,6 +66,18 @@ describe('labels', () => {
     );
   });
 
+  it('keeps a typed label name until the user confirms discarding it', async () => {
+    await launchApp(user);
+    await pressControl('tab', 'Labels');
+    await pressButton('New label');
+    await fillField('Name', 'Home');
+
+    await pressButton('Close');
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home');
+  });
+
   it('renames and recolors a label', async () => {
     await createTestLabel(user, 'Urgent');
     await launchApp(user);

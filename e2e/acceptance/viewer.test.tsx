@@ -35,6 +35,16 @@ it('opens a file that no list has shown, from its id', async () => {
   expect(await findPreview('notes.txt')).toBeOnTheScreen();
 });
 
+it('reports an unreachable server while the phone has a network', async () => {
+  const phone = await launchWithFiles('notes.txt');
+  await screen.findByRole('button', { name: 'notes.txt' });
+  phone.proxy.setFaults(() => 'reset');
+
+  await pressButton('notes.txt');
+
+  expect(await screen.findByText('Server unreachable')).toBeOnTheScreen();
+});
+
 it('loads a document when the connection returns', async () => {
   const phone = await launchWithFiles('notes.txt');
   await screen.findByRole('button', { name: 'notes.txt' });
