@@ -6,9 +6,14 @@ export default defineConfig({
   test: {
     include: ['{app,contract,dev,e2e,server}/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'app/src/platform/**'],
+    globalSetup: ['dev/testing/vitest/globalSetup.ts'],
     setupFiles: ['dev/testing/vitest/setup.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Each worker then loads the server's modules once, and not once per test file.
+    isolate: false,
+    restoreMocks: true,
+    unstubEnvs: true,
     maxWorkers: '100%',
   },
 });

@@ -8,7 +8,7 @@ export function runAdminCommand(
   input = '',
 ): Promise<{ exitCode?: number; stdout: string; stderr: string }> {
   const { databaseUrl, dataDirectory } = server.context.config;
-  return execa('node', ['--import', 'tsx', 'server/src/admin/main.ts', ...commandArguments], {
+  return execa('node', ['server/dist/admin.js', ...commandArguments], {
     env: { DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory },
     input,
     reject: false,
