@@ -3,7 +3,7 @@ import { MIB } from '@hayloft/contract/limits';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
 const server = await setUpTestServer();
 let user, phone;
@@ -87,4 +87,19 @@ describe('with a file of more than one chunk', () => {
 
     expect(receipt.sha256).toBe(hash('sha256', content));
   });
+});
+
+it('finishes an upload that is interrupted more often than the failure limit, but advances', async () => {
+  const content = randomBytes(8 * MIB);
+  let chunkCount = 0;
+  phone.proxy.setFaults(({ method, bodyBytes }) => {
+    if (bodyBytes > MIB) return { status: 413, body: '' };
+    return method === 'PATCH' && chunkCount++ % 2 === 0 && 'reset';
+  });
+  const backoffTimer = setInterval(() => phone.platform.clock.advanceTime(100), 10);
+  onTestFinished(() => clearInterval(backoffTimer));
+
+  const receipt = await uploadFile('a.bin', { content });
+
+  expect(receipt.sha256).toBe(hash('sha256', content));
 });

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { ApiError, createCancelledError, isConnectionError } from '@/api/ApiError';
+import { raceWithAbort } from '@/api/raceWithAbort';
 import type { CancelTimer, Clock } from '@/platform/clock';
 import { getBackoffDelayMs } from '@/utils/async';
 import type { ConnectionMonitor } from '../ConnectionMonitor';
@@ -49,7 +50,7 @@ interface WaitingJob {
 export class TransferScheduler {
   /** The running transfers, by id. */
   readonly progressStore = createStore<Record<string, TransferProgress>>(() => ({}));
-  private readonly waitingJobs = new Set<WaitingJob>();
+  private readonly waitingJobs = new Map(ORIGINS.map((origin) => [origin, new Set<WaitingJob>()]));
   private readonly runningOrigins: TransferOrigin[] = [];
   private readonly controllers = new Set<AbortController>();
 
@@ -85,7 +86,7 @@ export class TransferScheduler {
 
   startWaitingJobs(): void {
     for (let job = this.findNextJob(); job; job = this.findNextJob()) {
-      this.waitingJobs.delete(job);
+      this.waitingJobs.get(job.origin)?.delete(job);
       this.runningOrigins.push(job.origin);
       job.startJob();
     }
@@ -99,6 +100,12 @@ export class TransferScheduler {
     const onProgress = (transferredBytes: number): void =>
       this.progressStore.setState({ [summary.id]: { ...summary, transferredBytes } });
     let failureCount = 0;
+    let confirmedOffset = 0;
+    const onOffsetConfirmed = (offset: number): void => {
+      if (offset <= confirmedOffset) return;
+      confirmedOffset = offset;
+      failureCount = 0;
+    };
 
     for (let isRetry = false; ; isRetry = true) {
       await this.acquireSlot(
@@ -108,11 +115,17 @@ export class TransferScheduler {
       );
       try {
         onProgress(0);
-        return await request.runAttempt({ signal, failureCount, isRetry, onProgress });
+        return await request.runAttempt({
+          signal,
+          failureCount,
+          isRetry,
+          onProgress,
+          onOffsetConfirmed,
+        });
       } catch (error) {
         if (!isTemporaryFailure(error)) throw error;
         // An outage does not count against a file.
-        if (await this.connection.checkConnection()) failureCount += 1;
+        if (await raceWithAbort(this.connection.checkConnection(), signal)) failureCount += 1;
         if (failureCount >= MAX_FAILURES) throw error;
       } finally {
         this.releaseSlot(summary);
@@ -137,12 +150,12 @@ export class TransferScheduler {
       };
       const cancelJob = (): void => {
         cancelDelay?.();
-        this.waitingJobs.delete(job);
+        this.waitingJobs.get(job.origin)?.delete(job);
         reject(createCancelledError());
       };
       const addJob = (): void => {
-        this.waitingJobs.add(job);
-        this.startWaitingJobs();
+        this.waitingJobs.get(job.origin)?.add(job);
+        if (this.hasFreeSlot(job.origin) && canStart()) this.startWaitingJobs();
       };
 
       signal.addEventListener('abort', cancelJob);
@@ -164,8 +177,8 @@ export class TransferScheduler {
     const idleOrigins = ORIGINS.filter((origin) => !this.runningOrigins.includes(origin));
     for (const origin of new Set<TransferOrigin>(['user', ...idleOrigins, ...ORIGINS])) {
       if (!this.hasFreeSlot(origin)) continue;
-      for (const job of this.waitingJobs) {
-        if (job.origin === origin && job.canStart()) return job;
+      for (const job of this.waitingJobs.get(origin) ?? []) {
+        if (job.canStart()) return job;
       }
     }
     return undefined;

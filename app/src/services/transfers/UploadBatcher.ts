@@ -42,12 +42,12 @@ export class UploadBatcher {
     if (signal?.aborted) return Promise.reject(createCancelledError());
     const { summary, uploads, controller, receipts } = this.getOpenBatch(origin, upload.sizeBytes);
     uploads.add(upload);
-    summary.sizeBytes += upload.sizeBytes;
-    summary.name = uploads.size === 1 ? upload.metadata.name : `${uploads.size} files`;
+    Object.assign(summary, summarizeUploads([...uploads]));
 
     return new Promise((resolve, reject) => {
       function cancelUpload(): void {
         uploads.delete(upload);
+        Object.assign(summary, summarizeUploads([...uploads]));
         if (uploads.size === 0) controller.abort();
         reject(createCancelledError());
       }
@@ -122,4 +122,12 @@ function hasCapacity({ summary, uploads, controller }: Batch, addedBytes: number
     uploads.size < MAX_BATCH_FILES &&
     summary.sizeBytes + addedBytes <= MAX_BATCH_CONTENT_BYTES
   );
+}
+
+function summarizeUploads(uploads: Upload[]): Pick<TransferSummary, 'name' | 'sizeBytes'> {
+  const [firstUpload, secondUpload] = uploads;
+  return {
+    name: firstUpload && !secondUpload ? firstUpload.metadata.name : `${uploads.length} files`,
+    sizeBytes: uploads.reduce((byteCount, upload) => byteCount + upload.sizeBytes, 0),
+  };
 }

@@ -129,6 +129,9 @@ export class Uploader {
       );
     if (range.length === sizeBytes) return sendFile(sourceUri);
 
+    if ((await platform.fileSystem.getFreeBytes()) < range.length) {
+      throw new UserFacingError("This phone doesn't have enough free space to continue the upload");
+    }
     const chunkUri = joinUri(stagingDirectory, platform.createUuid());
     try {
       await platform.fileSystem.appendRange(sourceUri, range, chunkUri);

@@ -17,10 +17,12 @@ export interface TransferEnvironment {
 /** One attempt at one transfer. */
 export interface TransferAttempt {
   signal: AbortSignal;
-  /** The number of earlier attempts that failed while the server was reachable. */
+  /** The number of attempts since the last progress that failed while the server was reachable. */
   failureCount: number;
   isRetry: boolean;
   onProgress(transferredBytes: number): void;
+  /** Reports that the first `offset` bytes need not be transferred again. */
+  onOffsetConfirmed(offset: number): void;
 }
 
 /** Runs the native request for the chunk at `offset`, with a timeout on inactivity. */
@@ -30,6 +32,7 @@ export function runChunkRequest<Result>(
   offset: number,
   sendRequest: (control: Pick<TransportRequest, 'signal' | 'onProgress'>) => Promise<Result>,
 ): Promise<Result> {
+  attempt.onOffsetConfirmed(offset);
   const timeout = {
     clock: platform.clock,
     timeoutMs: INACTIVITY_TIMEOUT_MS,
