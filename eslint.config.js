@@ -104,4 +104,26 @@ module.exports = defineConfig([
     ['server/src/**/*{repository,Repository}.ts'],
     matchServerLayers('([rR]outes|[sS]ervice)$'),
   ),
+  {
+    // The type declarations offer these APIs, but Hermes with Expo's polyfills does not.
+    files: ['{app,contract}/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'crypto',
+        'document',
+        'localStorage',
+        'location',
+        'MessageChannel',
+        'Worker',
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'throwIfAborted', message: 'Read signal.aborted.' },
+        { object: 'signal', property: 'reason', message: 'React Native drops the abort reason.' },
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+      ],
+    },
+  },
 ]);
