@@ -1,3 +1,4 @@
+import { dropForeignKeys } from '@hayloft/dev/testing/dropForeignKeys';
 import { makeAvailableOffline, readOfflineText } from '@hayloft/dev/testing/offlineCopies';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
@@ -5,6 +6,8 @@ import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
+const { pool } = server.context;
+await dropForeignKeys(pool);
 let user, phone, folder, file;
 
 beforeEach(async () => {
@@ -14,21 +17,16 @@ beforeEach(async () => {
   phone = await createSignedInPhone(user);
 });
 
-/** Deletes rows as a restore does: without a trace, and regardless of the rows that refer to them. */
-function eraseRows(statements) {
-  return server.context.pool.query(`set local session_replication_role = replica; ${statements}`);
-}
-
 describe('after the server is restored from a backup', () => {
   it.each([
     ['the file', () => `id = '${file.id}'`],
     ['the whole folder', () => `id in ('${file.id}', '${folder.id}')`],
   ])('keeps the copy when the backup lacks %s', async (_description, getCondition) => {
     await makeAvailableOffline(phone, folder);
-    await eraseRows(
+    await pool.query(
       `delete from versions where entry_id = '${file.id}'; delete from entries where ${getCondition()}`,
     );
-    await eraseRows(
+    await pool.query(
       `update entries set tree_version = gen_random_uuid() where id = '${folder.id}'`,
     );
 
@@ -42,7 +40,7 @@ describe('after the server is restored from a backup', () => {
     beforeEach(async () => {
       const { revision } = await user.replaceContent(file, 'newer');
       await makeAvailableOffline(phone, folder);
-      await eraseRows(`
+      await pool.query(`
         delete from versions where revision = '${revision}';
         update versions set superseded_at = null where revision = '${file.revision}';
         update entries set tree_version = gen_random_uuid() where id = '${folder.id}';

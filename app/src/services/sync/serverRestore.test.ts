@@ -1,3 +1,4 @@
+import { dropForeignKeys } from '@hayloft/dev/testing/dropForeignKeys';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSyncedPair } from '@hayloft/dev/testing/TestSyncTask';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
@@ -7,6 +8,7 @@ const NOTES = { 'notes.txt': 'original' };
 const RESTORED_TABLES = ['entries', 'versions', 'sync_checkpoints'];
 
 const server = await setUpTestServer();
+await dropForeignKeys(server.context.pool);
 const user = await createTestUser(server);
 
 async function backUpServer() {
@@ -26,10 +28,8 @@ async function restoreServer() {
       [table],
     );
     const columns = rows.map((row) => row.column_name).join();
-    // The replica role suspends the foreign keys, as pg_restore --disable-triggers does.
     await pool.query(
-      `set local session_replication_role = replica;
-       delete from ${table};
+      `delete from ${table};
        insert into ${table} (${columns}) select ${columns} from ${table}_backup`,
     );
   }
@@ -77,7 +77,7 @@ it('keeps a local file that the backup has in the trash', async () => {
   expect(local.readFiles()).toEqual(NOTES);
 });
 
-it('follows deletions again after the run that noticed the restore', async () => {
+it('follows deletions again after the run that detected the restore', async () => {
   const { local, remote } = await syncAfterRestore('two_way', { 'new.txt': 'newer' });
   await remote.deleteEntry('new.txt');
 
