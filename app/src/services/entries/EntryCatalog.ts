@@ -5,20 +5,21 @@ import type { Clock } from '@/platform/clock';
 import type { Unsubscribe } from '@/platform/device';
 import { applyEntryChange, type EntryChange } from '@/stores/entryChanges';
 import { createEntryStore, getListing, putListing, removeListing } from '@/stores/entryStore';
+import { Emitter } from '@/utils/Emitter';
 import { logError } from '@/utils/errors';
 import { getFolderListKey } from './listSources';
 
 const FLUSH_DELAY_MS = 500;
 const MAX_FLUSH_DELAY_MS = 10_000;
 
-/** Owns the entry store, and keeps the metadata cache in step with it. */
+/** Owns the entry store, and keeps the metadata cache consistent with it. */
 export class EntryCatalog {
   readonly store = createEntryStore();
   /** One entry can be cached in several listings of different ages. The newest copy wins. */
   private readonly entryTimesMs = new Map<string, number>();
   private readonly transientKeys = new Set<string>();
   private readonly dirtyKeys = new Set<string>();
-  private readonly changeListeners = new Set<(change: EntryChange) => void>();
+  private readonly changes = new Emitter<EntryChange>();
   private readonly scheduleFlush = debounce(() => this.flushCache(), FLUSH_DELAY_MS, {
     maxWait: MAX_FLUSH_DELAY_MS,
   });
@@ -69,7 +70,7 @@ export class EntryCatalog {
       if (folderId) await this.loadCachedListing(getFolderListKey(folderId));
     }
     this.updateStore(change);
-    for (const listener of this.changeListeners) listener(change);
+    this.changes.emitEvent(change);
   }
 
   /** Applies `change` to the listings in memory without notifying `onChange` listeners. */
@@ -80,8 +81,7 @@ export class EntryCatalog {
   }
 
   onChange(listener: (change: EntryChange) => void): Unsubscribe {
-    this.changeListeners.add(listener);
-    return () => this.changeListeners.delete(listener);
+    return this.changes.subscribe(listener);
   }
 
   /** Resolves when every change so far is in the metadata cache. */

@@ -2,7 +2,7 @@ import { DEFAULT_SORT_ORDER } from '@hayloft/contract/sorting';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createFolderSource } from './listSources';
 
 const server = await setUpTestServer();
@@ -29,6 +29,39 @@ it('appends the next page to the first one', async () => {
   await phone.session.listLoader.loadNextPage(rootSource);
 
   expect(getLoadedNames(rootSource)).toEqual(await user.listNames());
+});
+
+describe('with a first page that holds a part of the folder', () => {
+  let pagedSource;
+
+  beforeEach(async () => {
+    await user.createFile('b.txt');
+    await user.createFile('c.txt');
+    pagedSource = {
+      ...rootSource,
+      fetchPage: (api, page) => rootSource.fetchPage(api, { ...page, limit: 1 }),
+    };
+  });
+
+  it('sorts an entry that was added beyond the cursor after the next page', async () => {
+    await phone.session.listLoader.revalidateList(pagedSource);
+    await phone.session.catalog.applyChange({ updatedEntries: [await user.createFile('z.txt')] });
+
+    await phone.session.listLoader.loadNextPage(pagedSource);
+
+    expect(getLoadedNames(rootSource)).toEqual(['a.txt', 'b.txt', 'c.txt', 'z.txt']);
+  });
+
+  it('stores all pages when the folder is opened while they load', async () => {
+    const { listLoader } = phone.session;
+
+    await Promise.all([
+      listLoader.loadAllPages(pagedSource),
+      listLoader.revalidateList(pagedSource),
+    ]);
+
+    expect(getLoadedNames(rootSource)).toEqual(['a.txt', 'b.txt', 'c.txt']);
+  });
 });
 
 it('keeps a write that is confirmed while an older listing is in flight', async () => {

@@ -4,6 +4,7 @@ import type { ApiClient } from '@/api/ApiClient';
 import type { Listing } from '@/database/MetadataCache';
 import type { EntryChange } from '@/stores/entryChanges';
 import { hasErrorCode } from '@/utils/errors';
+import { appendPage } from './appendPage';
 import type { EntryCatalog } from './EntryCatalog';
 import { isSameOrder, type ListSource } from './listSources';
 
@@ -76,7 +77,7 @@ export class ListLoader {
         cursor: nextCursor,
         limit: Math.min(entryCount - entries.length, MAX_PAGE_SIZE),
       });
-      entries.push(...page.entries);
+      appendPage(entries, page.entries, source.order);
       nextCursor = page.nextCursor;
     }
     return { ...listing, entries, nextCursor };
@@ -97,15 +98,22 @@ export class ListLoader {
     unsubscribe();
     const listing = result.status === 'fulfilled' ? result.value : null;
     const error: unknown = result.status === 'rejected' ? result.reason : null;
-    if (this.latestRequests.get(key) !== request) return listing;
-
-    this.latestRequests.delete(key);
-    if (listing) {
+    const isLatest = this.latestRequests.get(key) === request;
+    if (listing && this.shouldStore(key, listing, isLatest)) {
       this.catalog.setListing(key, listing, isTransient);
       for (const change of concurrentChanges) this.catalog.updateStore(change);
     }
+    if (!isLatest) return listing;
+
+    this.latestRequests.delete(key);
     this.statusStore.setState({ [key]: { isLoading: false, error } });
     if (hasErrorCode(error, 'not_found')) await this.catalog.removeListing(key);
     return listing;
+  }
+
+  /** A complete listing has priority over a later partial one, because offline folders need it. */
+  private shouldStore(listKey: string, listing: Listing, isLatest: boolean): boolean {
+    const isComplete = listing.nextCursor === null;
+    return isComplete === this.catalog.isListingComplete(listKey) ? isLatest : isComplete;
   }
 }
