@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { logError } from '@/utils/errors';
 import type { JsonStorage } from './JsonStorage';
 
 /**
@@ -16,9 +17,11 @@ export class JsonCollection<Item extends { id: string }> {
 
   /** Call before any other method. */
   async loadItems(): Promise<Item[]> {
-    this.itemIds = (await this.storage.getValue<string[]>(this.name)) ?? [];
-    const items = await this.storage.getValues<Item>(this.itemIds.map((id) => this.getKey(id)));
-    return items.filter((item) => item !== null);
+    const storedIds = (await this.storage.getValue<string[]>(this.name)) ?? [];
+    const values = await this.storage.getValues<Item>(storedIds.map((id) => this.getKey(id)));
+    const items = values.filter((item) => item !== null);
+    this.itemIds = items.map((item) => item.id);
+    return items;
   }
 
   saveItem(item: Item): Promise<void> {
@@ -31,7 +34,8 @@ export class JsonCollection<Item extends { id: string }> {
   removeItem(itemId: string): Promise<void> {
     return this.runExclusively(async () => {
       await this.storage.removeValues([this.getKey(itemId)]);
-      await this.saveIds(this.itemIds.filter((id) => id !== itemId));
+      // This write can fail on a full phone. `loadItems` skips an id that has no item.
+      await this.saveIds(this.itemIds.filter((id) => id !== itemId)).catch(logError);
     });
   }
 

@@ -1,3 +1,4 @@
+import { createCancelledError } from '@/api/ApiError';
 import type { KeyValueStorage } from '@/platform/storage';
 
 /** Part of every key. A change to the shape of a stored value needs a new version and a migration. */
@@ -6,6 +7,7 @@ const FORMAT_VERSION = 'v1';
 /** The JSON values below one key prefix of the key-value storage. */
 export class JsonStorage {
   private readonly prefix: string;
+  private isClosed = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -35,11 +37,17 @@ export class JsonStorage {
     return this.setSerializedValue(key, JSON.stringify(value));
   }
 
-  setSerializedValue(key: string, json: string): Promise<void> {
-    return this.storage.setItems([[this.prefix + key, json]]);
+  async setSerializedValue(key: string, json: string): Promise<void> {
+    if (this.isClosed) throw createCancelledError();
+    await this.storage.setItems([[this.prefix + key, json]]);
   }
 
   removeValues(keys: string[]): Promise<void> {
     return this.storage.removeItems(keys.map((key) => this.prefix + key));
+  }
+
+  /** Makes each later `setValue` reject with `cancelled`, so that none can follow an erasure. */
+  close(): void {
+    this.isClosed = true;
   }
 }

@@ -29,7 +29,7 @@ export function createDependencies(platform: Platform): Dependencies {
   async function loadState(): Promise<void> {
     await persistStore(uiStateStore, deviceStorage, 'uiState');
     await auth.restoreSession();
-    // Each later session follows a sign-in, whose password outranks the passcode.
+    // Each later session follows a sign-in, whose password overrides the passcode.
     auth.store.subscribe(({ session }, previousState) => {
       if (session !== previousState.session) void session?.passcodeLock.unlockApp();
     });

@@ -37,8 +37,6 @@ export interface Session extends SessionCore, PushServices {
   lockStatePublisher: LockStatePublisher;
 }
 
-export type BaseSession = Session;
-
 /** Reads only the phone's storage, and waits for no request. */
 export async function createSession(core: SessionCore): Promise<Session> {
   const userTransfers = await startService(new UserTransfers(core));

@@ -10,12 +10,12 @@ import { Emitter } from '@/utils/Emitter';
 import type { Account } from './auth/Account';
 import { openAccountStorage, type AccountStorage } from './auth/accountStorage';
 import { BackgroundWork } from './BackgroundWork';
+import { CommentCatalog } from './comments/CommentCatalog';
 import { ConnectionMonitor } from './ConnectionMonitor';
 import { EntryCatalog } from './entries/EntryCatalog';
 import { EntryCommands } from './entries/EntryCommands';
 import { ListLoader } from './entries/ListLoader';
 import { LabelCatalog } from './labels/LabelCatalog';
-import { CommentCatalog } from './comments/CommentCatalog';
 import type { Lifetime } from './Lifetime';
 import { OfflineIndex } from './offline/OfflineIndex';
 import { listRetainedKeys } from './offline/retainedListings';
@@ -52,20 +52,14 @@ export interface SessionCore extends AccountStorage {
   backgroundWork: BackgroundWork;
 }
 
-export type CatalogOptions = Pick<
-  SessionCore,
-  'api' | 'storage' | 'catalog' | 'metadataCache' | 'lifetime'
->;
-
 export async function createSessionCore(
   platform: Platform,
   toastStore: ToastStore,
   { account, token, lifetime, onSessionError }: SessionRequest,
 ): Promise<SessionCore> {
-  // A toast of the previous session can name another account's file.
-  toastStore.setState({ toast: null });
-  const { storage, database, directories } = await openAccountStorage(platform, account);
-  lifetime.addCleanup(() => database.close());
+  // A toast can name one of the account's files.
+  lifetime.addCleanup(() => toastStore.setState({ toast: null }));
+  const { storage, database, directories } = await openAccountStorage(platform, account, lifetime);
 
   const api: ApiClient = new ApiClient({
     serverUrl: account.serverUrl,
@@ -89,9 +83,8 @@ export async function createSessionCore(
   const catalog = new EntryCatalog(metadataCache, platform.clock);
   lifetime.addCleanup(() => catalog.flushCache());
 
-  const catalogOptions = { api, storage, catalog, metadataCache, lifetime };
-  const commentCatalog = new CommentCatalog(catalogOptions);
-  const labelCatalog = new LabelCatalog(catalogOptions);
+  const commentCatalog = new CommentCatalog({ api, storage });
+  const labelCatalog = new LabelCatalog({ api, storage, catalog });
   await labelCatalog.restoreLabels();
 
   const writeQueue: WriteQueue = new WriteQueue({

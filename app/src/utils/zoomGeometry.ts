@@ -1,4 +1,4 @@
-const MAX_SCALE = 8;
+const MAX_ZOOM_SCALE = 8;
 
 export interface Size {
   width: number;
@@ -26,7 +26,7 @@ export function fitSize(image: Size, viewport: Size): Size {
 /** Multiplies the scale by `factor`, and keeps the content at `focus` (from the top left) still. */
 export function scaleAround(zoom: Zoom, factor: number, focus: Point, viewport: Size): Zoom {
   'worklet';
-  const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_SCALE);
+  const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_ZOOM_SCALE);
   const appliedFactor = scale / zoom.scale;
   const focusX = focus.x - viewport.width / 2;
   const focusY = focus.y - viewport.height / 2;

@@ -5,3 +5,10 @@ export interface Server extends ServerStatus {
 }
 
 export type Account = Server & UserProfile;
+
+export type AccountIdentity = Pick<Account, 'serverId' | 'id'>;
+
+/** Scopes an account's data. Independent of `serverUrl`, so it survives a change of address. */
+export function getAccountKey({ serverId, id }: AccountIdentity): string {
+  return `${serverId}_${id}`;
+}

@@ -9,6 +9,7 @@ import type { Platform } from '@/platform/Platform';
 import { getUserMessage, hasErrorCode, logError, UserFacingError } from '@/utils/errors';
 import type { Session } from '../createSession';
 import type { SessionRequest } from '../createSessionCore';
+import { deleteProviderData } from '../fileProvider/providerStorage';
 import { Lifetime } from '../Lifetime';
 import type { Account, Server } from './Account';
 import { parseServerAddress } from './serverAddress';
@@ -52,7 +53,7 @@ export class AuthService {
       if (!account) return;
       const token = await this.storedSignIn.readToken();
       if (token) await this.openSession(account, token);
-      else this.store.setState({ expiry: { account, message: 'Sign in again to continue.' } });
+      else await this.requestSignIn(account);
       this.checkDeviceRemoval().catch(logError);
     });
   }
@@ -129,10 +130,23 @@ export class AuthService {
 
     const account: Account = { ...server, ...profile, serverVersion };
     await this.runExclusively(async () => {
-      await this.store.getState().session?.lifetime.dispose();
-      await this.storedSignIn.saveSignIn(account, token);
-      await this.openSession(account, token);
+      const { session } = this.store.getState();
+      await session?.lifetime.dispose();
+      try {
+        await this.storedSignIn.saveSignIn(account, token);
+        await this.openSession(account, token);
+      } catch (error) {
+        if (session) await this.requestSignIn(account);
+        throw error;
+      }
     });
+  }
+
+  /** Keeps the data of `account`, and withdraws its drive from the system file browser. */
+  private async requestSignIn(account: Account): Promise<void> {
+    const expiry = { account, message: 'Sign in again to continue.' };
+    this.store.setState({ session: null, expiry });
+    await deleteProviderData(this.platform).catch(logError);
   }
 
   private async openSession(account: Account, token: string): Promise<void> {
@@ -162,11 +176,8 @@ export class AuthService {
     return this.runExclusively(async () => {
       this.store.setState({ session: null, expiry });
       this.subscribeToLifecycle();
-      try {
-        if (isDeviceRemoved) await this.storedSignIn.startErasure(account);
-      } finally {
-        await lifetime.dispose();
-      }
+      if (isDeviceRemoved) await this.storedSignIn.startErasure(account);
+      await lifetime.dispose();
       if (isDeviceRemoved) await this.storedSignIn.finishErasure();
       else await this.storedSignIn.expireToken(token);
     });

@@ -1,8 +1,9 @@
 import type { JsonStorage } from '@/database/JsonStorage';
 import type { Platform } from '@/platform/Platform';
+import { logError } from '@/utils/errors';
 import { deleteProviderData } from '../fileProvider/providerStorage';
 import { deletePasscode } from '../passcode/passcodeStorage';
-import type { Account } from './Account';
+import { getAccountKey, type Account } from './Account';
 import { deleteAccountStorage } from './accountStorage';
 
 const TOKEN_KEY = 'v1.sessionToken';
@@ -14,6 +15,9 @@ const EXPIRED_TOKEN_HASH_KEY = 'expiredTokenHash';
 
 /** The account and the token that this phone keeps between launches. */
 export class StoredSignIn {
+  /** Replaces the value of ERASURE_KEY when a full phone cannot store it. */
+  private accountToErase: Account | null = null;
+
   constructor(
     private readonly platform: Platform,
     private readonly deviceStorage: JsonStorage,
@@ -35,7 +39,7 @@ export class StoredSignIn {
   async saveSignIn(account: Account, token: string): Promise<void> {
     await this.finishErasure();
     const previousAccount = await this.readAccount();
-    if (previousAccount && !isSameAccount(previousAccount, account))
+    if (previousAccount && getAccountKey(previousAccount) !== getAccountKey(account))
       await this.deleteDeviceWideData(previousAccount);
 
     // In this order, a crash cannot pair one server's token with another server's address.
@@ -52,19 +56,22 @@ export class StoredSignIn {
   }
 
   /** From here on the account cannot be restored, even if the app ends before `finishErasure`. */
-  startErasure(account: Account): Promise<void> {
-    return this.deviceStorage.setValue(ERASURE_KEY, account);
+  async startErasure(account: Account): Promise<void> {
+    this.accountToErase = account;
+    await this.deviceStorage.setValue(ERASURE_KEY, account).catch(logError);
   }
 
   /** Deletes all data of the account given to `startErasure`, whose session must be disposed. */
   async finishErasure(): Promise<void> {
-    const account = await this.deviceStorage.getValue<Account>(ERASURE_KEY);
+    const account =
+      this.accountToErase ?? (await this.deviceStorage.getValue<Account>(ERASURE_KEY));
     if (!account) return;
     await this.deleteToken();
     await this.deviceStorage.removeValues([ACCOUNT_KEY, EXPIRED_TOKEN_HASH_KEY]);
     await deleteAccountStorage(this.platform, account);
     if (await this.deleteDeviceWideData(account))
       await this.deviceStorage.removeValues([ERASURE_KEY]);
+    this.accountToErase = null;
   }
 
   /** Also withdraws the drive from the system file browser, which has a copy of the token. */
@@ -73,14 +80,10 @@ export class StoredSignIn {
     await this.platform.secureStorage.removeItem(TOKEN_KEY);
   }
 
-  /** Returns false when the image cache cannot be cleared until the app is on screen. */
+  /** Returns false when the image cache was not cleared, as when the app is not on screen. */
   private async deleteDeviceWideData(account: Account): Promise<boolean> {
-    await this.platform.systemNotifications.cancelAllNotifications();
+    await this.platform.systemNotifications.cancelAllNotifications().catch(logError);
     await deletePasscode(this.platform, account);
-    return this.platform.imageCache.clearImages();
+    return this.platform.imageCache.clearImages().catch(() => false);
   }
-}
-
-function isSameAccount(left: Account, right: Account): boolean {
-  return left.serverId === right.serverId && left.id === right.id;
 }

@@ -1,9 +1,12 @@
 import { JsonStorage } from '@/database/JsonStorage';
 import { migrateDatabase } from '@/database/migrate';
+import { listSyncTasks } from '@/database/syncTaskRepository';
 import type { Platform } from '@/platform/Platform';
 import type { SqlDatabase } from '@/platform/storage';
+import { logError } from '@/utils/errors';
 import { joinUri } from '@/utils/uris';
-import type { Account } from './Account';
+import type { Lifetime } from '../Lifetime';
+import { getAccountKey, type Account } from './Account';
 
 export interface AccountDirectories {
   /** Below the document directory, and excluded from the phone's cloud backup. */
@@ -25,9 +28,11 @@ export interface AccountStorage {
   directories: AccountDirectories;
 }
 
+/** The storage closes when `lifetime` is disposed. */
 export async function openAccountStorage(
   platform: Platform,
   account: Account,
+  lifetime: Lifetime,
 ): Promise<AccountStorage> {
   const { fileSystem } = platform;
   const directories = getDirectories(platform, account);
@@ -36,49 +41,55 @@ export async function openAccountStorage(
   await fileSystem.createDirectory(directories.offline);
   await fileSystem.excludeFromBackup(directories.offline);
   await fileSystem.deleteDirectory(directories.staging);
-  await fileSystem.createDirectory(directories.staging);
+  // The app must launch on a full phone, and `createStagingUri` repeats this step.
+  await fileSystem.createDirectory(directories.staging).catch(logError);
 
   const database = await platform.sqlite.openDatabase(getDatabaseName(account));
+  lifetime.addCleanup(() => database.close());
   await migrateDatabase(database);
-  return {
-    storage: new JsonStorage(platform.keyValueStorage, getScope(account)),
-    database,
-    directories,
-  };
+  const storage = new JsonStorage(platform.keyValueStorage, getAccountKey(account));
+  lifetime.addCleanup(() => storage.close());
+  return { storage, database, directories };
 }
 
 /** Safe to repeat. The account's database must be closed. */
 export async function deleteAccountStorage(platform: Platform, account: Account): Promise<void> {
-  const storage = new JsonStorage(platform.keyValueStorage, getScope(account));
+  const storage = new JsonStorage(platform.keyValueStorage, getAccountKey(account));
   await storage.removeValues(await storage.listKeys());
   const { offline, documents, cache } = getDirectories(platform, account);
   await platform.fileSystem.deleteDirectory(offline);
   await platform.fileSystem.deleteDirectory(documents);
   await platform.fileSystem.deleteDirectory(cache);
   // deleteDatabase throws for a missing database, and opening one creates it.
-  await (await platform.sqlite.openDatabase(getDatabaseName(account))).close();
+  const database = await platform.sqlite.openDatabase(getDatabaseName(account));
+  await releaseDirectoryGrants(platform, database);
+  await database.close();
   await platform.sqlite.deleteDatabase(getDatabaseName(account));
 }
 
-/** Independent of `serverUrl`, so that the data survives a change of address. */
-function getScope({ serverId, id }: Account): string {
-  return `${serverId}_${id}`;
+async function releaseDirectoryGrants(
+  { directoryAccess }: Platform,
+  database: SqlDatabase,
+): Promise<void> {
+  // In a repeated erasure, the database is new and has no tables.
+  const tasks = await listSyncTasks(database).catch(() => []);
+  for (const task of tasks) await directoryAccess.releaseDirectory(task.localScope).catch(logError);
 }
 
 function getDatabaseName(account: Account): string {
-  return `${getScope(account)}.db`;
+  return `${getAccountKey(account)}.db`;
 }
 
 function getDirectories(
   { fileSystem, sharedDirectory }: Platform,
   account: Account,
 ): AccountDirectories {
-  const documents = joinUri(fileSystem.documentDirectory, 'accounts', getScope(account));
-  const cache = joinUri(fileSystem.cacheDirectory, 'accounts', getScope(account));
+  const documents = joinUri(fileSystem.documentDirectory, 'accounts', getAccountKey(account));
+  const cache = joinUri(fileSystem.cacheDirectory, 'accounts', getAccountKey(account));
   return {
     documents,
     uploads: joinUri(documents, 'uploads'),
-    offline: joinUri(sharedDirectory, 'offline', getScope(account)),
+    offline: joinUri(sharedDirectory, 'offline', getAccountKey(account)),
     cache,
     downloads: joinUri(cache, 'downloads'),
     staging: joinUri(cache, 'staging'),

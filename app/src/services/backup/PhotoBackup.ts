@@ -66,8 +66,6 @@ export class PhotoBackup {
 
   /** Takes effect at once. An interrupted upload resumes from the server's offset. */
   updateSettings(settings: Partial<BackupSettings>): void {
-    // A screen can unmount after sign-out, which has deleted the account's storage.
-    if (this.session.lifetime.signal.aborted) return;
     this.configStore.setState(settings);
     this.restartRun();
   }

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { fetchComments } from '@/api/comments';
 import { hasErrorCode } from '@/utils/errors';
-import type { CatalogOptions } from '../createSessionCore';
+import type { SessionCore } from '../createSessionCore';
 
 const PAGE_SIZE = 100;
 
@@ -16,7 +16,7 @@ export class CommentCatalog {
   /** Keeps a response from overwriting a write that was confirmed after its request. */
   private readonly runExclusively = pLimit(1);
 
-  constructor(private readonly options: CatalogOptions) {}
+  constructor(private readonly options: Pick<SessionCore, 'api' | 'storage'>) {}
 
   /** Shows the cached comments, then fetches as many as are loaded. */
   async revalidateComments(fileId: string): Promise<void> {

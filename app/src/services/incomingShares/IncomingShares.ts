@@ -2,8 +2,8 @@ import pLimit from 'p-limit';
 import type { PickedFile } from '@/platform/files';
 import { UserFacingError } from '@/utils/errors';
 import { sanitizeName } from '@/utils/sanitizeName';
-import { joinUri } from '@/utils/uris';
 import type { Session } from '../createSession';
+import { createStagingUri } from '../transfers/createStagingUri';
 
 export interface IncomingShare {
   /** The files that are not yet in the transfer queue. */
@@ -58,7 +58,7 @@ export class IncomingShares {
 
   private async stageFile(file: PickedFile): Promise<PickedFile> {
     const { platform, directories } = this.session;
-    const uri = joinUri(directories.staging, platform.createUuid());
+    const uri = await createStagingUri(platform, directories.staging);
     await platform.fileSystem.moveFile(file.uri, uri);
     return { uri, name: sanitizeName(file.name) };
   }

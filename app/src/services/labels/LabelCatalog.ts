@@ -1,7 +1,7 @@
 import type { Label } from '@hayloft/contract/labels';
 import { createStore } from 'zustand/vanilla';
 import { fetchLabels } from '@/api/labels';
-import type { CatalogOptions } from '../createSessionCore';
+import type { SessionCore } from '../createSessionCore';
 
 const STORAGE_KEY = 'labels';
 
@@ -23,7 +23,7 @@ export class LabelCatalog {
   readonly store = createStore<LabelState>(() => ({ labels: null, error: null }));
   private activeRefresh: Promise<void> | null = null;
 
-  constructor(private readonly options: CatalogOptions) {}
+  constructor(private readonly options: Pick<SessionCore, 'api' | 'storage' | 'catalog'>) {}
 
   async restoreLabels(): Promise<void> {
     this.store.setState({ labels: await this.options.storage.getValue<Label[]>(STORAGE_KEY) });

@@ -30,10 +30,8 @@ export class NotificationInbox {
   constructor(private readonly session: SessionCore) {}
 
   async start(): Promise<void> {
-    const { storage, lifetime } = this.session;
+    const { storage } = this.session;
     this.store.setState((await storage.getValue<StoredInbox>(STORAGE_KEY)) ?? {});
-    // Waits for a running request, which would otherwise write to storage after a sign-out.
-    lifetime.addCleanup(() => this.runExclusively(() => {}));
   }
 
   /** With a passcode set, the text names nothing, because it appears outside the lock. */

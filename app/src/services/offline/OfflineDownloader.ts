@@ -49,11 +49,10 @@ export class OfflineDownloader {
   }
 
   isNetworkAllowed(entryId: string): boolean {
-    const { connection, offlineIndex } = this.session;
+    const { offlineIndex } = this.session;
     const { mobileDataIds } = this.store.getState();
     return (
-      connection.store.getState().networkType === 'wifi' ||
-      this.prefsStore.getState().allowsMobileData ||
+      this.isNetworkUnrestricted() ||
       (mobileDataIds.length > 0 &&
         offlineIndex.tree.listPath(entryId).some(({ entry }) => mobileDataIds.includes(entry.id)))
     );
@@ -99,14 +98,23 @@ export class OfflineDownloader {
     for (const { entry, controller } of this.runningDownloads.values()) {
       if (!this.canRun(entry)) controller.abort();
     }
+    // Without this check, each change on mobile data would visit the whole queue.
+    const canStartAny =
+      connection.isOnline &&
+      (this.isNetworkUnrestricted() || this.store.getState().mobileDataIds.length > 0);
     for (const entryId of offlineIndex.tree.queuedIds) {
-      if (this.runningDownloads.size >= MAX_RUNNING_DOWNLOADS || !connection.isOnline) break;
+      if (this.runningDownloads.size >= MAX_RUNNING_DOWNLOADS || !canStartAny) break;
       const entry = offlineIndex.getRecord(entryId)?.entry;
       if (entry && !this.runningDownloads.has(entryId) && this.canRun(entry))
         this.startDownload(entry);
     }
     if (this.runningDownloads.size === 0) this.endFinishedAllowances();
     this.updates.emitEvent(null);
+  }
+
+  private isNetworkUnrestricted(): boolean {
+    const { networkType } = this.session.connection.store.getState();
+    return networkType === 'wifi' || this.prefsStore.getState().allowsMobileData;
   }
 
   private canRun({ id, revision }: FileEntry): boolean {

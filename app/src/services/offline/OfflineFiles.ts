@@ -1,9 +1,9 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import type { OfflineRecord } from '@/database/offlineRepository';
 import type { RemoteContent } from '@/database/transferRepository';
-import type { CancelTimer } from '@/platform/clock';
 import type { OfflinePrefsStore } from '@/stores/offlinePrefsStore';
 import { logError } from '@/utils/errors';
+import { Timer } from '@/utils/Timer';
 import { AutomaticRunner } from '../AutomaticRunner';
 import type { SessionCore } from '../createSessionCore';
 import { subscribeToRunTriggers } from '../runTriggers';
@@ -18,12 +18,13 @@ const REFRESH_DELAY_MS = 10_000;
 export class OfflineFiles {
   readonly downloader: OfflineDownloader;
   private readonly runner: AutomaticRunner;
-  private cancelRefreshTimer: CancelTimer | null = null;
+  private readonly refreshTimer: Timer;
 
   constructor(
     private readonly session: SessionCore,
     readonly prefsStore: OfflinePrefsStore,
   ) {
+    this.refreshTimer = new Timer(session.platform.clock);
     this.downloader = new OfflineDownloader(session, prefsStore);
     this.runner = new AutomaticRunner(session, async (signal) => {
       await session.offlineIndex.waitUntilLoaded();
@@ -42,7 +43,7 @@ export class OfflineFiles {
     subscribeToRunTriggers(this.session, retryDownloads);
     retryDownloads();
 
-    lifetime.addCleanup(() => this.cancelRefreshTimer?.());
+    lifetime.addCleanup(() => this.refreshTimer.cancelCallback());
     lifetime.addCleanup(remoteChanges.subscribe(() => this.scheduleRefresh()));
     lifetime.addCleanup(this.prefsStore.subscribe(() => this.runner.requestRun()));
     lifetime.addCleanup(catalog.onChange(() => this.scheduleRefresh()));
@@ -107,7 +108,7 @@ export class OfflineFiles {
     await this.downloader.waitUntilIdle(signal);
   }
 
-  /** Returns `content` or, while the server is unreachable, the older copy that stands in for it. */
+  /** Returns `content` or, while the server is unreachable, the older copy as a fallback. */
   getAvailableContent(content: RemoteContent): RemoteContent {
     const { connection, offlineIndex } = this.session;
     const record = offlineIndex.getRecord(content.fileId);
@@ -118,9 +119,6 @@ export class OfflineFiles {
   }
 
   private scheduleRefresh(): void {
-    this.cancelRefreshTimer ??= this.session.platform.clock.startTimer(REFRESH_DELAY_MS, () => {
-      this.cancelRefreshTimer = null;
-      this.runner.requestRun();
-    });
+    this.refreshTimer.throttleCallback(REFRESH_DELAY_MS, () => this.runner.requestRun());
   }
 }

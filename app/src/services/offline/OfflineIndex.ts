@@ -41,7 +41,7 @@ export class OfflineIndex {
   /** Emits the entries whose records were loaded, saved or removed. */
   readonly changes = new Emitter<FileEntry[]>();
   isLoaded = false;
-  private readonly loading: Promise<void>;
+  private loading: Promise<void> | null = null;
   private readonly runExclusively = pLimit(1);
 
   /** Starts loading the records, for which the launch does not wait. */
@@ -51,11 +51,15 @@ export class OfflineIndex {
     directoryUri: string,
   ) {
     this.directory = new OfflineDirectory(fileSystem, directoryUri);
-    this.loading = this.runExclusively(() => this.loadRecords());
-    this.loading.catch(logError);
+    this.waitUntilLoaded().catch(logError);
   }
 
+  /** After a failure, as on a full phone, the next call loads again. */
   waitUntilLoaded(): Promise<void> {
+    this.loading ??= this.runExclusively(() => this.loadRecords()).catch((error: unknown) => {
+      this.loading = null;
+      throw error;
+    });
     return this.loading;
   }
 
@@ -90,7 +94,7 @@ export class OfflineIndex {
   /** `getNextRecord` receives the current record, so concurrent updates cannot undo each other. */
   async updateRecords(entryIds: Iterable<string>, getNextRecord: RecordUpdate): Promise<void> {
     const uniqueIds = [...new Set(entryIds)];
-    await this.loading;
+    await this.waitUntilLoaded();
     await this.runExclusively(() => this.applyUpdate(uniqueIds, getNextRecord));
   }
 

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { fetchEntries } from '@/api/entries';
 import { fetchRevisionStatuses } from '@/api/sync';
 import type { OfflineRecord } from '@/database/offlineRepository';
+import { waitForAll } from '@/utils/async';
 import type { SessionCore } from '../createSessionCore';
 import { getFolderListKey } from '../entries/listSources';
 import { SHARED_WITH_ME_SOURCE } from '../shares/sharedSources';
@@ -78,12 +79,10 @@ export class OfflineRefresh {
 
   /** Returns false when a listing failed. The next refresh repeats only the unfinished folders. */
   private async refreshFolders(entries: FileEntry[]): Promise<boolean> {
-    const results = await Promise.allSettled(
+    const results = await waitForAll(
       entries.filter((entry) => entry.isFolder).map((folder) => this.refreshFolder(folder)),
     );
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure) throw failure.reason;
-    return results.every((result) => result.status === 'fulfilled' && result.value);
+    return results.every(Boolean);
   }
 
   private async refreshFolder({ id: folderId, treeVersion }: FileEntry): Promise<boolean> {

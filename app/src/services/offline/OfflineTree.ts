@@ -56,7 +56,7 @@ export class OfflineTree {
   listPath(entryId: string): OfflineRecord[] {
     const path: OfflineRecord[] = [];
     let record = this.records.get(entryId);
-    // Two folders that swapped places form a cycle until a refresh has updated both.
+    // A parent and a child that were swapped form a cycle until a refresh has updated both.
     while (record && !path.includes(record)) {
       path.push(record);
       record = this.records.get(record.entry.parentId ?? '');

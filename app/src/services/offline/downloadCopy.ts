@@ -1,19 +1,16 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import { hasOfflinePreview } from '@hayloft/contract/fileTypes';
-import { MIB } from '@hayloft/contract/limits';
 import { toLocalFileName } from '@hayloft/contract/names';
 import type { OfflinePreview } from '@hayloft/contract/previews';
 import { createCancelledError } from '@/api/ApiError';
 import { fetchOfflinePreview, getOfflinePreviewUrl } from '@/api/previews';
 import type { StoredCopy } from '@/database/offlineRepository';
 import type { RemoteContent } from '@/database/transferRepository';
-import { UserFacingError } from '@/utils/errors';
 import type { SessionCore } from '../createSessionCore';
 import type { Download } from '../transfers/downloadFile';
+import { requireFreeSpace } from '../transfers/freeSpace';
 import { getRemoteContent } from '../transfers/remoteContent';
 
-/** Offline copies never take the last of the phone's space, which the queues and the system need. */
-const RESERVED_BYTES = 200 * MIB;
 /** The server holds each request for several seconds while it renders. */
 const MAX_PREVIEW_REQUESTS = 30;
 
@@ -96,8 +93,7 @@ async function downloadIfMissing(
 ): Promise<void> {
   const { fileId, sizeBytes } = download.content;
   if ((await fileSystem.getFileSize(download.destinationUri)) === sizeBytes) return;
-  if ((await fileSystem.getFreeBytes()) < sizeBytes + RESERVED_BYTES)
-    throw new UserFacingError('Not enough free space on this phone');
+  await requireFreeSpace(fileSystem, sizeBytes);
   await transferQueue.downloadFile(download, {
     id: getOfflineTransferId(fileId),
     origin: 'offline',

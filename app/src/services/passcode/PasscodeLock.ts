@@ -4,7 +4,7 @@ import type { LifecycleState } from '@/platform/device';
 import type { Platform } from '@/platform/Platform';
 import { logError, UserFacingError } from '@/utils/errors';
 import { Timer } from '@/utils/Timer';
-import type { Account } from '../auth/Account';
+import type { AccountIdentity } from '../auth/Account';
 import type { Lifetime } from '../Lifetime';
 import {
   BLOCK_DURATION_MS,
@@ -47,7 +47,7 @@ export class PasscodeLock {
 
   constructor(
     private readonly platform: Platform,
-    private readonly account: Pick<Account, 'serverId' | 'id'>,
+    private readonly account: AccountIdentity,
   ) {
     this.blockTimer = new Timer(platform.clock);
   }

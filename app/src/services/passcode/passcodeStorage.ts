@@ -1,5 +1,5 @@
 import type { Platform } from '@/platform/Platform';
-import type { Account } from '../auth/Account';
+import { getAccountKey, type AccountIdentity } from '../auth/Account';
 import type { LockTiming } from './lockRules';
 
 export interface SecurityPrefs extends LockTiming {
@@ -14,7 +14,6 @@ export interface SecurityPrefs extends LockTiming {
 }
 
 type StoragePlatform = Pick<Platform, 'secureStorage'>;
-type AccountIdentity = Pick<Account, 'serverId' | 'id'>;
 
 /** Returns null when the account has no passcode. */
 export async function readSecurityPrefs(
@@ -40,6 +39,6 @@ export function deletePasscode(
   return secureStorage.removeItem(getStorageKey(account));
 }
 
-function getStorageKey({ serverId, id }: AccountIdentity): string {
-  return `v1.securityPrefs.${serverId}_${id}`;
+function getStorageKey(account: AccountIdentity): string {
+  return `v1.securityPrefs.${getAccountKey(account)}`;
 }

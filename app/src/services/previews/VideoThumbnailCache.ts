@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
-import { joinUri } from '@/utils/uris';
 import type { SessionCore } from '../createSessionCore';
+import { createStagingUri } from '../transfers/createStagingUri';
 
 /** Thumbnails of videos on the phone. They are kept until the session ends. */
 export class VideoThumbnailCache {
@@ -23,7 +23,7 @@ export class VideoThumbnailCache {
   private async createThumbnail(videoUri: string): Promise<string> {
     const { platform, directories } = this.session;
     const temporaryUri = await platform.videoThumbnails.createThumbnail(videoUri);
-    const thumbnailUri = joinUri(directories.staging, `${platform.createUuid()}.jpg`);
+    const thumbnailUri = `${await createStagingUri(platform, directories.staging)}.jpg`;
     await platform.fileSystem.moveFile(temporaryUri, thumbnailUri);
     return thumbnailUri;
   }

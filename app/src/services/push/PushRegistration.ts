@@ -8,7 +8,7 @@ const REFUSAL_KEY = 'push/isPermissionRefused';
 
 type PushStatus = 'unregistered' | 'registered' | 'denied' | 'failed';
 
-/** Keeps the server's push subscription in step with the phone's notification permission. */
+/** Keeps the server's push subscription consistent with the phone's notification permission. */
 export class PushRegistration {
   readonly store = createStore<{ status: PushStatus }>(() => ({ status: 'unregistered' }));
   private readonly runExclusively = pLimit(1);

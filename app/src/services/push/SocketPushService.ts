@@ -33,7 +33,7 @@ export class SocketPushService implements PushService {
     });
     session.backgroundWork.addJob((signal) => this.deliverBacklog(signal));
     session.lifetime.addCleanup(() => this.retryTimer.cancelCallback());
-    // Waits for a running delivery, which would otherwise write to storage after a sign-out.
+    // Waits for a running delivery, which would otherwise show a notification after a sign-out.
     session.lifetime.addCleanup(() => this.runExclusively(() => this.handlers.clear()));
   }
 

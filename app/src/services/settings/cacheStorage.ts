@@ -1,9 +1,9 @@
 import type { Transfer } from '@/database/transferRepository';
 import { joinUri } from '@/utils/uris';
-import type { BaseSession } from '../createSession';
+import type { Session } from '../createSession';
 
 /** Returns the space that `clearCache` frees. */
-export async function getCacheBytes(session: BaseSession): Promise<number> {
+export async function getCacheBytes(session: Session): Promise<number> {
   const { catalog, directories, metadataCache, platform } = session;
   const { fileSystem } = platform;
   await catalog.flushCache();
@@ -20,7 +20,7 @@ export async function getCacheBytes(session: BaseSession): Promise<number> {
 }
 
 /** Keeps offline files, the listings that lead to them, and all work that is not finished. */
-export async function clearCache(session: BaseSession): Promise<void> {
+export async function clearCache(session: Session): Promise<void> {
   const { catalog, metadataCache, platform, userTransfers } = session;
   await catalog.flushCache();
   await metadataCache.evictAllListings();
@@ -30,7 +30,7 @@ export async function clearCache(session: BaseSession): Promise<void> {
   await platform.fileProvider.evictCopies();
 }
 
-function listFinishedDownloads({ userTransfers }: BaseSession): Transfer[] {
+function listFinishedDownloads({ userTransfers }: Session): Transfer[] {
   return userTransfers.store
     .getState()
     .transfers.filter(

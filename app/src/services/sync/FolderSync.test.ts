@@ -53,6 +53,14 @@ describe('tasks', () => {
     expect(await remote.listPaths()).toEqual([]);
   });
 
+  it('releases its directory grant on sign-out', async () => {
+    const { phone } = await createSyncedPair(user);
+
+    await phone.dependencies.auth.signOut();
+
+    expect(phone.platform.directoryAccess.grantedPaths.size).toBe(0);
+  });
+
   it('leaves the files on both sides when it is deleted', async () => {
     const { phone, local, remote } = await createSyncedPair(user, { localFiles: NOTES });
 
@@ -145,6 +153,19 @@ describe('interruptions', () => {
     await waitUntil(() => local.state.pendingCount === 0);
 
     expect(await remote.readFiles()).toEqual(NOTES);
+  });
+
+  it('does not download into the reserved space', async () => {
+    const { phone, local, remote } = await createSyncedPair(user);
+    await remote.writeFiles({ 'large.txt': 'content' });
+    phone.platform.fileSystem.capacityBytes = 1_000_000;
+
+    await local.runSync();
+
+    expect((await local.getIssues()).skippedFiles).toContainEqual({
+      path: 'large.txt',
+      reason: 'Not enough free space on this phone',
+    });
   });
 
   it('keeps the old file and names the cause when the disk is full', async () => {

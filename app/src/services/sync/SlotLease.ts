@@ -1,4 +1,5 @@
 import type { CancelTimer, Clock } from '@/platform/clock';
+import { waitForAll } from '@/utils/async';
 import type { SlotPool } from './SlotPool';
 
 export const TIME_SLICE_MS = 30_000;
@@ -57,11 +58,9 @@ export class SlotLease {
         await this.acquireSlot();
       }
       const workerCount = Math.min(concurrency, stack.length);
-      const results = await Promise.allSettled(
+      await waitForAll(
         Array.from({ length: workerCount }, () => this.runWorker(stack, processItem)),
       );
-      const failure = results.find((result) => result.status === 'rejected');
-      if (failure) throw failure.reason;
     }
   }
 

@@ -25,12 +25,12 @@ export type OperationOfType<Type extends SyncOperation['type']> = Extract<
 >;
 
 /** An operation that changes the phone or the server. */
-export type WriteOperation = Exclude<
+export type MutatingOperation = Exclude<
   SyncOperation,
   { type: 'saveBaseline' | 'deleteBaseline' | 'skip' }
 >;
 
-export function isWriteOperation({ type }: SyncOperation): boolean {
+export function isMutatingOperation({ type }: SyncOperation): boolean {
   return type !== 'saveBaseline' && type !== 'deleteBaseline' && type !== 'skip';
 }
 

@@ -1,8 +1,8 @@
 import type { FileEntry } from '@hayloft/contract/entries';
 import { isConnectionError } from '@/api/ApiError';
 import { fetchEntries } from '@/api/entries';
-import type { CancelTimer } from '@/platform/clock';
 import { logError } from '@/utils/errors';
+import { Timer } from '@/utils/Timer';
 import type { SessionCore } from '../createSessionCore';
 import { subscribeToRunTriggers } from '../runTriggers';
 import type { SyncScheduler } from './SyncScheduler';
@@ -14,19 +14,21 @@ const CHANGE_EVENT_DELAY_MS = 500;
 /** Decides when tasks run. One request checks the tree versions of all of them. */
 export class SyncTriggers {
   private readonly checkedVersionsByTaskId = new Map<string, string | null>();
-  private cancelChangeTimer: CancelTimer | null = null;
+  private readonly changeTimer: Timer;
 
   constructor(
     private readonly session: SessionCore,
     private readonly registry: SyncTaskRegistry,
     private readonly scheduler: SyncScheduler,
-  ) {}
+  ) {
+    this.changeTimer = new Timer(session.platform.clock);
+  }
 
   start(): void {
     const { lifetime, remoteChanges, backgroundWork } = this.session;
     const startAllTasks = (): void => void this.runAllTasks().catch(logUnlessOffline);
     subscribeToRunTriggers(this.session, startAllTasks);
-    lifetime.addCleanup(() => this.cancelChangeTimer?.());
+    lifetime.addCleanup(() => this.changeTimer.cancelCallback());
     lifetime.addCleanup(remoteChanges.subscribe(() => this.handleRemoteChange()));
     backgroundWork.addJob((signal) => this.runInBackground(signal));
     startAllTasks();
@@ -77,8 +79,7 @@ export class SyncTriggers {
   }
 
   private handleRemoteChange(): void {
-    this.cancelChangeTimer ??= this.session.platform.clock.startTimer(CHANGE_EVENT_DELAY_MS, () => {
-      this.cancelChangeTimer = null;
+    this.changeTimer.throttleCallback(CHANGE_EVENT_DELAY_MS, () => {
       this.runRemotelyChangedTasks().catch(logUnlessOffline);
     });
   }

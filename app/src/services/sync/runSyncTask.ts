@@ -16,7 +16,7 @@ import {
 import { fetchTreeVersion, scanRemoteFolder } from './scanning/scanRemoteFolder';
 import { verifyBaseline } from './scanning/verifyBaseline';
 import { isConflictCopy } from './syncNames';
-import { filterOperations, isWriteOperation } from './SyncOperation';
+import { filterOperations, isMutatingOperation } from './SyncOperation';
 
 /** Ends a run whose files keep changing. The scheduler starts another after a delay. */
 const MAX_PASS_COUNT = 10;
@@ -94,7 +94,7 @@ async function runPass(context: RunContext, listing: LocalListing): Promise<bool
   const input = { localEntries, remoteEntries, baselineEntries, direction: task.direction };
   const operations = planSyncOperations(input);
 
-  let pendingCount = operations.filter(isWriteOperation).length + countDeferredEntries(input);
+  let pendingCount = operations.filter(isMutatingOperation).length + countDeferredEntries(input);
   await registry.saveTask(task.id, { pendingCount, error: null });
   const deletionRequest = await requestDeletionApproval(context, operations, baselineEntries);
   if (deletionRequest) {

@@ -4,7 +4,7 @@ import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { getRemoteContent } from './remoteContent';
 
 const server = await setUpTestServer();
@@ -111,6 +111,46 @@ it('waits for the queued creation of the destination folder', async () => {
   await finishTransfers();
 
   expect(await user.listNames(folder.id)).toEqual(['a.txt']);
+});
+
+describe('while a hash takes a long time', () => {
+  beforeEach(async () => {
+    phone.platform.fileSystem.computeSha256 = () => new Promise(() => {});
+    await addUpload('video.bin', 'a');
+  });
+
+  it('cancels the upload', async () => {
+    const { userTransfers } = phone.session;
+
+    await userTransfers.removeTransfer(userTransfers.store.getState().transfers[0]);
+
+    expect(await finishTransfers()).toEqual([]);
+  });
+
+  it('signs out', async () => {
+    await phone.dependencies.auth.signOut();
+
+    expect(phone.dependencies.auth.store.getState().session).toBeNull();
+  });
+});
+
+it('leaves the picked file at its URI when the transfer cannot be saved', async () => {
+  const file = phone.platform.documentPicker.addFile('a.txt', 'a');
+  phone.session.database.runStatement = () => Promise.reject(new Error('disk is full'));
+
+  await expect(
+    phone.session.userTransfers.addUpload(file, { parentId: user.rootFolderId }),
+  ).rejects.toThrow('disk is full');
+
+  expect(await phone.platform.fileSystem.readText(file.uri)).toBe('a');
+});
+
+it('uploads a file whose modification time is out of range', async () => {
+  const file = { ...phone.platform.documentPicker.addFile('a.txt', 'a'), modifiedAtMs: 1.7e15 };
+
+  await phone.session.userTransfers.addUpload(file, { parentId: user.rootFolderId });
+
+  expect(await finishTransfers()).toMatchObject([{ status: 'done' }]);
 });
 
 it('resumes a download after a relaunch without repeating its first range', async () => {

@@ -2,7 +2,8 @@ import { toLocalFileName } from '@hayloft/contract/names';
 import type { UploadMetadata } from '@hayloft/contract/uploads';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import type { ApiClient } from '@/api/ApiClient';
+import { createCancelledError } from '@/api/ApiError';
+import { raceWithAbort } from '@/api/raceWithAbort';
 import { terminateUpload } from '@/api/uploads';
 import {
   deleteTransfer,
@@ -12,32 +13,15 @@ import {
   type Transfer,
 } from '@/database/transferRepository';
 import type { PickedFile } from '@/platform/files';
-import type { Platform } from '@/platform/Platform';
-import type { SqlDatabase } from '@/platform/storage';
 import { getUserMessage, logError } from '@/utils/errors';
+import { toTimestamp } from '@/utils/timestamps';
 import { joinUri } from '@/utils/uris';
-import type { AccountDirectories } from '../auth/accountStorage';
-import type { BackgroundWork } from '../BackgroundWork';
-import type { ConnectionMonitor } from '../ConnectionMonitor';
-import type { Lifetime } from '../Lifetime';
-import type { OfflineIndex } from '../offline/OfflineIndex';
-import type { TransferOptions, TransferQueue } from './TransferQueue';
+import type { SessionCore } from '../createSessionCore';
+import type { TransferOptions } from './TransferQueue';
 
 /** A new file in `parentId` or, with the other fields, a new version of a file. */
 export type UploadTarget = Pick<UploadMetadata, 'parentId'> &
   Partial<Pick<UploadMetadata, 'fileId' | 'baseRevision' | 'name'>>;
-
-interface UserTransfersOptions {
-  platform: Pick<Platform, 'createUuid' | 'fileSystem'>;
-  api: ApiClient;
-  database: SqlDatabase;
-  directories: AccountDirectories;
-  transferQueue: TransferQueue;
-  offlineIndex: OfflineIndex;
-  connection: ConnectionMonitor;
-  backgroundWork: BackgroundWork;
-  lifetime: Lifetime;
-}
 
 /** The persistent list of the uploads and downloads that the user started. */
 export class UserTransfers {
@@ -48,13 +32,16 @@ export class UserTransfers {
   >();
   private readonly limitHashing = pLimit(2);
 
-  constructor(private readonly options: UserTransfersOptions) {}
+  constructor(private readonly session: SessionCore) {}
 
   async start(): Promise<void> {
-    const transfers = await listTransfers(this.options.database);
+    const transfers = await listTransfers(this.session.database);
     this.store.setState({ transfers });
-    this.options.lifetime.addCleanup(() => this.waitUntilIdle());
-    this.options.backgroundWork.addJob((signal) => this.runInBackground(signal));
+    this.session.lifetime.addCleanup(() => {
+      for (const { controller } of this.activeRuns.values()) controller.abort();
+      return this.waitUntilIdle();
+    });
+    this.session.backgroundWork.addJob((signal) => this.runInBackground(signal));
     for (const transfer of transfers) {
       if (transfer.status === 'pending') this.startTransfer(transfer, true);
     }
@@ -66,7 +53,7 @@ export class UserTransfers {
 
   /** Takes ownership of `file`, and keeps it in the document directory until the server has it. */
   async addUpload(file: PickedFile, target: UploadTarget): Promise<void> {
-    const { fileSystem, createUuid } = this.options.platform;
+    const { fileSystem, createUuid } = this.session.platform;
     const id = createUuid();
     const sourceUri = this.getUploadUri(id);
     await fileSystem.moveFile(file.uri, sourceUri);
@@ -75,11 +62,17 @@ export class UserTransfers {
       fileId: createUuid(),
       revision: id,
       name: file.name,
-      modifiedAt: file.modifiedAtMs ? new Date(file.modifiedAtMs).toISOString() : undefined,
+      modifiedAt: toTimestamp(file.modifiedAtMs),
       ...target,
     };
     const sizeBytes = (await fileSystem.getFileSize(sourceUri)) ?? 0;
-    await this.addTransfer(id, { direction: 'upload', name: metadata.name, sizeBytes, metadata });
+    try {
+      await this.addTransfer(id, { direction: 'upload', name: metadata.name, sizeBytes, metadata });
+    } catch (error) {
+      // The caller can repeat the call with the same `file`.
+      await fileSystem.moveFile(sourceUri, file.uri);
+      throw error;
+    }
   }
 
   /** Returns the id of the transfer, which is shared by all requests for the same content. */
@@ -91,12 +84,12 @@ export class UserTransfers {
         request.name === content.name,
     );
     if (!existingTransfer) {
-      const id = this.options.platform.createUuid();
+      const id = this.session.platform.createUuid();
       await this.addTransfer(id, { direction: 'download', ...content });
       return id;
     }
 
-    const sizeBytes = await this.options.platform.fileSystem.getFileSize(
+    const sizeBytes = await this.session.platform.fileSystem.getFileSize(
       this.getDownloadUri(existingTransfer),
     );
     if (sizeBytes === null) await this.retryTransfer(existingTransfer);
@@ -104,7 +97,7 @@ export class UserTransfers {
   }
 
   getDownloadUri({ id, request }: Transfer): string {
-    return joinUri(this.options.directories.downloads, id, toLocalFileName(request.name));
+    return joinUri(this.session.directories.downloads, id, toLocalFileName(request.name));
   }
 
   async retryTransfer(transfer: Transfer): Promise<void> {
@@ -114,7 +107,7 @@ export class UserTransfers {
 
   /** Cancels the transfer if it is pending, and deletes the app's own copy of the file. */
   async removeTransfer({ id, request, status }: Transfer): Promise<void> {
-    const { api, database, directories, platform } = this.options;
+    const { api, database, directories, platform } = this.session;
     const run = this.activeRuns.get(id);
     run?.controller.abort();
     await run?.completion;
@@ -140,14 +133,13 @@ export class UserTransfers {
 
   /** The transfers run by themselves. This keeps the background task alive for them. */
   private async runInBackground(signal: AbortSignal): Promise<void> {
-    if (signal.aborted || !this.options.connection.isOnline) return;
-    const expiration = new Promise((resolve) => signal.addEventListener('abort', resolve));
-    await Promise.race([this.waitUntilIdle(), expiration]);
+    if (this.session.connection.isOnline)
+      await Promise.allSettled([raceWithAbort(this.waitUntilIdle(), signal)]);
   }
 
   private async addTransfer(id: string, request: Transfer['request']): Promise<void> {
     const transfer: Transfer = { id, request, status: 'pending', error: null };
-    await saveTransfer(this.options.database, transfer);
+    await saveTransfer(this.session.database, transfer);
     this.store.setState({ transfers: [...this.getTransfers(), transfer] });
     this.startTransfer(transfer, false);
   }
@@ -166,13 +158,13 @@ export class UserTransfers {
     isResumed: boolean,
     signal: AbortSignal,
   ): Promise<void> {
-    const { transferQueue, platform, lifetime } = this.options;
+    const { transferQueue, platform, lifetime } = this.session;
     const { id, request } = transfer;
     const options = { id, origin: 'user', signal } as const;
     const sourceUri = this.getUploadUri(id);
     try {
       if (request.direction === 'upload') {
-        const sha256 = await this.limitHashing(() => platform.fileSystem.computeSha256(sourceUri));
+        const sha256 = await this.computeSha256(sourceUri, signal);
         const metadata = { ...request.metadata, sha256 };
         await transferQueue.uploadFile(
           { sourceUri, sizeBytes: request.sizeBytes, metadata, isResumed },
@@ -190,13 +182,22 @@ export class UserTransfers {
     if (request.direction === 'upload') await platform.fileSystem.deleteFile(sourceUri);
   }
 
+  /** A cancellation waits neither for this hash nor for those that are queued before it. */
+  private computeSha256(uri: string, signal: AbortSignal): Promise<string> {
+    const hashing = this.limitHashing(() => {
+      if (signal.aborted) throw createCancelledError();
+      return this.session.platform.fileSystem.computeSha256(uri);
+    });
+    return raceWithAbort(hashing, signal);
+  }
+
   /** Other apps get a duplicate of an offline copy, so that they cannot change the copy itself. */
   private async copyOrDownload(
     content: RemoteContent,
     destinationUri: string,
     options: TransferOptions,
   ): Promise<void> {
-    const { offlineIndex, transferQueue, directories, platform } = this.options;
+    const { offlineIndex, transferQueue, directories, platform } = this.session;
     const copy = offlineIndex.getCopy(content.fileId);
     if (copy?.revision === content.revision) {
       await platform.fileSystem.createDirectory(joinUri(directories.downloads, options.id));
@@ -207,7 +208,7 @@ export class UserTransfers {
   }
 
   private async updateTransfer(updatedTransfer: Transfer): Promise<void> {
-    await saveTransfer(this.options.database, updatedTransfer);
+    await saveTransfer(this.session.database, updatedTransfer);
     this.store.setState({
       transfers: this.getTransfers().map((transfer) =>
         transfer.id === updatedTransfer.id ? updatedTransfer : transfer,
@@ -220,6 +221,6 @@ export class UserTransfers {
   }
 
   private getUploadUri(transferId: string): string {
-    return joinUri(this.options.directories.uploads, transferId);
+    return joinUri(this.session.directories.uploads, transferId);
   }
 }

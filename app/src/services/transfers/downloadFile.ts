@@ -3,6 +3,7 @@ import { ApiError, isConnectionError } from '@/api/ApiError';
 import { fetchEntry, getContentUrl } from '@/api/entries';
 import type { RemoteContent } from '@/database/transferRepository';
 import { joinUri } from '@/utils/uris';
+import { createStagingUri } from './createStagingUri';
 import { runChunkRequest, type TransferAttempt, type TransferEnvironment } from './transport';
 
 const CHUNK_BYTES = 32 * MIB;
@@ -25,10 +26,10 @@ export async function downloadFile(
   attempt: TransferAttempt,
 ): Promise<void> {
   const { content, destinationUri } = download;
-  const { fileSystem, createUuid } = environment.platform;
+  const { fileSystem } = environment.platform;
   const directoryUri = destinationUri.slice(0, destinationUri.lastIndexOf('/'));
   const partialUri = joinUri(directoryUri, `.${content.revision}.partial`);
-  const chunkUri = joinUri(environment.stagingDirectory, createUuid());
+  const chunkUri = await createStagingUri(environment.platform, environment.stagingDirectory);
   await fileSystem.createDirectory(directoryUri);
 
   try {

@@ -11,7 +11,7 @@ import type { WriteOperation } from '../writes/operations';
 
 const PAGE_SIZE = 200;
 
-interface TrashState {
+interface TrashListing {
   /** Null until the first page has loaded. */
   entries: TrashedEntry[] | null;
   nextCursor: string | null;
@@ -29,7 +29,7 @@ export function getRestoredIds(operations: WriteOperation[]): Set<string> {
 
 /** The trash listing. In the entry store, its entries would reappear in the lists that held them. */
 export class TrashCatalog {
-  readonly store = createStore<TrashState>(() => ({
+  readonly store = createStore<TrashListing>(() => ({
     entries: null,
     nextCursor: null,
     isLoading: false,

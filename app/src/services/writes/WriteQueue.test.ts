@@ -69,6 +69,20 @@ it('keeps a write through a 401 until the account signs in again', async () => {
   expect(await user.listNames()).toEqual(['b.txt']);
 });
 
+it('marks a write as failed when a proxy blocks only that request', async () => {
+  phone.proxy.setFaults(
+    ({ method }) => method === 'PATCH' && { status: 405, body: '<h1>405</h1>' },
+  );
+
+  await phone.session.entryCommands.renameEntry(file, 'b.txt');
+  for (let attemptIndex = 0; attemptIndex < 3; attemptIndex++) {
+    await phone.session.writeQueue.sendWrites();
+    phone.platform.clock.advanceTime(2000);
+  }
+
+  expect(getWrites()).toMatchObject([{ status: 'failed' }]);
+});
+
 it('marks a write as failed after three server errors', async () => {
   phone.proxy.setFaults(() => ({
     status: 500,

@@ -3,11 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import { isConnectionError, isRefusal, isSessionError } from '@/api/ApiError';
 import { JsonCollection } from '@/database/JsonCollection';
 import type { JsonStorage } from '@/database/JsonStorage';
-import type { CancelTimer } from '@/platform/clock';
 import type { Platform } from '@/platform/Platform';
 import type { ToastStore } from '@/stores/toastStore';
 import { getBackoffDelayMs } from '@/utils/async';
 import { getUserMessage, logError } from '@/utils/errors';
+import { Timer } from '@/utils/Timer';
 import type { ConnectionMonitor } from '../ConnectionMonitor';
 import type { Lifetime } from '../Lifetime';
 import type { WriteContext } from './OperationHandler';
@@ -48,9 +48,10 @@ export class WriteQueue {
   private readonly runExclusively = pLimit(1);
   private lastSequence = 0;
   private serverErrorCount = 0;
-  private cancelRetry: CancelTimer | null = null;
+  private readonly retryTimer: Timer;
 
   constructor(private readonly options: WriteQueueOptions) {
+    this.retryTimer = new Timer(options.platform.clock);
     this.storedWrites = new JsonCollection(options.storage, 'writes');
   }
 
@@ -60,7 +61,7 @@ export class WriteQueue {
     this.lastSequence = this.getWrites().at(-1)?.sequence ?? 0;
 
     lifetime.addCleanup(connection.onReconnect(() => void this.sendWrites()));
-    lifetime.addCleanup(() => this.runExclusively(() => this.cancelRetry?.()));
+    lifetime.addCleanup(() => this.runExclusively(() => this.retryTimer.cancelCallback()));
     void this.sendWrites();
   }
 
@@ -111,7 +112,8 @@ export class WriteQueue {
 
   private findSendableWrite(): QueuedWrite | undefined {
     const { connection, lifetime } = this.options;
-    if (!connection.isOnline || lifetime.signal.aborted || this.cancelRetry) return undefined;
+    if (!connection.isOnline || lifetime.signal.aborted || this.retryTimer.isPending)
+      return undefined;
     const firstWrite = this.getWrites().find((write) => write.status !== 'refused');
     return firstWrite?.status === 'pending' ? firstWrite : undefined;
   }
@@ -130,16 +132,14 @@ export class WriteQueue {
   }
 
   private async handleFailure(write: QueuedWrite, error: unknown): Promise<void> {
-    const { lifetime, toastStore, platform } = this.options;
+    const { lifetime, toastStore } = this.options;
     // The write stays pending until the connection returns or the account signs in again.
-    if (isConnectionError(error) || isSessionError(error) || lifetime.signal.aborted) return;
+    if ((await this.isOutage(error)) || isSessionError(error) || lifetime.signal.aborted) return;
 
     this.serverErrorCount += 1;
     if (!isRefusal(error) && this.serverErrorCount < MAX_SERVER_ERRORS) {
-      this.cancelRetry = platform.clock.startTimer(getBackoffDelayMs(this.serverErrorCount), () => {
-        this.cancelRetry = null;
-        void this.sendWrites();
-      });
+      const delayMs = getBackoffDelayMs(this.serverErrorCount);
+      this.retryTimer.scheduleCallback(delayMs, () => void this.sendWrites());
       return;
     }
 
@@ -151,6 +151,12 @@ export class WriteQueue {
       error: message,
     });
     toastStore.setState({ toast: { message } });
+  }
+
+  /** False when a proxy rejects only this request, which would otherwise be repeated without end. */
+  private async isOutage(error: unknown): Promise<boolean> {
+    if (!isConnectionError(error)) return false;
+    return error.status === 0 || !(await this.options.connection.checkConnection());
   }
 
   private async saveWrite(write: QueuedWrite): Promise<void> {

@@ -6,7 +6,7 @@ import type { PlanInput } from '../planning/planSyncOperations';
 import type { RunContext } from '../RunContext';
 import { getNormalizedName, type LocalEntry } from '../syncEntries';
 import { findConflictPath } from '../syncNames';
-import type { OperationOfType, WriteOperation } from '../SyncOperation';
+import type { OperationOfType, MutatingOperation } from '../SyncOperation';
 import { DirectoryResolver } from './DirectoryResolver';
 import { StalePlanError } from './StalePlanError';
 import { downloadRemoteFile, uploadLocalFile } from './syncTransfers';
@@ -42,7 +42,7 @@ export class SyncExecutor {
     );
   }
 
-  async applyOperation(operation: WriteOperation, signal: AbortSignal): Promise<void> {
+  async applyOperation(operation: MutatingOperation, signal: AbortSignal): Promise<void> {
     const { context } = this;
     switch (operation.type) {
       case 'createLocalDirectory':

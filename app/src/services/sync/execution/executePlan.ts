@@ -8,7 +8,7 @@ import {
   filterOperations,
   type OperationOfType,
   type SyncOperation,
-  type WriteOperation,
+  type MutatingOperation,
 } from '../SyncOperation';
 import { StalePlanError } from './StalePlanError';
 import { SyncExecutor } from './SyncExecutor';
@@ -44,7 +44,7 @@ export async function executePlan(
   const executor = new SyncExecutor(context, input);
   const outcome: PlanOutcome = { needsRescan: false, failures: [] };
 
-  async function applyOperation(operation: WriteOperation, signal: AbortSignal): Promise<void> {
+  async function applyOperation(operation: MutatingOperation, signal: AbortSignal): Promise<void> {
     try {
       await executor.applyOperation(operation, signal);
       // Replacing a local file changes no path and no tree version, so nothing follows from it.
@@ -70,7 +70,7 @@ export async function executePlan(
 /** Deletions come last, so that an interrupted run leaves a copy too many and never too few. */
 function splitIntoPhases(
   operations: SyncOperation[],
-): [operations: WriteOperation[], concurrency: number][] {
+): [operations: MutatingOperation[], concurrency: number][] {
   const transfers = filterOperations(operations, 'upload', 'uploadConflictCopy', 'download');
   const localDeletions = filterOperations(operations, 'deleteLocal');
   return [

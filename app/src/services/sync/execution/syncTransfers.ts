@@ -1,10 +1,10 @@
 import { getMimeType } from '@hayloft/contract/fileTypes';
 import type { EntryLocation } from '@hayloft/contract/sync';
-import { timestampSchema } from '@hayloft/contract/uploads';
 import { isRefusal } from '@/api/ApiError';
-import { UserFacingError } from '@/utils/errors';
 import { getBaseName } from '@/utils/paths';
+import { toTimestamp } from '@/utils/timestamps';
 import { joinUri } from '@/utils/uris';
+import { requireFreeSpace } from '../../transfers/freeSpace';
 import { getDownloadDirectory, type RunContext } from '../RunContext';
 import {
   createBaselineRecord,
@@ -28,7 +28,7 @@ export async function uploadLocalFile(
   const uploadKey = JSON.stringify(target);
   const newIds = { fileId: replacedFile?.id ?? createUuid(), revision: createUuid() };
   const { fileId, revision } = await cache.reserveUploadIds(uploadKey, newIds);
-  const { data: modifiedAt } = timestampSchema.safeParse(new Date(local.modifiedAtMs).toJSON());
+  const modifiedAt = toTimestamp(local.modifiedAtMs);
 
   try {
     const upload = {
@@ -61,12 +61,8 @@ export async function downloadRemoteFile(
 ): Promise<void> {
   const { fileSystem } = session.platform;
   const { id: fileId, revision, sha256, sizeBytes } = remote;
-  async function requireFreeSpace(): Promise<void> {
-    if ((await fileSystem.getFreeBytes()) > sizeBytes) return;
-    throw new UserFacingError("This phone doesn't have enough free space");
-  }
 
-  await requireFreeSpace();
+  await requireFreeSpace(fileSystem, sizeBytes);
   const name = getBaseName(remote.path);
   const content = { fileId, revision, sha256, sizeBytes, name, mime: getMimeType(name) };
   const destinationUri = joinUri(getDownloadDirectory(session, task.id), revision);
@@ -85,7 +81,7 @@ export async function downloadRemoteFile(
     await cache.saveLocalEntries([file]);
   } catch (error) {
     // A native copy has no error code for a full disk.
-    await requireFreeSpace();
+    await requireFreeSpace(fileSystem, sizeBytes);
     throw error;
   } finally {
     await fileSystem.deleteFile(destinationUri);

@@ -45,7 +45,7 @@ export async function scanRemoteFolder(
     return listing;
   }
 
-  async function visitFolder(folder: RemoteFolder): Promise<void> {
+  async function collectChildren(folder: RemoteFolder): Promise<void> {
     try {
       for (const child of (await getListing(folder)).children) {
         const path = joinPath(folder.path, child.name);
@@ -62,7 +62,7 @@ export async function scanRemoteFolder(
   }
 
   while (unlistedFolders.length > 0) {
-    await lease.processItems(unlistedFolders.splice(0), LISTING_CONCURRENCY, visitFolder);
+    await lease.processItems(unlistedFolders.splice(0), LISTING_CONCURRENCY, collectChildren);
   }
   await cache.deleteListings([...cachedListings.keys()].filter((id) => !visitedIds.has(id)));
   return entries;
