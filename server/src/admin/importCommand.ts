@@ -1,6 +1,6 @@
 import { getNameError } from '@hayloft/contract/names';
+import { formatSize } from '@hayloft/contract/sizes';
 import { Command } from 'commander';
-import prettyBytes from 'pretty-bytes';
 import { requireUserByUsername } from '../auth/userService';
 import type { ServerContext } from '../context';
 import { requireFolderRole } from '../entries/access';
@@ -57,12 +57,12 @@ async function runImport(
 
   const plan = await planImport(context, request);
   console.log(
-    `${plan.files.length} files to import (${prettyBytes(plan.totalBytes)}), ${plan.previouslyImportedCount} imported earlier`,
+    `${plan.files.length} files to import (${formatSize(plan.totalBytes)}), ${plan.previouslyImportedCount} imported earlier`,
   );
   const { freeBytes } = await contentStore.getDiskSpace();
   if (plan.requiredBytes > freeBytes) {
     throw new Error(
-      `The import needs ${prettyBytes(plan.requiredBytes)}, and DATA_DIRECTORY has ${prettyBytes(freeBytes)} free`,
+      `The import needs ${formatSize(plan.requiredBytes)}, and DATA_DIRECTORY has ${formatSize(freeBytes)} free`,
     );
   }
 

@@ -49,6 +49,16 @@ describe('import', () => {
     expect(await user.listNames()).toEqual(['a.bin', 'b.bin']);
   });
 
+  it('reports an imported file that was deleted from the drive before a second run', async () => {
+    const sourceDirectory = await createTestDirectory({ 'Photos/a.bin': 'a' });
+    await runImport(sourceDirectory);
+    await user.trashEntry((await user.listEntries())[0].id);
+
+    const { stdout } = await runImport(sourceDirectory);
+
+    expect(stdout).toContain('a.bin": imported earlier, but no longer in the drive');
+  });
+
   it('changes nothing in a dry run', async () => {
     const { stdout } = await runImport(
       await createTestDirectory({ 'x/a.bin': 'abc' }),
@@ -105,6 +115,19 @@ describe('export', () => {
     const result = await runExport(await createTestDirectory({ 'a.bin': 'a' }));
 
     expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('is not empty') });
+  });
+
+  it('exports the other files when a path is too long for the file system', async () => {
+    await user.createFile('a.bin', { content: 'a' });
+    let parentId = user.rootFolderId;
+    for (let depth = 0; depth < 17; depth++)
+      parentId = (await user.createFolder('x'.repeat(255), parentId)).id;
+    const outputDirectory = await createTestDirectory();
+
+    const { exitCode } = await runExport(outputDirectory);
+
+    expect(exitCode).toBe(1);
+    expect(await readDirectoryTree(outputDirectory)).toEqual({ 'a.bin': 'a' });
   });
 
   it('keeps both files whose names differ only past the limit of the file system', async () => {

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { idSchema } from '@hayloft/contract/ids';
 import { Command } from 'commander';
-import pMap from 'p-map';
+import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
 import {
   countStoredVersions,
@@ -29,14 +29,15 @@ async function runVerification(context: ServerContext): Promise<void> {
   const { database } = context;
   const versionCount = await countStoredVersions(database);
   const progress = new ProgressReporter('Verifying files', versionCount);
+  const runLimited = pLimit(READ_CONCURRENCY);
   let failureCount = 0;
 
   let versions = await listStoredVersions(database, undefined);
   while (versions.length > 0) {
-    const results = await pMap(
-      versions,
-      (version) => verifyVersion(context, version).finally(() => progress.addCompleted(1)),
-      { concurrency: READ_CONCURRENCY },
+    const results = await Promise.all(
+      versions.map((version) =>
+        runLimited(verifyVersion, context, version).finally(() => progress.addCompleted(1)),
+      ),
     );
     failureCount += results.filter((isIntact) => !isIntact).length;
     versions = await listStoredVersions(database, versions.at(-1)?.revision);

@@ -10,6 +10,7 @@ import { commitStagedUploads, type StagedUpload } from '../../uploads/service';
 import { ProgressReporter } from '../ProgressReporter';
 import type { FolderIds } from './importFolders';
 import type { ImportRequest, PlannedFile } from './planImport';
+import { getModificationTime } from './scanSource';
 
 const MAX_BATCH_FILES = 250;
 /** Bounds the work that an interruption loses. */
@@ -75,8 +76,8 @@ async function copySourceFile(
   if (!parentId) throw new Error('its folder could not be created');
   const { name, revision, sizeBytes, modifiedAt } = file;
   await copyFile(file.path, path, constants.COPYFILE_FICLONE);
-  const { size, mtime } = await stat(file.path);
-  if (size !== sizeBytes || mtime.getTime() !== modifiedAt.getTime())
+  const stats = await stat(file.path);
+  if (stats.size !== sizeBytes || getModificationTime(stats).getTime() !== modifiedAt.getTime())
     throw new Error('it changed during the import');
 
   const metadata = {

@@ -1,6 +1,8 @@
 import { constants, copyFile, realpath, rm } from 'node:fs/promises';
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { ServerContext } from '../../context';
+import { listAccessible } from '../../entries/access';
 import { listVersionsByRevision } from '../../uploads/repository';
 import { scanSource, type ImportNotice, type SourceFile, type SourceItem } from './scanSource';
 
@@ -50,15 +52,8 @@ export async function planImport(
   }
 
   const files: PlannedFile[] = [];
-  for (let index = 0; index < tree.files.length; index += LOOKUP_BATCH_SIZE) {
-    const candidates = tree.files.slice(index, index + LOOKUP_BATCH_SIZE).map(addRevision);
-    const versions = await listVersionsByRevision(
-      context.database,
-      candidates.map((file) => file.revision),
-    );
-    const importedRevisions = new Set(versions.map((version) => version.revision));
-    files.push(...candidates.filter((file) => !importedRevisions.has(file.revision)));
-  }
+  for (const batch of splitIntoChunks(tree.files, LOOKUP_BATCH_SIZE))
+    files.push(...(await selectNewFiles(context, request, batch.map(addRevision))));
 
   const totalBytes = files.reduce((byteCount, file) => byteCount + file.sizeBytes, 0);
   const sampleFile = files.find((file) => file.sizeBytes > 0);
@@ -69,6 +64,27 @@ export async function planImport(
     totalBytes,
     requiredBytes: sampleFile && (await canReflink(context, sampleFile)) ? 0 : totalBytes,
   };
+}
+
+/** Reports each imported file that was deleted since, because its source is now the only copy. */
+async function selectNewFiles(
+  { database }: ServerContext,
+  { userId, onNotice }: ImportRequest,
+  files: PlannedFile[],
+): Promise<PlannedFile[]> {
+  const revisions = files.map((file) => file.revision);
+  const versions = await listVersionsByRevision(database, revisions);
+  const entryIdsByRevision = new Map(versions.map((row) => [row.revision, row.entry_id]));
+  const accesses = await listAccessible(database, userId, [...entryIdsByRevision.values()]);
+  const accessibleIds = new Set(accesses.map(({ entry }) => entry.id));
+
+  for (const { path, revision } of files) {
+    const entryId = entryIdsByRevision.get(revision);
+    if (!entryId || accessibleIds.has(entryId)) continue;
+    const detail = 'imported earlier, but no longer in the drive; another --into imports it again';
+    onNotice({ type: 'skipped', path, detail });
+  }
+  return files.filter((file) => !entryIdsByRevision.has(file.revision));
 }
 
 function requireSeparateDirectories(sourceDirectory: string, dataDirectory: string): void {

@@ -1,5 +1,6 @@
-import { lstatSync, readdirSync } from 'node:fs';
+import { lstatSync, readdirSync, type Stats } from 'node:fs';
 import { sanitizeName } from '@hayloft/contract/names';
+import { timestampSchema } from '@hayloft/contract/uploads';
 
 /** Thumbnails, recycle bins and snapshots that NAS and desktop systems leave among a user's files. */
 const SYSTEM_NAME =
@@ -31,6 +32,11 @@ export interface SourceTree {
   files: SourceFile[];
 }
 
+/** Returns the Unix epoch for a time that the API cannot represent. */
+export function getModificationTime({ mtime }: Stats): Date {
+  return timestampSchema.safeParse(mtime.toJSON()).success ? mtime : new Date(0);
+}
+
 /** Only reads the source, and never follows a symbolic link inside it. */
 export function scanSource(
   sourceDirectory: string,
@@ -59,7 +65,7 @@ export function scanSource(
     if (name !== sourceName.normalize('NFC')) onNotice({ type: 'renamed', path, detail: name });
 
     if (stats.isFile()) {
-      tree.files.push({ ...item, sizeBytes: stats.size, modifiedAt: stats.mtime });
+      tree.files.push({ ...item, sizeBytes: stats.size, modifiedAt: getModificationTime(stats) });
     } else {
       tree.directories.push(item);
       scanDirectory(path, item);
