@@ -98,3 +98,40 @@ describe("a move out of another owner's root", () => {
     expect(String(await owner.downloadContent(copiedFile.id))).toBe('only copy');
   });
 });
+
+it("drops the shares of a folder that an editor moves into another owner's root", async () => {
+  const [editor, invitee] = [await createTestUser(server), await createTestUser(server)];
+  const folder = await editor.createFolder('Inbox');
+  await editor.grantRole(folder.id, invitee, 'viewer');
+  await owner.grantRole(destination.id, editor, 'editor');
+
+  await sendMove(editor, [folder.id], destination.id);
+
+  const ownersFile = await owner.createFile('private.bin', { parentId: folder.id });
+  expect((await invitee.http.get(`/files/${ownersFile.id}`)).status).toBe(404);
+});
+
+it("leaves both copies in the owner's trash when a folder and its file leave together", async () => {
+  const editor = await createTestUser(server);
+  const album = await owner.createFolder('Album', source.id);
+  const file = await owner.createFile('photo.bin', { parentId: album.id });
+  await owner.grantRole(source.id, editor, 'editor');
+
+  await sendMove(editor, [album.id, file.id], editor.rootFolderId);
+
+  const { entries } = (await owner.http.get('/trash')).data;
+  expect(entries.map(({ name }) => name).sort()).toEqual(['Album', 'photo.bin']);
+});
+
+it("keeps the name of the owner's copy when a file is renamed as it leaves the root", async () => {
+  const editor = await createTestUser(server);
+  const file = await owner.createFile('photo.bin', { parentId: source.id });
+  await owner.grantRole(source.id, editor, 'editor');
+
+  await editor.http.post(`/files/${file.id}/relocate`, {
+    parentId: editor.rootFolderId,
+    name: 'mine.bin',
+  });
+
+  expect((await owner.http.get('/trash')).data.entries).toMatchObject([{ name: 'photo.bin' }]);
+});

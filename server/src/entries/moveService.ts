@@ -18,11 +18,12 @@ import { getFileEntries } from './serialization';
 import { getSubtreeHeight, lockRoots } from './treeRepository';
 import { requireAvailableNames, requireDepthWithinLimit, requireParentId } from './treeRules';
 
-/** Moves all of `fileIds`, or none. */
+/** Moves all of `fileIds`, or none. With `name`, a single entry has that name in the destination. */
 export async function moveEntries(
   transaction: Transaction,
   userId: string,
   { fileIds, destinationId }: MoveRequest,
+  name?: string,
 ): Promise<EntryBatch> {
   await lockRoots(transaction, [...fileIds, destinationId]);
   const sources = await requireRoleOnAll(transaction, userId, fileIds, 'editor');
@@ -33,11 +34,16 @@ export async function moveEntries(
   await requireRoleOnAll(transaction, userId, previousParentIds, 'editor');
   const destination = await requireFolderRole(transaction, userId, destinationId, 'editor');
   await requireValidDestination(transaction, sources, destination);
+  const movedEntries = sources.map(({ entry }) => ({ id: entry.id, name: name ?? entry.name }));
+  await requireAvailableNames(transaction, destinationId, movedEntries);
 
+  // Innermost first, so that the copy of a nested source is detached before its folder leaves.
+  sources.sort((left, right) => right.ancestorIds.length - left.ancestorIds.length);
   for (const source of sources) {
-    if (source.rootId !== destination.rootId) await releaseFromRoot(transaction, userId, source);
+    if (source.rootId !== destination.rootId)
+      await releaseFromRoot(transaction, userId, source, destination);
   }
-  const entries = await updateEntries(transaction, fileIds, { parent_id: destinationId });
+  const entries = await updateEntries(transaction, fileIds, { parent_id: destinationId, name });
   await recordTreeChange(transaction, { type: 'moved', userId, entries, previousParentIds });
   return { entries: await getFileEntries(transaction, userId, fileIds) };
 }
@@ -58,12 +64,6 @@ async function requireValidDestination(
   if (deepenedFolderIds.length > 0) {
     requireDepthWithinLimit(destination, await getSubtreeHeight(transaction, deepenedFolderIds));
   }
-
-  await requireAvailableNames(
-    transaction,
-    destination.entry.id,
-    sources.map((source) => source.entry),
-  );
 }
 
 /** Prepares `source` for leaving its root, whose owner keeps the trash and loses no content. */
@@ -71,9 +71,11 @@ async function releaseFromRoot(
   transaction: Transaction,
   userId: string,
   { entry, rootId, ownerId }: Access,
+  destination: Access,
 ): Promise<void> {
+  const isOwnRoot = ownerId === userId;
   await detachTrashedDescendants(transaction, entry.id, rootId);
-  if (ownerId === userId) return;
-  await copySubtreeToTrash(transaction, { entryId: entry.id, rootId, userId });
-  await deleteSubtreeShares(transaction, entry.id);
+  if (!isOwnRoot) await copySubtreeToTrash(transaction, { entryId: entry.id, rootId, userId });
+  // Only an owner of the destination decides who has access below it.
+  if (!isOwnRoot || destination.role !== 'owner') await deleteSubtreeShares(transaction, entry.id);
 }

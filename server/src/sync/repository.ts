@@ -1,16 +1,5 @@
 import { sql } from 'kysely';
-import { matchAnyId, type Database } from '../database/connection';
-
-export function listRevisionOwners(
-  database: Database,
-  revisions: string[],
-): Promise<{ revision: string; entry_id: string }[]> {
-  return database
-    .selectFrom('versions')
-    .select(['revision', 'entry_id'])
-    .where(matchAnyId('revision', revisions))
-    .execute();
-}
+import type { Database } from '../database/connection';
 
 /**
  * Increments and returns the task's checkpoint. One that is behind `knownCheckpoint` is returned

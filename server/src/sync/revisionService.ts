@@ -1,7 +1,8 @@
 import type { RevisionStatus } from '@hayloft/contract/sync';
 import type { Database } from '../database/connection';
 import { listAccessible, type Access } from '../entries/access';
-import { incrementCheckpoint, listRevisionOwners } from './repository';
+import { listVersionsByRevision } from '../uploads/repository';
+import { incrementCheckpoint } from './repository';
 
 /** Returns one status for each of `revisions`, in that order. */
 export async function getRevisionStatuses(
@@ -9,7 +10,7 @@ export async function getRevisionStatuses(
   userId: string,
   revisions: string[],
 ): Promise<RevisionStatus[]> {
-  const rows = await listRevisionOwners(database, revisions);
+  const rows = await listVersionsByRevision(database, revisions);
   const entryIds = new Map(rows.map((row) => [row.revision, row.entry_id]));
   const accesses = await listAccessible(database, userId, [...entryIds.values()], {
     includeTrashed: true,

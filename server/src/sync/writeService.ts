@@ -4,7 +4,7 @@ import type { EntryLocation } from '@hayloft/contract/sync';
 import type { Transaction } from '../database/connection';
 import { requireFolderRole, requireRole } from '../entries/access';
 import { moveEntries } from '../entries/moveService';
-import { listChildrenByName, updateEntries } from '../entries/repository';
+import { listChildrenByName } from '../entries/repository';
 import { getFileEntry } from '../entries/serialization';
 import { createFolder, renameEntry } from '../entries/service';
 import { lockRoots } from '../entries/treeRepository';
@@ -33,14 +33,11 @@ export async function relocateEntry(
 ): Promise<FileEntry> {
   await lockRoots(transaction, [entryId, parentId]);
   const { entry } = await requireRole(transaction, userId, entryId, 'editor');
-  const isRenamed = entry.name !== name;
 
   if (entry.parent_id !== parentId) {
-    // The old name can be taken in the destination, and the new name in the source.
-    if (isRenamed) await updateEntries(transaction, [entryId], { name: randomUUID() });
-    await moveEntries(transaction, userId, { fileIds: [entryId], destinationId: parentId });
+    await moveEntries(transaction, userId, { fileIds: [entryId], destinationId: parentId }, name);
   }
-  if (isRenamed) return renameEntry(transaction, userId, entryId, name);
+  if (entry.name !== name) return renameEntry(transaction, userId, entryId, name);
   return getFileEntry(transaction, userId, entryId);
 }
 
