@@ -1,6 +1,6 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../database/connection';
-import type { SequenceRange } from '../notifications/sequencePages';
+import type { SequenceRange } from '../paging/sequenceOrder';
 import type { CommentTables } from './tables';
 
 export type CommentRow = Selectable<CommentTables['comments']> & { author_name: string };

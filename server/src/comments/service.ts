@@ -3,7 +3,7 @@ import type { PageQuery } from '@hayloft/contract/entries';
 import { FORBIDDEN_MESSAGE } from '@hayloft/contract/errors';
 import { findSuiteFormat } from '@hayloft/contract/fileTypes';
 import type { Database, Transaction } from '../database/connection';
-import { readSequencePage } from '../notifications/sequencePages';
+import { readSequencePage } from '../paging/sequenceOrder';
 import { requireRole } from '../entries/access';
 import { lockRoots } from '../entries/treeRepository';
 import { createNotFoundError, RequestError } from '../errors';

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 
@@ -25,8 +26,5 @@ export async function publishEvent(database: Database, event: ServerEvent): Prom
 
 function splitEvent(event: ServerEvent): ServerEvent[] {
   if (!('ids' in event)) return [event];
-  return Array.from({ length: Math.ceil(event.ids.length / MAX_IDS_PER_EVENT) }, (_, index) => ({
-    type: event.type,
-    ids: event.ids.slice(index * MAX_IDS_PER_EVENT, (index + 1) * MAX_IDS_PER_EVENT),
-  }));
+  return splitIntoChunks(event.ids, MAX_IDS_PER_EVENT).map((ids) => ({ type: event.type, ids }));
 }

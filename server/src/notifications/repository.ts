@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
 import { matchAnyId, type Database } from '../database/connection';
-import type { SequenceRange } from './sequencePages';
+import type { SequenceRange } from '../paging/sequenceOrder';
 import type { NotificationTables } from './tables';
 
 export type NewNotification = Insertable<NotificationTables['notifications']>;

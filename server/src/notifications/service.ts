@@ -1,7 +1,7 @@
 import type { PageQuery } from '@hayloft/contract/entries';
 import type { NotificationPage } from '@hayloft/contract/notifications';
 import type { Database, Transaction } from '../database/connection';
-import { readSequencePage } from './sequencePages';
+import { readSequencePage } from '../paging/sequenceOrder';
 import { publishEvent } from '../events/publish';
 import {
   countUnreadNotifications,

@@ -1,7 +1,7 @@
 import { idSchema } from '@hayloft/contract/ids';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { decodeCursor, encodeCursor } from '../database/cursors';
+import { decodeCursor } from '../database/cursors';
 
 /** The sort key of a list that is ordered newest first. */
 export const timeKeySchema = z.object({
@@ -29,16 +29,4 @@ export function selectTimeRange<Tables, Table extends keyof Tables, Row>(
 
 export function decodeTimeCursor(cursor: string | undefined): TimeKey | undefined {
   return cursor ? decodeCursor(cursor, timeKeySchema) : undefined;
-}
-
-/** `rows` holds more than `limit` rows when another page follows. `keySchema` picks the cursor. */
-export function splitPage<Row>(
-  rows: Row[],
-  limit: number,
-  keySchema: z.ZodType<TimeKey> = timeKeySchema,
-): { rows: Row[]; nextCursor: string | null } {
-  return {
-    rows: rows.slice(0, limit),
-    nextCursor: rows.length > limit ? encodeCursor(keySchema.parse(rows[limit - 1])) : null,
-  };
 }

@@ -1,7 +1,8 @@
 import type { PageQuery } from '@hayloft/contract/entries';
 import type { Opening, RecentPage } from '@hayloft/contract/recent';
 import type { Database } from '../database/connection';
-import { decodeTimeCursor, splitPage } from '../paging/timeOrder';
+import { splitPage } from '../paging/splitPage';
+import { decodeTimeCursor, timeKeySchema } from '../paging/timeOrder';
 import { listAccessible } from '../entries/access';
 import { listAccessibleRows, serializeRows } from '../paging/accessibleRows';
 import { listActivities, saveActivity } from './repository';
@@ -17,7 +18,7 @@ export async function listRecentFiles(
     { after: decodeTimeCursor(cursor), limit: limit + 1 },
     (range) => listActivities(database, userId, range),
   );
-  const { rows, nextCursor } = splitPage(activities, limit);
+  const { rows, nextCursor } = splitPage(activities, limit, timeKeySchema);
   const entries = await serializeRows(database, userId, rows, ({ activity, time }) => ({
     activity,
     occurredAt: time.toISOString(),

@@ -3,7 +3,8 @@ import { getSearchTerms, type SearchPage, type SearchQuery } from '@hayloft/cont
 import { z } from 'zod';
 import type { Database } from '../database/connection';
 import { decodeCursor } from '../database/cursors';
-import { splitPage, timeKeySchema } from '../paging/timeOrder';
+import { splitPage } from '../paging/splitPage';
+import { timeKeySchema } from '../paging/timeOrder';
 import type { Access } from '../entries/access';
 import { listAccessibleRows } from '../paging/accessibleRows';
 import { serializeEntries } from '../entries/serialization';

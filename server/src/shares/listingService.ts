@@ -2,7 +2,8 @@ import type { EntryPage, PageQuery } from '@hayloft/contract/entries';
 import type { Database } from '../database/connection';
 import { serializeEntries } from '../entries/serialization';
 import { listAccessibleRows } from '../paging/accessibleRows';
-import { decodeTimeCursor, splitPage } from '../paging/timeOrder';
+import { splitPage } from '../paging/splitPage';
+import { decodeTimeCursor, timeKeySchema } from '../paging/timeOrder';
 import { listSharedEntryKeys, type SharedEntryFilter } from './listingRepository';
 
 export async function listSharedEntries(
@@ -16,6 +17,6 @@ export async function listSharedEntries(
     { after: decodeTimeCursor(cursor), limit: limit + 1 },
     (range) => listSharedEntryKeys(database, filter, range),
   );
-  const { rows, nextCursor } = splitPage(accesses, limit);
+  const { rows, nextCursor } = splitPage(accesses, limit, timeKeySchema);
   return { entries: await serializeEntries(database, filter.userId, rows), nextCursor };
 }

@@ -6,11 +6,12 @@ import type { Role } from '@hayloft/contract/roles';
 import { z } from 'zod';
 import { requireUserByUsername } from '../auth/userService';
 import type { Database, Transaction } from '../database/connection';
-import { decodeCursor, encodeCursor } from '../database/cursors';
+import { decodeCursor } from '../database/cursors';
 import { insertFolder, updateEntries } from '../entries/repository';
 import { getFileEntries } from '../entries/serialization';
 import { lockRoots } from '../entries/treeRepository';
 import { RequestError } from '../errors';
+import { splitPage } from '../paging/splitPage';
 import {
   deleteMembership,
   findTeamFolder,
@@ -32,12 +33,10 @@ export async function listTeamFolders(
   { cursor, limit }: PageQuery,
 ): Promise<EntryPage> {
   const afterName = cursor ? decodeCursor(cursor, cursorSchema).name : '';
-  const rows = await listTeamFoldersOfMember(database, userId, { afterName, limit: limit + 1 });
-  const folderIds = rows.slice(0, limit).map((row) => row.id);
-  return {
-    entries: await getFileEntries(database, userId, folderIds),
-    nextCursor: rows.length > limit ? encodeCursor(cursorSchema.parse(rows[limit - 1])) : null,
-  };
+  const folders = await listTeamFoldersOfMember(database, userId, { afterName, limit: limit + 1 });
+  const { rows, nextCursor } = splitPage(folders, limit, cursorSchema);
+  const folderIds = rows.map((row) => row.id);
+  return { entries: await getFileEntries(database, userId, folderIds), nextCursor };
 }
 
 /** Makes `username` the first owner, and returns the folder's id. */

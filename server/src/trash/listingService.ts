@@ -1,7 +1,8 @@
 import type { PageQuery } from '@hayloft/contract/entries';
 import type { TrashPage } from '@hayloft/contract/trash';
 import type { Database } from '../database/connection';
-import { decodeTimeCursor, splitPage } from '../paging/timeOrder';
+import { splitPage } from '../paging/splitPage';
+import { decodeTimeCursor, timeKeySchema } from '../paging/timeOrder';
 import { filterAccessibleRows, serializeRows } from '../paging/accessibleRows';
 import { listOwnedRootIds, listTrashRows } from './repository';
 
@@ -13,7 +14,7 @@ export async function listTrash(
 ): Promise<TrashPage> {
   const rootIds = await listOwnedRootIds(database, userId);
   const range = { after: decodeTimeCursor(cursor), limit: limit + 1 };
-  const page = splitPage(await listTrashRows(database, rootIds, range), limit);
+  const page = splitPage(await listTrashRows(database, rootIds, range), limit, timeKeySchema);
   const rows = await filterAccessibleRows(database, userId, page.rows, { includeTrashed: true });
   const entries = await serializeRows(database, userId, rows, (row) => ({
     trashedAt: row.time.toISOString(),

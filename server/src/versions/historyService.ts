@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { FileEntry, PageQuery } from '@hayloft/contract/entries';
 import type { RestoreVersionRequest, VersionPage } from '@hayloft/contract/fileVersions';
 import type { Database, Transaction } from '../database/connection';
-import { decodeTimeCursor, splitPage } from '../paging/timeOrder';
+import { splitPage } from '../paging/splitPage';
+import { decodeTimeCursor, timeKeySchema } from '../paging/timeOrder';
 import { requireRole } from '../entries/access';
 import { getFileEntry } from '../entries/serialization';
 import { lockRoots } from '../entries/treeRepository';
@@ -23,6 +24,7 @@ export async function listVersions(
   const { rows, nextCursor } = splitPage(
     await listRetainedVersions(database, fileId, range),
     limit,
+    timeKeySchema,
   );
   const versions = rows.map((row) => ({
     revision: row.revision,

@@ -1,6 +1,7 @@
 import type { PageQuery } from '@hayloft/contract/entries';
 import { z } from 'zod';
-import { decodeCursor, encodeCursor } from '../database/cursors';
+import { decodeCursor } from '../database/cursors';
+import { splitPage } from './splitPage';
 
 const cursorSchema = z.object({ sequence: z.int() });
 
@@ -17,10 +18,5 @@ export async function readSequencePage<Row extends { sequence: number }>(
   const beforeSequence = cursor
     ? decodeCursor(cursor, cursorSchema).sequence
     : Number.MAX_SAFE_INTEGER;
-  // One extra row shows whether another page follows.
-  const rows = await listRows({ beforeSequence, limit: limit + 1 });
-  return {
-    rows: rows.slice(0, limit),
-    nextCursor: rows.length > limit ? encodeCursor(cursorSchema.parse(rows[limit - 1])) : null,
-  };
+  return splitPage(await listRows({ beforeSequence, limit: limit + 1 }), limit, cursorSchema);
 }
