@@ -29,7 +29,7 @@ async function recognizeText(samples: Float32Array): Promise<string> {
 const pendingResults: Promise<RecognizedSegment>[] = [];
 
 async function printOldestResult(): Promise<void> {
-  // Unlike console.log, a write fails once the server is gone, which ends this process.
+  // Unlike console.log, a write fails once the server has exited, which ends this process.
   process.stdout.write(`${JSON.stringify(await pendingResults.shift())}\n`);
 }
 

@@ -16,6 +16,13 @@ const BASE_TIMEOUT_MS = 2 * 3600_000;
 /** A large model on a small server is slower than real time. */
 const TIMEOUT_MS_PER_AUDIO_SECOND = 5000;
 
+const RECOGNIZER_ENVIRONMENT = {
+  ORT_DISABLE_TELEMETRY: '1',
+  // Both return freed audio buffers to the system sooner, which lowers the peak by about 20 MB.
+  MALLOC_MMAP_THRESHOLD_: '1048576',
+  NODE_OPTIONS: '--max-semi-space-size=2',
+};
+
 export const transcriptionJob: JobDefinition<UserJobPayload> = {
   name: 'transcribe_audio',
   queue: 'transcription',
@@ -32,7 +39,7 @@ async function transcribeAudio(context: ServerContext, jobId: string): Promise<v
   let processedSeconds = 0;
   await runProgram(context, getRecognitionCommand(context, job.storage_key), {
     timeoutMs: BASE_TIMEOUT_MS + job.duration_seconds * TIMEOUT_MS_PER_AUDIO_SECOND,
-    environment: { ORT_DISABLE_TELEMETRY: '1' },
+    environment: RECOGNIZER_ENVIRONMENT,
     async onOutputLine(line) {
       const segment: RecognizedSegment = JSON.parse(line);
       segments.push(segment);
