@@ -65,7 +65,7 @@ async function writeSuiteFile(
   await convertOfficeFile(
     context,
     { inputPath, inputName: name, targetFilter: TARGET_FILTERS[targetType] },
-    ({ outputPaths }) => rename(outputPaths[0], outputPath),
+    (convertedPath) => rename(convertedPath, outputPath),
   );
   return null;
 }

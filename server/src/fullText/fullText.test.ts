@@ -5,7 +5,7 @@ import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createTestUser, requireSuccess } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import fc from 'fast-check';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import { isContentIndexed } from './repository';
 
 const server = await setUpTestServer();
@@ -39,6 +39,21 @@ it.each([
   await createIndexedFile(name, readFixture(`formats/${name}`));
 
   expect(await searchNames(query)).toEqual([name]);
+});
+
+it('finds a document that was uploaded while a program was missing', async () => {
+  const { missingPrograms } = server.context;
+  const reinstallPrograms = () => void Object.assign(server.context, { missingPrograms });
+  onTestFinished(reinstallPrograms);
+  server.context.missingPrograms = ['pdftotext'];
+  await user.createFile('a.pdf', { content: readFixture('preview/lease.pdf') });
+  const delayedJobIds = 'select id from graphile_worker.jobs where run_at > now()';
+  await waitUntil(async () => (await pool.query(delayedJobIds)).rowCount > 0, 15_000);
+
+  reinstallPrograms();
+  await pool.query(`select graphile_worker.reschedule_jobs(array(${delayedJobIds}), now())`);
+
+  await expect.poll(() => searchNames('lease'), { timeout: 30_000 }).toEqual(['a.pdf']);
 });
 
 it('finds a CSV file and the sheet that was converted from it', async () => {

@@ -1,8 +1,8 @@
 import { conversionJob } from '../conversion/conversionJob';
 import { extractionJob } from '../fullText/extractionJob';
 import { cleanupJob } from '../maintenance/cleanupJob';
-import { TRASH_JOBS } from '../trash/jobs';
-import { PREVIEW_JOBS } from '../previews/jobs';
+import { purgeJob } from '../trash/jobs';
+import { renderDocumentsJob, renderMediaJob, trimCacheJob } from '../previews/jobs';
 import { transcriptionJob } from '../transcription/transcriptionJob';
 import type { JobDefinition } from './types';
 
@@ -11,6 +11,8 @@ export const JOB_DEFINITIONS: JobDefinition[] = [
   conversionJob,
   transcriptionJob,
   extractionJob,
-  ...PREVIEW_JOBS,
-  ...TRASH_JOBS,
+  renderDocumentsJob,
+  renderMediaJob,
+  trimCacheJob,
+  purgeJob,
 ];

@@ -9,11 +9,13 @@ export async function enqueueJobs<Payload extends object>(
   database: Database,
   job: JobDefinition<Payload>,
   payloads: readonly Payload[],
+  runAt?: Date,
 ): Promise<void> {
   if (payloads.length === 0) return;
   const specs = payloads.map((payload) => ({
     identifier: job.name,
     payload,
+    run_at: runAt,
     priority: job.priority,
     max_attempts: MAX_JOB_ATTEMPTS,
   }));

@@ -8,6 +8,7 @@ import { idSchema } from '@hayloft/contract/ids';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { PasswordAttemptLimiter } from '../auth/PasswordAttemptLimiter';
+import { sendHtml } from '../html/sendHtml';
 import { createErrorResponse } from '../http/errorResponse';
 import { sendFile } from '../http/sendFile';
 import type { RoutePlugin } from '../http/types';
@@ -35,11 +36,7 @@ interface LinkRoute {
 }
 
 function sendPage(reply: FastifyReply, html: string): FastifyReply {
-  const headers = {
-    'cache-control': 'no-store',
-    'content-security-policy': LINK_PAGE_SECURITY_POLICY,
-  };
-  return reply.type('text/html; charset=utf-8').headers(headers).send(html);
+  return sendHtml(reply, html, LINK_PAGE_SECURITY_POLICY);
 }
 
 /** The read-only pages for the recipient of a link, who has no account. */

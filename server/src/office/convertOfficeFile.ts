@@ -5,11 +5,15 @@ import type { ServerContext } from '../context';
 import { ProgramError } from '../programs/runProgram';
 import { findImportFilter } from './importFilters';
 import {
+  createCrashError,
   createDamagedFileError,
   diagnoseUnreadableFile,
   requireSupportedSize,
 } from './inputErrors';
 import { runLibreOffice } from './runLibreOffice';
+
+/** Any other failure is a crash. Older releases exit with 0 and no output instead. */
+const LOAD_FAILURE_EXIT_CODE = 1;
 
 interface OfficeConversion {
   inputPath: string;
@@ -19,22 +23,15 @@ interface OfficeConversion {
   targetFilter: string;
 }
 
-interface OfficeOutput {
-  /** `input.<extension>`, or one `input-<sheet name>.csv` per sheet. */
-  outputPaths: [string, ...string[]];
-  /** LibreOffice's standard output, which names exported sheets in their order. */
-  log: string;
-}
-
 /**
- * Converts a file with LibreOffice, inside the sandbox. The output files exist until
- * `consumeOutput` settles; it can move them within the data directory with `rename`.
+ * Converts a file with LibreOffice, inside the sandbox. The output file exists until
+ * `consumeOutput` settles; it can move it within the data directory with `rename`.
  * Throws `unsupported_content` for an empty, damaged or password-protected file.
  */
 export async function convertOfficeFile<Result>(
   context: ServerContext,
   { inputPath, inputName, targetFilter }: OfficeConversion,
-  consumeOutput: (output: OfficeOutput) => Promise<Result>,
+  consumeOutput: (outputPath: string) => Promise<Result>,
 ): Promise<Result> {
   requireSupportedSize((await stat(inputPath)).size);
   const importFilter = await findImportFilter(inputPath, getFileKind(getMimeType(inputName)));
@@ -46,16 +43,17 @@ export async function convertOfficeFile<Result>(
   try {
     await mkdir(outputDirectory, { recursive: true });
     await copyFile(inputPath, inputCopyPath, constants.COPYFILE_FICLONE);
-    const log = await runLibreOffice(context, jobDirectory, [
+    await runLibreOffice(context, jobDirectory, [
       `--infilter=${importFilter}`,
       ...['--convert-to', targetFilter, '--outdir', outputDirectory, inputCopyPath],
     ]);
-    const [firstPath, ...otherPaths] = await listRegularFiles(outputDirectory);
-    if (!firstPath) throw await diagnoseUnreadableFile(context, inputPath);
-    return await consumeOutput({ outputPaths: [firstPath, ...otherPaths], log });
+    const [outputPath] = await listRegularFiles(outputDirectory);
+    if (!outputPath) throw await diagnoseUnreadableFile(context, inputPath);
+    return await consumeOutput(outputPath);
   } catch (error) {
     if (!(error instanceof ProgramError)) throw error;
     context.logger.warn(error.message);
+    if (error.exitCode !== LOAD_FAILURE_EXIT_CODE) throw createCrashError();
     throw await diagnoseUnreadableFile(context, inputPath);
   } finally {
     await rm(jobDirectory, { recursive: true, force: true, maxRetries: 3 });

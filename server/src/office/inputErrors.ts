@@ -31,6 +31,13 @@ export function createDamagedFileError(): RequestError {
   );
 }
 
+export function createCrashError(): RequestError {
+  return new RequestError(
+    'unsupported_content',
+    "The server's converter stopped unexpectedly. Your file is unchanged. If this happens again, save a new copy in another app, and upload that.",
+  );
+}
+
 /** LibreOffice reports a damaged file and a password-protected file in the same way. */
 export async function diagnoseUnreadableFile(
   context: ServerContext,

@@ -50,7 +50,7 @@ function renderPdf(file, contextOverrides = {}) {
       inputName: file.name,
       targetFilter: 'pdf',
     },
-    ({ outputPaths }) => readFile(outputPaths[0], 'latin1'),
+    (outputPath) => readFile(outputPath, 'latin1'),
   );
 }
 
@@ -96,4 +96,16 @@ it.each([
   });
 
   await expect(renderPdf(file, contextOverrides)).rejects.toThrow(programName);
+});
+
+it('does not call a file damaged when LibreOffice crashes', async () => {
+  const file = await user.createFile('report.docx', {
+    content: readFixture('formats/sample.docx'),
+  });
+  const sandbox = (command, jobDirectory) =>
+    command.includes('--convert-to')
+      ? ['sh', '-c', 'exit 134']
+      : context.sandbox(command, jobDirectory);
+
+  await expect(renderPdf(file, { sandbox })).rejects.toThrow('stopped unexpectedly');
 });

@@ -1,11 +1,16 @@
-import { hash } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, truncate, utimes, writeFile } from 'node:fs/promises';
+import { GIB, MIB } from '@hayloft/contract/limits';
 import { addTestCleanup } from '@hayloft/dev/testing/cleanup';
 import { readFixture } from '@hayloft/dev/testing/fixtures';
 import { fetchSignedUrl, getPageResourceUrl } from '@hayloft/dev/testing/previews';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { recordRendition } from './cacheLimit';
+import { trimCacheJob } from './jobs';
 
 const server = await setUpTestServer();
 const user = await createTestUser(server);
@@ -69,6 +74,75 @@ it('renders a file that was uploaded while a program was missing', async () => {
   reinstallPrograms();
 
   expect((await user.http.get(`/files/${file.id}/thumbnail`)).status).toBe(200);
+});
+
+describe('the size limit', () => {
+  const { contentStore } = server.context;
+
+  function setFreeBytes(freeBytes) {
+    const spy = vi.spyOn(contentStore, 'getDiskSpace');
+    spy.mockResolvedValue({ freeBytes, totalBytes: 100 * GIB });
+    addTestCleanup(() => void spy.mockRestore());
+  }
+
+  /** Returns the directory of a sparse rendition. */
+  async function createRendition(sizeBytes, renderedAt) {
+    const directory = contentStore.getDerivedDirectory(randomUUID());
+    await mkdir(directory, { recursive: true });
+    await writeFile(`${directory}/document.pdf`, '');
+    await truncate(`${directory}/document.pdf`, sizeBytes);
+    await utimes(directory, new Date(renderedAt), new Date(renderedAt));
+    await recordRendition(server.context, `${directory}/document.pdf`);
+    return directory;
+  }
+
+  it('evicts only the oldest renditions when uploads have reduced the free space', async () => {
+    setFreeBytes(90 * GIB);
+    const directories = [await createRendition(GIB, '2020'), await createRendition(MIB, '2021')];
+    setFreeBytes(2 * GIB);
+
+    await trimCacheJob.run(server.context, {});
+
+    expect(directories.map(existsSync)).toEqual([false, true]);
+  });
+
+  it('evicts after a render', async () => {
+    setFreeBytes(90 * GIB);
+    const directory = await createRendition(GIB, '2020');
+    setFreeBytes(2 * GIB);
+
+    await fetchSignedUrl(user, (await user.createFile('notes.txt')).id);
+
+    await expect.poll(() => existsSync(directory), { timeout: 10_000 }).toBe(false);
+  });
+
+  it('keeps the renditions of a file that is being viewed', async () => {
+    const file = await user.createFile('notes.txt');
+    await fetchSignedUrl(user, file.id);
+    await createRendition(GIB, '2100');
+    setFreeBytes(2 * GIB);
+
+    await trimCacheJob.run(server.context, {});
+
+    expect(existsSync(contentStore.getDerivedDirectory(file.storageKey))).toBe(true);
+  });
+
+  it('refuses to render on a nearly full disk', async () => {
+    const file = await user.createFile('notes.txt');
+    setFreeBytes(100 * MIB);
+
+    expect((await user.http.get(`/files/${file.id}/preview`)).data.code).toBe('storage_full');
+  });
+
+  it('renders a refused file as soon as there is free space', async () => {
+    const file = await user.createFile('notes.txt');
+    setFreeBytes(100 * MIB);
+    await user.http.get(`/files/${file.id}/preview`);
+
+    setFreeBytes(2 * GIB);
+
+    expect((await user.http.get(`/files/${file.id}/preview`)).status).toBe(200);
+  });
 });
 
 describe('the offline preview', () => {

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
 import { convertOfficeFile } from '../office/convertOfficeFile';
-import { requireOfficeSizeWithinLimit } from '../office/inputErrors';
+import { createEmptyFileError, requireOfficeSizeWithinLimit } from '../office/inputErrors';
 import { getProcessCommand } from '../paths';
 import { runProgram } from '../programs/runProgram';
 import { getRenditionPath, type RenderInput } from './renditionCache';
@@ -30,8 +30,7 @@ export async function getDocumentRendition(
   const queue = QUEUES[priority];
   switch (getFileKind(input.mime)) {
     case 'pdf':
-      if (input.sizeBytes === 0)
-        throw new RequestError('unsupported_content', 'This file is empty');
+      if (input.sizeBytes === 0) throw createEmptyFileError();
       return { type: 'pdf', path: context.contentStore.getPath(input.storageKey) };
     case 'document':
     case 'presentation': {
@@ -63,8 +62,10 @@ function convertContent(
   consumeOutput: (outputPath: string) => Promise<void>,
 ): Promise<void> {
   const inputPath = context.contentStore.getPath(input.storageKey);
-  return convertOfficeFile(context, { inputPath, inputName: input.name, targetFilter }, (output) =>
-    consumeOutput(output.outputPaths[0]),
+  return convertOfficeFile(
+    context,
+    { inputPath, inputName: input.name, targetFilter },
+    consumeOutput,
   );
 }
 

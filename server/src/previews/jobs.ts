@@ -1,6 +1,8 @@
 import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
+import type { FileJobPayload } from '../jobs/fileJobPayloads';
 import type { JobDefinition } from '../jobs/types';
+import { trimCache } from './cacheLimit';
 import { getDocumentRendition } from './documentRendition';
 import { PdfDocument } from './pdf/PdfDocument';
 import type { RenderInput } from './renditionCache';
@@ -9,28 +11,29 @@ import { getThumbnailPath } from './thumbnailService';
 
 const FIRST_SCREEN_PAGE_COUNT = 2;
 
-export interface PreviewJobPayload {
-  fileIds: string[];
-}
-
-export const renderDocumentsJob: JobDefinition<PreviewJobPayload> = {
+export const renderDocumentsJob: JobDefinition<FileJobPayload> = {
   name: 'render_documents',
   queue: 'background',
   run: renderFiles,
 };
 
 /** Runs last in its queue, because a first photo backup adds hours of work. */
-export const renderMediaJob: JobDefinition<PreviewJobPayload> = {
+export const renderMediaJob: JobDefinition<FileJobPayload> = {
   name: 'render_media',
   queue: 'background',
   priority: 20,
   run: renderFiles,
 };
 
-export const PREVIEW_JOBS: JobDefinition[] = [renderDocumentsJob, renderMediaJob];
+/** Uploads lower the cache's limit, even while nothing is rendered. */
+export const trimCacheJob: JobDefinition = {
+  name: 'trim_cache',
+  schedule: '*/10 * * * *',
+  run: trimCache,
+};
 
 /** Fills the cache ahead of the first request. A file that fails here is rendered on request. */
-async function renderFiles(context: ServerContext, { fileIds }: PreviewJobPayload): Promise<void> {
+async function renderFiles(context: ServerContext, { fileIds }: FileJobPayload): Promise<void> {
   for (const input of await listRenderInputs(context.database, fileIds)) {
     try {
       await renderAhead(context, input);

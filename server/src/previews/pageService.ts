@@ -7,7 +7,7 @@ import { renderOnlinePage, renderPendingPage } from './pages/pageLayout';
 import { PdfDocument } from './pdf/PdfDocument';
 import type { RenderInput } from './renditionCache';
 
-/** Proxies and web views give up on a silent request after about a minute. */
+/** Proxies and web views time out on an idle request after about a minute. */
 const PAGE_RENDER_TIMEOUT_MS = 25_000;
 
 /** Returns the viewer's page or, during a long conversion, a page that reloads itself. */

@@ -12,7 +12,7 @@ import { openPageSource } from './pages/openPageSource';
 import { signPreviewToken, verifyPreviewToken, type PreviewClaims } from './previewTokens';
 import { getSigningSecret } from './repository';
 
-/** How long an API request waits for rendering. The app gives up after 15 s. */
+/** How long an API request waits for rendering. The app's timeout is 15 s. */
 export const API_RENDER_TIMEOUT_MS = 8000;
 
 type Principal = PreviewClaims['principal'];

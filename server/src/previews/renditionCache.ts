@@ -6,6 +6,12 @@ import type { LimitFunction } from 'p-limit';
 import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
 import type { FileContent } from '../versions/contentService';
+import {
+  markDirectoryInUse,
+  recordRendition,
+  requireSpaceForRendering,
+  trimCache,
+} from './cacheLimit';
 
 /** Increase this when the format of a cached file changes. */
 const CACHE_VERSION = 1;
@@ -33,6 +39,7 @@ export function findRenditionPath(
   fileName: string,
 ): string | undefined {
   const cachePath = getCachePath(context, input, fileName);
+  markDirectoryInUse(path.dirname(cachePath));
   return isCached(cachePath) ? cachePath : undefined;
 }
 
@@ -77,25 +84,32 @@ function isCached(cachePath: string): boolean {
 function findResult(cachePath: string): string | Promise<string> | undefined {
   const failure = recentFailures.get(cachePath);
   if (failure) throw failure;
+  markDirectoryInUse(path.dirname(cachePath));
   return isCached(cachePath) ? cachePath : runningRenders.get(cachePath);
 }
 
 async function renderIntoCache(
-  { contentStore, shutdown }: ServerContext,
+  context: ServerContext,
   rendition: Rendition,
   cachePath: string,
 ): Promise<string> {
+  const { contentStore, logger, shutdown } = context;
   shutdown.signal.throwIfAborted();
+  await requireSpaceForRendering(context);
   const temporaryPath = contentStore.createTemporaryPath();
   try {
     await rendition.render(temporaryPath);
     await mkdir(path.dirname(cachePath), { recursive: true });
     await rename(temporaryPath, cachePath);
-    return cachePath;
   } catch (error) {
     if (error instanceof RequestError && error.code !== 'unavailable')
       recentFailures.set(cachePath, error);
     await rm(temporaryPath, { recursive: true, force: true });
     throw error;
   }
+  await recordRendition(context, cachePath);
+  trimCache(context).catch((error: unknown) =>
+    logger.warn({ err: error }, 'Trimming the cache failed'),
+  );
+  return cachePath;
 }

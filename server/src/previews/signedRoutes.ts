@@ -1,6 +1,7 @@
 import { getPreviewType, hasJpegRendition } from '@hayloft/contract/fileTypes';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { sendHtml } from '../html/sendHtml';
 import { createErrorResponse } from '../http/errorResponse';
 import { sendFile } from '../http/sendFile';
 import type { RoutePlugin } from '../http/types';
@@ -14,15 +15,8 @@ const querystring = z.object({ token: z.string().max(1024) });
 const params = z.object({ index: z.coerce.number().int().min(0) });
 const config = { isPublic: true };
 
-function sendHtml(reply: FastifyReply, html: string): FastifyReply {
-  return reply
-    .type('text/html; charset=utf-8')
-    .header('cache-control', 'private, no-store')
-    .header(
-      'content-security-policy',
-      `${PAGE_SECURITY_POLICY}; sandbox allow-scripts allow-same-origin`,
-    )
-    .send(html);
+function sendPage(reply: FastifyReply, html: string): FastifyReply {
+  return sendHtml(reply, html, `${PAGE_SECURITY_POLICY}; sandbox allow-scripts allow-same-origin`);
 }
 
 /** The routes for web views and media players, which cannot send an Authorization header. */
@@ -46,12 +40,12 @@ export const registerSignedRoutes: RoutePlugin = async (server, context) => {
       schema: { querystring },
       errorHandler(error, request, reply) {
         const { status, body } = createErrorResponse(error, request.log);
-        sendHtml(reply.code(status), renderErrorPage(body.message));
+        sendPage(reply.code(status), renderErrorPage(body.message));
       },
     },
     async ({ query }, reply) => {
       const content = await getSignedContent(database, query.token);
-      return sendHtml(reply, await renderPreviewPage(context, content, query.token));
+      return sendPage(reply, await renderPreviewPage(context, content, query.token));
     },
   );
 
@@ -60,7 +54,7 @@ export const registerSignedRoutes: RoutePlugin = async (server, context) => {
     { config, schema: { params, querystring } },
     async ({ params: { index }, query }, reply) => {
       const content = await getSignedContent(database, query.token);
-      return sendHtml(reply, await renderPreviewPart(context, content, index, query.token));
+      return sendPage(reply, await renderPreviewPart(context, content, index, query.token));
     },
   );
 

@@ -28,8 +28,6 @@ export const purgeJob: JobDefinition = {
   },
 };
 
-export const TRASH_JOBS: JobDefinition[] = [purgeJob];
-
 async function purgeExpiredTrash(database: Database, cutoff: Date): Promise<void> {
   for (const rootId of await listRootIdsWithTrash(database, cutoff)) {
     await database.transaction().execute(async (transaction) => {

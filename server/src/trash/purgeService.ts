@@ -6,7 +6,7 @@ import { enqueueJobs } from '../jobs/enqueueJobs';
 import { purgeJob } from './jobs';
 import { listOwnedRootIds, listTrashedIds, markEntriesPurged } from './repository';
 
-/** The entries are gone at once. `purgeJob` frees their bytes. */
+/** The entries become inaccessible immediately. `purgeJob` frees their bytes. */
 export async function purgeEntries(
   transaction: Transaction,
   userId: string,

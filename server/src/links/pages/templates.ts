@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Preview } from '@hayloft/contract/previews';
-import { compileTemplate } from '../../previews/pages/compileTemplate';
+import { compileTemplate } from '../../html/compileTemplate';
 import { LINK_PAGE_STYLES } from './pageStyles';
 
 /** Allows no script, and no request to another server. */

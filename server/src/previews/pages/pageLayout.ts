@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { MIB } from '@hayloft/contract/limits';
-import { compileTemplate } from './compileTemplate';
+import { compileTemplate } from '../../html/compileTemplate';
 import { PAGE_SCRIPT } from './pageScript';
 import type { PageSource } from './PageSource';
 import { PAGE_STYLES } from './pageStyles';

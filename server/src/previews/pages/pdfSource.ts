@@ -2,7 +2,7 @@ import { encodeWebp } from '../imageEncoding';
 import type { TextLine } from '../pdf/parseTextLines';
 import type { PdfDocument } from '../pdf/PdfDocument';
 import type { PdfLayout } from '../pdf/poppler';
-import { compileTemplate } from './compileTemplate';
+import { compileTemplate } from '../../html/compileTemplate';
 import type { PageSource } from './PageSource';
 
 const renderPages = compileTemplate<PdfLayout & { firstPart: string }>(`

@@ -6,7 +6,7 @@ import { MIB } from '@hayloft/contract/limits';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../context';
 import { getRenditionPath, type RenderInput } from '../renditionCache';
-import { compileTemplate } from './compileTemplate';
+import { compileTemplate } from '../../html/compileTemplate';
 import type { PageSource } from './PageSource';
 import { splitText } from './splitText';
 

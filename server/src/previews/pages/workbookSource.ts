@@ -1,6 +1,6 @@
 import type { Workbook } from '../workbook/Workbook';
 import type { Row, Sheet } from '../workbook/workbookFormat';
-import { compileTemplate } from './compileTemplate';
+import { compileTemplate } from '../../html/compileTemplate';
 import type { PageSource } from './PageSource';
 
 /** Widths are in the CSS unit `ch`. */

@@ -1,4 +1,4 @@
-import { compileTemplate } from '../pages/compileTemplate';
+import { compileTemplate } from '../../html/compileTemplate';
 import type { Workbook } from './Workbook';
 
 const ROW_COUNT = 9;
