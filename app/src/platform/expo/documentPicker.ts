@@ -1,14 +1,42 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import type { DocumentPicker } from '../files';
+import { Platform } from 'react-native';
+import { UserFacingError } from '@/utils/errors';
+import { joinUri } from '@/utils/uris';
+import type { DocumentPicker, PickedFile } from '../files';
+import { fileSystem } from './fileSystem';
+import { hayloftFiles } from './hayloftFiles';
+
+/** Copies all of `files`, or none. */
+async function copyToCache(files: PickedFile[]): Promise<PickedFile[]> {
+  const copies: PickedFile[] = [];
+  for (const file of files) {
+    const copy = { ...file, uri: joinUri(fileSystem.cacheDirectory, randomUUID()) };
+    copies.push(copy);
+    try {
+      await hayloftFiles.copyDocument(file.uri, copy.uri);
+    } catch (cause) {
+      for (const { uri } of copies) await fileSystem.deleteFile(uri);
+      throw new UserFacingError(
+        `Couldn't read “${file.name}”. Check this phone's connection and free space.`,
+        { cause },
+      );
+    }
+  }
+  return copies;
+}
 
 export const documentPicker: DocumentPicker = {
   async pickFiles({ allowsMultiple }) {
-    const result = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory: true });
+    // On Android the library copies on the main thread, which freezes the app for a large file.
+    const copyToCacheDirectory = Platform.OS === 'ios';
+    const result = await getDocumentAsync({ multiple: allowsMultiple, copyToCacheDirectory });
     if (result.canceled) return [];
-    return result.assets.map(({ uri, name, lastModified }) => ({
+    const files = result.assets.map(({ uri, name, lastModified }) => ({
       uri,
       name,
       modifiedAtMs: lastModified,
     }));
+    return copyToCacheDirectory ? files : copyToCache(files);
   },
 };

@@ -1,7 +1,5 @@
-import { MIB } from '@hayloft/contract/limits';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { yieldToEventLoop } from '@/utils/async';
 import type { FileSystem } from '../files';
 import { hayloftFiles } from './hayloftFiles';
 
@@ -49,26 +47,8 @@ export const fileSystem: FileSystem = {
     await new File(sourceUri).copy(new File(destinationUri), { overwrite: true });
   },
 
-  async appendRange(sourceUri, { offset, length }, destinationUri) {
-    const destination = new File(destinationUri);
-    if (!destination.exists) destination.create();
-    const source = new File(sourceUri).open(FileMode.ReadOnly);
-    try {
-      source.offset = offset;
-      let remainingBytes = length;
-      while (remainingBytes > 0) {
-        const bytes = source.readBytes(Math.min(MIB, remainingBytes));
-        if (bytes.length === 0)
-          throw new RangeError(`${sourceUri} ends before byte ${offset + length}`);
-        destination.write(bytes, { append: true });
-        remainingBytes -= bytes.length;
-        // readBytes and write are synchronous.
-        await yieldToEventLoop();
-      }
-    } finally {
-      source.close();
-    }
-  },
+  appendRange: (sourceUri, { offset, length }, destinationUri) =>
+    hayloftFiles.appendRange(sourceUri, offset, length, destinationUri),
 
   async deleteFile(uri) {
     const file = new File(uri);

@@ -4,6 +4,15 @@ import type { DirectoryEntry } from '../directories';
 /** The local Expo module in `modules/hayloft-files`. `PickedDirectory` describes its operations. */
 interface HayloftFilesModule {
   computeSha256(uri: string): Promise<string>;
+  /** The append mode of expo-file-system blocks JavaScript, and crashes on a full iPhone. */
+  appendRange(
+    sourceUri: string,
+    offset: number,
+    length: number,
+    destinationUri: string,
+  ): Promise<void>;
+  /** Android only. Unlike `File.copy`, it does not rely on a size, which a streamed document lacks. */
+  copyDocument(sourceUri: string, destinationUri: string): Promise<void>;
   /** iOS only. */
   excludeFromBackup(uri: string): Promise<void>;
   /** Returns null for a directory of a provider that does not offer the operations below. */
