@@ -112,7 +112,7 @@ it('requests exactly the expected background modes', () => {
   assert.deepEqual(UIBackgroundModes.sort(), ['audio', 'fetch', 'processing']);
 });
 
-for (const moduleName of listLocalModules()) {
+for (const moduleName of listLocalModules('ios')) {
   it(`links the Swift class of ${moduleName}`, () => {
     const { modules: classes } = modules.find(({ packageName }) => packageName === moduleName);
     const sources = readSources(`modules/${moduleName}/ios`, '.swift');

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 /** A copy of app/ in which `expo prebuild` has run. */
@@ -22,6 +22,10 @@ export function runAutolinking(command, platform) {
   return JSON.parse(execFileSync('npx', parameters, { cwd: projectDirectory, encoding: 'utf8' }));
 }
 
-export function listLocalModules() {
-  return readdirSync(path.join(projectDirectory, 'modules'));
+/** Returns the names of the local modules that have sources in `platformDirectory`. */
+export function listLocalModules(platformDirectory) {
+  const modulesDirectory = path.join(projectDirectory, 'modules');
+  return readdirSync(modulesDirectory).filter((name) =>
+    existsSync(path.join(modulesDirectory, name, platformDirectory)),
+  );
 }
