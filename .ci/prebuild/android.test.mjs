@@ -98,6 +98,26 @@ for (const method of ['onCreate', 'onNewIntent']) {
   });
 }
 
+it('discards a redelivered share before expo-sharing reads it', () => {
+  assert.match(
+    readSources('android/app/src/main', 'MainActivity.kt'),
+    /fun onCreate\(savedInstanceState:[^}]*discardRedeliveredShare\([^}]*super\.onCreate/,
+  );
+});
+
+it('declares no dependency on Firebase or Google Play services', () => {
+  const gradlePaths = libraryDirectories
+    .flatMap((directory) => [`${directory}/build.gradle`, `${directory}/build.gradle.kts`])
+    .filter((gradlePath) => existsSync(gradlePath));
+  const vendorPattern = /com\.google\.(firebase|mlkit|android\.(gms|play))|installreferrer/;
+
+  assert.notEqual(gradlePaths.length, 0);
+  assert.deepEqual(
+    gradlePaths.filter((gradlePath) => vendorPattern.test(readProjectFile(gradlePath))),
+    [],
+  );
+});
+
 it('keeps the data of the app out of cloud backups', () => {
   assert.equal(Manifest.getMainApplicationOrThrow(manifests[0]).$['android:allowBackup'], 'false');
 });
@@ -113,7 +133,7 @@ it('requires the API level of AuthenticationRequiredException', () => {
   assert.match(readProjectFile('android/gradle.properties'), /^android\.minSdkVersion=26$/m);
 });
 
-for (const moduleName of listLocalModules()) {
+for (const moduleName of listLocalModules('android')) {
   it(`links the Kotlin class of ${moduleName}`, () => {
     const { projects } = modules.find(({ packageName }) => packageName === moduleName);
     const [{ sourceDir, modules: classes }] = projects;

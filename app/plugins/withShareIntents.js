@@ -1,16 +1,17 @@
 const { CodeGenerator, withMainActivity } = require('expo/config-plugins');
 
 const RETYPE_CALL = 'app.hayloft.provider.retypeTextFileShare(intent)';
+const DISCARD_CALL = 'app.hayloft.provider.discardRedeliveredShare(intent, savedInstanceState)';
 
 const INSERTIONS = [
   {
-    tag: 'text-file-share-on-create',
+    tag: 'share-intent-on-create',
     anchor: /super\.onCreate\(/,
     offset: 0,
-    newSrc: `    ${RETYPE_CALL}`,
+    newSrc: `    ${DISCARD_CALL}\n    ${RETYPE_CALL}`,
   },
   {
-    tag: 'text-file-share-on-new-intent',
+    tag: 'share-intent-on-new-intent',
     anchor: /^class MainActivity/,
     offset: 1,
     newSrc: `  override fun onNewIntent(intent: android.content.Intent) {
@@ -21,7 +22,7 @@ const INSERTIONS = [
 ];
 
 /**
- * Passes each intent through `retypeTextFileShare` before expo-sharing reads it.
+ * Passes each intent through the functions of `ShareIntents.kt` before expo-sharing reads it.
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 module.exports = (config) =>
