@@ -37,6 +37,7 @@ module.exports = (config) => {
       const androidDirectory = androidConfig.modRequest.platformProjectRoot;
       await writeSecurityConfig(androidDirectory, 'main', false);
       await writeSecurityConfig(androidDirectory, 'debug', true);
+      await writeSecurityConfig(androidDirectory, 'debugOptimized', true);
       return androidConfig;
     },
   ]);
