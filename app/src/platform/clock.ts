@@ -3,6 +3,7 @@ export type CancelTimer = () => void;
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
   getTime(): number;
+  /** In the background, timers fire only while the background task runs. */
   startTimer(delayMs: number, callback: () => void): CancelTimer;
 }
 

@@ -51,3 +51,14 @@ it("ends before Android's limit of 10 minutes", async () => {
 
   expect(await result).toBe(BackgroundTaskResult.Success);
 });
+
+it('drops the deadline of a suspended run when the next one starts', () => {
+  const runTask = jest.fn(runUntilAborted);
+  launchTask(runTask);
+  jest.advanceTimersByTime(8 * 60_000);
+
+  jest.mocked(defineTask).mock.lastCall[1]();
+  jest.advanceTimersByTime(2 * 60_000);
+
+  expect(runTask.mock.calls.map(([signal]) => signal.aborted)).toEqual([false, false]);
+});

@@ -16,10 +16,14 @@ const MAX_DURATION_MS = 9 * 60_000;
  * `runTask` returns whether it succeeded, and must end soon after its signal aborts.
  */
 export function registerBackgroundTask(runTask: (signal: AbortSignal) => Promise<boolean>): void {
+  let lastDeadlineTimer: ReturnType<typeof setTimeout> | undefined;
   defineTask(TASK_NAME, async () => {
+    // iOS can suspend a run without the expiration event. Its overdue timer would stop this run's jobs.
+    clearTimeout(lastDeadlineTimer);
     const controller = new AbortController();
     const expirationSubscription = addExpirationListener(() => controller.abort());
     const deadlineTimer = setTimeout(() => controller.abort(), MAX_DURATION_MS);
+    lastDeadlineTimer = deadlineTimer;
     try {
       const hasSucceeded = await runTask(controller.signal).catch(logError);
       return hasSucceeded ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
