@@ -11,7 +11,9 @@ export class FakeFileProvider implements FileProvider {
   constructor(private readonly fileSystem: FakeFileSystem) {}
 
   async writeTextAtomically(uri: string, text: string): Promise<void> {
-    await this.fileSystem.writeText(uri, text);
+    const temporaryUri = this.fileSystem.writeTemporaryFile(new Uint8Array());
+    await this.fileSystem.writeText(temporaryUri, text);
+    await this.fileSystem.moveFile(temporaryUri, uri);
     this.writtenUris.add(uri);
   }
 

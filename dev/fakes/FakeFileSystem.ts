@@ -3,6 +3,8 @@ import { bytesToHex, concatBytes } from '@noble/hashes/utils';
 import type { ByteRange, FileSystem } from '@/platform/files';
 
 const MAX_NAME_BYTES = 255;
+/** A phone parses "#", "?" and "%" as URI syntax, so an unencoded name addresses another file. */
+const ENCODED_FILE_URI = /^file:\/\/(\/([\w.!~*'()-]|%[0-9A-F]{2})*)+$/;
 
 /** An in-memory file system that fails where a phone's does. */
 export class FakeFileSystem implements FileSystem {
@@ -61,10 +63,14 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async writeText(uri: string, text: string): Promise<void> {
+    // A write that fails has already truncated the file.
+    if (this.files.has(uri)) this.files.set(uri, new Uint8Array());
     this.writeFile(uri, new TextEncoder().encode(text));
   }
 
   async createDirectory(uri: string): Promise<void> {
+    requireValidUri(uri);
+    if (this.files.has(uri)) throw new Error(`${uri} is a file`);
     for (let directory = uri; directory.includes('///'); directory = getParentUri(directory))
       this.directories.add(directory);
   }
@@ -90,12 +96,12 @@ export class FakeFileSystem implements FileSystem {
     destinationUri: string,
   ): Promise<void> {
     const bytes = this.readFile(sourceUri).subarray(offset, offset + length);
-    if (bytes.length < length)
-      throw new RangeError(`${sourceUri} ends before byte ${offset + length}`);
     this.writeFile(
       destinationUri,
       concatBytes(this.files.get(destinationUri) ?? new Uint8Array(), bytes),
     );
+    if (bytes.length < length)
+      throw new RangeError(`${sourceUri} ends before byte ${offset + length}`);
   }
 
   async deleteFile(uri: string): Promise<void> {
@@ -127,10 +133,16 @@ export class FakeFileSystem implements FileSystem {
   private requireWritablePath(uri: string): void {
     const parentUri = getParentUri(uri);
     if (!this.directories.has(parentUri)) throw new Error(`Directory ${parentUri} does not exist`);
-    const name = decodeURIComponent(uri.slice(parentUri.length + 1));
-    if (new TextEncoder().encode(name).length > MAX_NAME_BYTES)
-      throw new Error(`File name ${name} exceeds ${MAX_NAME_BYTES} bytes`);
+    if (this.directories.has(uri)) throw new Error(`${uri} is a directory`);
+    requireValidUri(uri);
   }
+}
+
+function requireValidUri(uri: string): void {
+  if (!ENCODED_FILE_URI.test(uri)) throw new URIError(`${uri} is not a percent-encoded file URI`);
+  const name = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+  if (new TextEncoder().encode(name).length > MAX_NAME_BYTES)
+    throw new Error(`File name ${name} exceeds ${MAX_NAME_BYTES} bytes`);
 }
 
 function getParentUri(uri: string): string {

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/platform/storage';
 
 /** The size of Android's SQLite cursor window. */
-const MAX_VALUE_LENGTH = 2_000_000;
+const MAX_VALUE_BYTES = 2_000_000;
 
 export class FakeKeyValueStorage implements KeyValueStorage {
   readonly items = new Map<string, string>();
@@ -16,8 +16,8 @@ export class FakeKeyValueStorage implements KeyValueStorage {
 
   async setItems(items: [string, string][]): Promise<void> {
     for (const [key, value] of items) {
-      if (value.length > MAX_VALUE_LENGTH)
-        throw new RangeError(`Value of ${key} exceeds ${MAX_VALUE_LENGTH} characters`);
+      if (new TextEncoder().encode(value).length > MAX_VALUE_BYTES)
+        throw new RangeError(`Value of ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
       this.items.set(key, value);
     }
   }

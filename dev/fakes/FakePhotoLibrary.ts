@@ -106,7 +106,12 @@ export class FakePhotoLibrary implements PhotoLibrary {
       }));
   }
 
-  async exportFiles(assetId: string, directoryUri: string): Promise<AssetFile[]> {
+  async exportFiles(
+    assetId: string,
+    directoryUri: string,
+    signal?: AbortSignal,
+  ): Promise<AssetFile[]> {
+    if (signal?.aborted) throw new Error(`Export of ${assetId} was cancelled`);
     this.exportCount += 1;
     const asset = this.assets.get(assetId);
     if (!asset || !this.isVisible(asset)) throw new Error(`Asset ${assetId} does not exist`);
