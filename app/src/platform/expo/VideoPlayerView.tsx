@@ -5,7 +5,9 @@ import type { MediaViewProps } from '../media';
 
 export function VideoPlayerView({ uri, label, onError }: MediaViewProps): ReactElement {
   const player = useVideoPlayer(uri);
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });

@@ -1,10 +1,15 @@
 import { EventEmitter } from 'node:events';
 import { render, screen } from '@testing-library/react-native';
-import { createVideoPlayer } from 'expo-video';
+import { createVideoPlayer, useVideoPlayer } from 'expo-video';
 import { audioPlayback } from './audioPlayback';
 import { PageView } from './PageView';
+import { VideoPlayerView } from './VideoPlayerView';
 
-jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
+jest.mock('expo-video', () => ({
+  createVideoPlayer: jest.fn(),
+  useVideoPlayer: jest.fn(),
+  VideoView: 'VideoView',
+}));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 describe('audioPlayback', () => {
@@ -47,6 +52,34 @@ describe('audioPlayback', () => {
     player.setRate(1.5);
 
     expect(nativePlayer.playing).toBe(false);
+  });
+});
+
+describe('VideoPlayerView', () => {
+  function renderPlayer(onError) {
+    const events = new EventEmitter();
+    const nativePlayer = {
+      play: jest.fn(),
+      addListener(name, listener) {
+        events.on(name, listener);
+        return { remove: () => events.off(name, listener) };
+      },
+    };
+    useVideoPlayer.mockReturnValue(nativePlayer);
+    render(<VideoPlayerView uri="file:///clip.mp4" label="Clip" onError={onError} />);
+    return { nativePlayer, events };
+  }
+
+  it('starts playback when it mounts', () => {
+    expect(renderPlayer(() => {}).nativePlayer.play).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a playback error', () => {
+    const onError = jest.fn();
+
+    renderPlayer(onError).events.emit('statusChange', { status: 'error' });
+
+    expect(onError).toHaveBeenCalledTimes(1);
   });
 });
 
