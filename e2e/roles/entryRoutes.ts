@@ -52,6 +52,10 @@ export const ENTRY_ROUTES: RouteTable = {
     'listedForViewer',
     ({ sheet }) => ({ body: { revisions: [sheet.revision] }, expectedText: 'current' }),
   ],
+  'POST /sync-tasks/:id/checkpoint': [
+    'signedIn',
+    ({ folder }) => ({ params: { id: folder.id }, body: { checkpoint: 0 } }),
+  ],
   'POST /hashes/lookup': [
     'listedForViewer',
     ({ photo, folder }) => ({

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { configure } from '@testing-library/react-native';
 import { runTestCleanups } from '../cleanup';
 
@@ -14,5 +15,8 @@ function suppressConsoleMessage(level, text) {
 suppressConsoleMessage('error', 'not wrapped in act');
 // The test renderer has no native node handles for the bottom sheet to find.
 suppressConsoleMessage('warn', 'scrollable node handle');
+
+// Each request in flight listens to its session's abort signal.
+setMaxListeners(200);
 
 afterEach(runTestCleanups);

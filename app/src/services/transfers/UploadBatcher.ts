@@ -2,8 +2,8 @@ import { batchReceiptSchema, MAX_BATCH_FILES, type UploadReceipt } from '@haylof
 import { createCancelledError } from '@/api/ApiError';
 import { parseResponse } from '@/api/responses';
 import { createBatchRequest } from '@/api/uploads';
-import { joinUri } from '@/utils/uris';
 import type { EntryCatalog } from '../entries/EntryCatalog';
+import { createStagingUri } from './createStagingUri';
 import type { TransferOrigin, TransferScheduler, TransferSummary } from './TransferScheduler';
 import { runChunkRequest, type TransferAttempt, type TransferEnvironment } from './transport';
 import { requireUnchangedSource, type Upload } from './Uploader';
@@ -94,7 +94,7 @@ export class UploadBatcher {
   private async sendBatch(uploads: Upload[], attempt: TransferAttempt): Promise<UploadReceipt[]> {
     const { api, platform, stagingDirectory } = this.environment;
     const { fileSystem, fileTransport } = platform;
-    const fileUri = joinUri(stagingDirectory, platform.createUuid());
+    const fileUri = await createStagingUri(platform, stagingDirectory);
     const manifest = uploads.map(({ metadata, sizeBytes }) => ({ metadata, sizeBytes }));
     try {
       await fileSystem.writeText(fileUri, `${JSON.stringify(manifest)}\n`);

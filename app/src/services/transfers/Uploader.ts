@@ -14,7 +14,7 @@ import {
 } from '@/api/uploads';
 import type { ByteRange } from '@/platform/files';
 import { UserFacingError } from '@/utils/errors';
-import { joinUri } from '@/utils/uris';
+import { createStagingUri } from './createStagingUri';
 import { runChunkRequest, type TransferAttempt, type TransferEnvironment } from './transport';
 
 /** Bounds what one interruption costs behind a proxy that forwards only complete requests. */
@@ -132,7 +132,7 @@ export class Uploader {
     if ((await platform.fileSystem.getFreeBytes()) < range.length) {
       throw new UserFacingError("This phone doesn't have enough free space to continue the upload");
     }
-    const chunkUri = joinUri(stagingDirectory, platform.createUuid());
+    const chunkUri = await createStagingUri(platform, stagingDirectory);
     try {
       await platform.fileSystem.appendRange(sourceUri, range, chunkUri);
       return await sendFile(chunkUri);
