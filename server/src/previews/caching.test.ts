@@ -76,6 +76,15 @@ it('renders a file that was uploaded while a program was missing', async () => {
   expect((await user.http.get(`/files/${file.id}/thumbnail`)).status).toBe(200);
 });
 
+it('answers 422 when the process that reads a CSV file crashes', async () => {
+  const { execPath } = process;
+  addTestCleanup(() => void Object.assign(process, { execPath }));
+  process.execPath = 'false';
+  const file = await user.createFile('prices.csv');
+
+  expect((await user.http.get(`/files/${file.id}/preview`)).status).toBe(422);
+});
+
 describe('the size limit', () => {
   const { contentStore } = server.context;
 

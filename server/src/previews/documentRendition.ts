@@ -5,9 +5,13 @@ import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
 import { convertOfficeFile } from '../office/convertOfficeFile';
-import { createEmptyFileError, requireOfficeSizeWithinLimit } from '../office/inputErrors';
+import {
+  createCrashError,
+  createEmptyFileError,
+  requireOfficeSizeWithinLimit,
+} from '../office/inputErrors';
 import { getProcessCommand } from '../paths';
-import { runProgram } from '../programs/runProgram';
+import { ProgramError, runProgram } from '../programs/runProgram';
 import { getRenditionPath, type RenderInput } from './renditionCache';
 import { Workbook } from './workbook/Workbook';
 
@@ -79,7 +83,11 @@ async function renderWorkbook(
       context,
       [...getProcessCommand('splitWorkbook'), format, inputPath, outputDirectory],
       { timeoutMs: CONVERSION_TIMEOUT_SECONDS * 1000 },
-    );
+    ).catch((error: unknown) => {
+      if (!(error instanceof ProgramError)) throw error;
+      context.logger.warn(error.message);
+      throw createCrashError();
+    });
     if (refusal.length > 0) throw new RequestError('unsupported_content', refusal.toString());
   }
 
