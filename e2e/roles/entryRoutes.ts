@@ -54,7 +54,7 @@ export const ENTRY_ROUTES: RouteTable = {
   ],
   'POST /sync-tasks/:id/checkpoint': [
     'signedIn',
-    ({ folder }) => ({ params: { id: folder.id }, body: { checkpoint: 0 } }),
+    ({ folder }) => ({ parameter: folder.id, body: { checkpoint: 0 } }),
   ],
   'POST /hashes/lookup': [
     'listedForViewer',
