@@ -61,3 +61,11 @@ it.each([
 
   expect(response).toMatchObject({ status: 400, data: { message } });
 });
+
+it('forbids an HTTP cache to store a listing', async () => {
+  const { http, rootFolderId } = await createTestUser(server);
+
+  const { headers } = await http.get(`/folders/${rootFolderId}/entries`);
+
+  expect(headers['cache-control']).toBe('no-store');
+});

@@ -2,8 +2,9 @@ import { printableTextSchema } from '@hayloft/contract/auth';
 import type { FolderPage, FolderQuery } from '@hayloft/contract/entries';
 import { z } from 'zod';
 import type { Database } from '../database/connection';
-import { decodeCursor, encodeCursor } from '../database/cursors';
+import { decodeCursor } from '../database/cursors';
 import { createNotFoundError } from '../errors';
+import { splitPage } from '../paging/splitPage';
 import { requireFolderRole } from './access';
 import { listChildren } from './listingRepository';
 import { serializeEntries } from './serialization';
@@ -39,11 +40,7 @@ export async function readFolderPage(
     limit: rowLimit - folders.length,
   });
 
-  const rows = [...folders, ...files];
-  return {
-    rows: rows.slice(0, limit),
-    nextCursor: rows.length > limit ? encodeCursor(cursorSchema.parse(rows[limit - 1])) : null,
-  };
+  return splitPage([...folders, ...files], limit, cursorSchema);
 }
 
 export async function listFolder(

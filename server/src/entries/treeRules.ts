@@ -26,19 +26,25 @@ export async function requireAvailableNames(
   }
 }
 
-/** Returns `entry.name` or, if that is taken, the first of "name (1)", "name (2)", … that is not. */
+/**
+ * Returns `entry.name` or, if that is taken, the first of "name (1)", "name (2)", … that is not.
+ * Adds the taken names that it finds to `takenKeys`, so that a later call need not query them.
+ */
 export async function findAvailableName(
   database: Database,
   parentId: string,
   entry: { name: string; isFolder: boolean },
-  reservedKeys: ReadonlySet<string> = new Set(),
+  takenKeys = new Set<string>(),
 ): Promise<string> {
-  for (let candidateCount = 1; ; candidateCount *= 16) {
-    const candidates = Array.from({ length: candidateCount }, (_, index) =>
-      index === 0 ? entry.name : addNameSuffix(entry, ` (${index})`),
-    );
-    const siblings = await listChildrenByName(database, parentId, candidates);
-    const takenKeys = new Set([...reservedKeys, ...siblings.map((sibling) => sibling.name_key)]);
+  let index = 0;
+  for (let candidateCount = 1; ; candidateCount *= 4) {
+    const candidates: string[] = [];
+    for (; candidates.length < candidateCount; index++) {
+      const candidate = index === 0 ? entry.name : addNameSuffix(entry, ` (${index})`);
+      if (!takenKeys.has(getNameKey(candidate))) candidates.push(candidate);
+    }
+    for (const sibling of await listChildrenByName(database, parentId, candidates))
+      takenKeys.add(sibling.name_key);
     const name = candidates.find((candidate) => !takenKeys.has(getNameKey(candidate)));
     if (name) return name;
   }

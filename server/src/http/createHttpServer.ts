@@ -42,6 +42,10 @@ export async function createHttpServer({
 
   httpServer.setValidatorCompiler(validatorCompiler);
   httpServer.setSerializerCompiler(serializerCompiler);
+  // A phone's HTTP cache would keep listings and comments on disk after sign-out.
+  httpServer.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   httpServer.addHook('onSend', compressJson);
   httpServer.setErrorHandler((error, request, reply) => {
     const { status, body } = createErrorResponse(error, request.log);
