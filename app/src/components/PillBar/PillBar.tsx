@@ -57,7 +57,7 @@ export function PillBarItem({
       accessibilityLargeContentTitle={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.item}
+      style={[styles.item, role === 'tab' && styles.tab]}
     >
       {isSelected && <View style={styles.marker} />}
       <Icon name={icon} size={22} color={color} />

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { RADII, SPACING, TAB_BAR_HEIGHT, type Theme } from '@/constants/themes';
+import { MIN_TOUCH_TARGET, RADII, SPACING, TAB_BAR_HEIGHT, type Theme } from '@/constants/themes';
 
 export const createStyles = ({ colors, shadows }: Theme) =>
   StyleSheet.create({
@@ -22,7 +22,16 @@ export const createStyles = ({ colors, shadows }: Theme) =>
       backgroundColor: colors.surface,
       boxShadow: shadows.floating,
     },
-    item: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+    // Tabs have equal widths. An action's width follows its label, which can be longer.
+    tab: { flexBasis: 0 },
+    item: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: MIN_TOUCH_TARGET,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+    },
     marker: {
       position: 'absolute',
       top: 0,

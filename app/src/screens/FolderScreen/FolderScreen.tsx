@@ -7,6 +7,7 @@ import { FolderBrowser } from '@/components/FolderBrowser';
 import { FolderPath } from '@/components/FolderPath';
 import { StackHeader } from '@/components/Header';
 import { SearchButton } from '@/components/SearchButton';
+import { ROLE_LABELS } from '@/constants/roleLabels';
 import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { useFolderList } from '@/hooks/entries/useFolderList';
 import { useDependencies } from '@/hooks/useDependencies';
@@ -62,6 +63,13 @@ export function FolderScreen({ route, navigation }: ScreenProps<'Folder'>): Reac
         </AppText>
         {list.ancestors.length > 0 && (
           <FolderPath ancestors={list.ancestors} name={name} onSelectAncestor={openAncestor} />
+        )}
+        {list.folder && list.ancestors.length === 0 && (
+          <AppText
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            style={styles.role}
+          >{`Your role: ${ROLE_LABELS[list.folder.permission]}`}</AppText>
         )}
       </View>
     </FolderBrowser>

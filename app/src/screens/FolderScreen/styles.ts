@@ -8,4 +8,5 @@ export const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   title: { textAlign: 'center' },
+  role: { paddingTop: 12, textAlign: 'center' },
 });
