@@ -1,5 +1,3 @@
-export { toLocalFileName } from '@hayloft/contract/names';
-
 export function joinUri(directoryUri: string, ...names: string[]): string {
   return [directoryUri.replace(/\/$/, ''), ...names.map(encodeURIComponent)].join('/');
 }

@@ -5,6 +5,7 @@ import type { MultiSelect } from '@/hooks/entries/useMultiSelect';
 import type { GetEntryActions } from '@/hooks/entryActions/EntryAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOpenOverlay } from '@/hooks/useOverlays';
+import { formatNumber } from '@/utils/formatting';
 import { MenuSheet } from '../MenuSheet';
 import { PillBar, PillBarItem } from '../PillBar';
 
@@ -45,7 +46,7 @@ export function SelectionBar({ selection, getActions }: SelectionBarProps): Reac
   function showOverflowActions(): void {
     openOverlay(
       <MenuSheet
-        title={`${selection.selectedEntries.length} selected`}
+        title={`${formatNumber(selection.selectedEntries.length)} selected`}
         actions={overflowActions}
       />,
     );

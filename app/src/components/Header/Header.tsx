@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatNumber } from '@/utils/formatting';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -47,7 +48,7 @@ export function SelectionHeader({
   return (
     <View style={styles.header}>
       <IconButton icon="close" label="Clear selection" onPress={onClear} />
-      <HeaderTitle variant="title" title={`${selectedCount} selected`} />
+      <HeaderTitle variant="title" title={`${formatNumber(selectedCount)} selected`} />
       <Button variant="text" label="Select all" onPress={onSelectAll} />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { FileEntry } from '@hayloft/contract/entries';
-import { addNameSuffix, splitExtension } from '@hayloft/contract/names';
+import { addNameSuffix, splitExtension, toLocalFileName } from '@hayloft/contract/names';
 import { MenuSheet } from '@/components/MenuSheet';
-import { joinUri, toLocalFileName } from '@/utils/uris';
+import { joinUri } from '@/utils/uris';
 import { useFileExport } from '../transfers/useFileExport';
 import { useOpenOverlay } from '../useOverlays';
 import { useSession } from '../useSession';

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import type { ThemeColors } from '@/constants/themes';
 import type { ConnectionState } from '@/services/ConnectionMonitor';
 import type { SyncTask } from '@/services/sync/SyncTaskRegistry';
-import { formatCount } from '@/utils/formatting';
+import { formatCount, formatNumber } from '@/utils/formatting';
 import { useSession } from '../useSession';
 
 interface SyncStatusDescription {
@@ -35,7 +35,7 @@ function describeState(
 
   const issues = [];
   if (task.conflictCount > 0) issues.push(formatCount(task.conflictCount, 'conflict'));
-  if (task.skippedCount > 0) issues.push(`${task.skippedCount.toLocaleString('en-US')} skipped`);
+  if (task.skippedCount > 0) issues.push(`${formatNumber(task.skippedCount)} skipped`);
   if (issues.length > 0) return { text: issues.join(' · '), color: 'accentText' };
   return task.syncedTreeVersion
     ? { text: 'Up to date', color: 'success' }

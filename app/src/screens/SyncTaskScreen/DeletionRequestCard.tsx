@@ -7,7 +7,7 @@ import type { DeletionRequest } from '@/database/syncTaskRepository';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import type { SyncTask } from '@/services/sync/SyncTaskRegistry';
-import { formatCount } from '@/utils/formatting';
+import { formatCount, formatNumber } from '@/utils/formatting';
 import { styles } from './styles';
 
 export function DeletionRequestCard({
@@ -19,7 +19,7 @@ export function DeletionRequestCard({
 }): ReactElement {
   const { folderSync } = useSession();
   const { showError } = useToast();
-  const deletedCount = (request.localCount + request.remoteCount).toLocaleString('en-US');
+  const deletedCount = formatNumber(request.localCount + request.remoteCount);
   // A download task never changes the server, so it can keep the files but not restore them there.
   const canRestore = task.direction !== 'download';
 
@@ -47,5 +47,5 @@ function describeRequest({ localCount, remoteCount }: DeletionRequest): string {
   if (localCount === 0) return 'They are no longer on this phone. Delete them on your server too';
   if (remoteCount === 0)
     return 'They are no longer in the folder on your server. Delete them on this phone too';
-  return `This phone has lost ${remoteCount} of them and your server ${localCount}. Delete them on both sides`;
+  return `This phone has lost ${formatNumber(remoteCount)} of them and your server ${formatNumber(localCount)}. Delete them on both sides`;
 }
