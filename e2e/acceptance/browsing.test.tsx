@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import {
   createUser,
   getListedNames,
@@ -109,6 +109,21 @@ it('includes the pages that were not loaded in Select all', async () => {
 
   expect(await screen.findByText('130 selected')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  it('closes a sheet on Back without leaving the folder', async () => {
+    const user = await createUser();
+    await createFolderWithSizes(user, 'Archive');
+    await launchApp(user);
+    await pressButton('Archive');
+    await pressButton('Sort and view');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByText('Sort by')).toBeNull();
+    expect(screen.getByRole('heading', { name: 'Archive' })).toBeOnTheScreen();
+  });
+}
 
 it('returns to an ancestor through the folder path', async () => {
   const user = await createUser();
