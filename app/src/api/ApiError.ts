@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@hayloft/contract/errors';
-import { UserFacingError } from '@/utils/errors';
+import { logError, UserFacingError } from '@/utils/errors';
 
 /** The failures in which no reply of a Hayloft server arrived. */
 const CONNECTION_ERROR_MESSAGES = {
@@ -37,6 +37,11 @@ export function isConnectionError(error: unknown): error is ApiError {
 /** True for a 401 of the drive server, and not of a proxy or a captive portal. */
 export function isSessionError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401 && !isConnectionError(error);
+}
+
+/** Omits an outage and a 401, which the connection monitor and the auth service report. */
+export function logUnexpectedError(error: unknown): void {
+  if (!isConnectionError(error) && !isSessionError(error)) logError(error);
 }
 
 /** True when the server rejected the request itself, so that repeating it cannot succeed. */

@@ -1,6 +1,6 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import { hashLookupResponseSchema, type HashMatch } from '@hayloft/contract/backup';
 import { MAX_IDS_PER_REQUEST } from '@hayloft/contract/limits';
-import { splitIntoChunks } from '@/utils/arrays';
 import type { ApiClient } from './ApiClient';
 
 /** Finds the user's own files, and those below `folderId`, whose content is in `allHashes`. */

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import {
   emptyResponseSchema,
   entryBatchSchema,
@@ -11,7 +12,6 @@ import {
   type MoveRequest,
 } from '@hayloft/contract/entries';
 import { MAX_IDS_PER_REQUEST } from '@hayloft/contract/limits';
-import { splitIntoChunks } from '@/utils/arrays';
 import type { ApiClient } from './ApiClient';
 
 export function fetchFolderPage(

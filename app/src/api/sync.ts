@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import { emptyResponseSchema, fileEntrySchema, type FileEntry } from '@hayloft/contract/entries';
 import { MAX_IDS_PER_REQUEST } from '@hayloft/contract/limits';
 import {
@@ -6,7 +7,6 @@ import {
   type EntryLocation,
   type RevisionStatus,
 } from '@hayloft/contract/sync';
-import { splitIntoChunks } from '@/utils/arrays';
 import type { ApiClient } from './ApiClient';
 
 /** Returns the status of each of `allRevisions`, by revision. */

@@ -1,8 +1,8 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import type { FileEntry, PathSegment } from '@hayloft/contract/entries';
 import { MIB } from '@hayloft/contract/limits';
 import type { SortOrder } from '@hayloft/contract/sorting';
 import pLimit from 'p-limit';
-import { splitIntoChunks } from '@/utils/arrays';
 import { Emitter } from '@/utils/Emitter';
 import { TimeSlicer } from '@/utils/TimeSlicer';
 import type { JsonStorage } from './JsonStorage';

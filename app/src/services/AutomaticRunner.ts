@@ -1,5 +1,5 @@
-import { isConnectionError } from '@/api/ApiError';
-import { hasErrorCode, logError } from '@/utils/errors';
+import { logUnexpectedError } from '@/api/ApiError';
+import { hasErrorCode } from '@/utils/errors';
 import type { BackgroundWork } from './BackgroundWork';
 import { subscribeToRunTriggers, type TriggerSources } from './runTriggers';
 
@@ -53,7 +53,7 @@ export class AutomaticRunner {
         await this.runJob(this.controller.signal);
       } catch (error) {
         if (!hasErrorCode(error, 'cancelled')) lastError = error;
-        if (!isConnectionError(error)) logError(error);
+        logUnexpectedError(error);
       }
     }
     this.runLoop = null;

@@ -64,7 +64,7 @@ export class ConnectionMonitor {
     });
   }
 
-  /** Takes the error of an API request, or null for a successful one. */
+  /** Receives the error of an API request, or null for a successful one. */
   reportOutcome(error: unknown): void {
     if (hasErrorCode(error, 'cancelled') || this.lifetime.signal.aborted) return;
     if (isConnectionError(error)) {

@@ -150,7 +150,7 @@ describe('failures', () => {
     expect(getState().counts).toEqual({ uploaded: 2, failed: 1, pending: 0 });
   });
 
-  it('puts an asset whose export never finishes behind the others', async () => {
+  it('orders an asset whose export never finishes last', async () => {
     const [, stalledAsset] = backup.addAssets(2);
     const exportFiles = library.exportFiles.bind(library);
     let stallCount = 0;

@@ -41,7 +41,7 @@ export async function stageAssets(
 
   for (const [index, asset] of assets.entries()) {
     if (signal.aborted) throw createCancelledError();
-    // An export that did not finish before, such as a long download, must not hold the others back.
+    // An export that did not finish before, such as a long download, must not block the others.
     if (index > 0 && (availableBytes <= 0 || asset.exportStartedAtMs !== null)) break;
     const directoryUri = joinUri(stagingUri, createUuid());
     try {

@@ -1,10 +1,10 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import type { FileEntry } from '@hayloft/contract/entries';
 import { FOLDER_MIME_TYPE } from '@hayloft/contract/fileTypes';
 import { MAX_IDS_PER_REQUEST } from '@hayloft/contract/limits';
 import { getNameError, getNameKey, getNameTakenMessage } from '@hayloft/contract/names';
 import { DEFAULT_SORT_ORDER } from '@hayloft/contract/sorting';
 import type { Platform } from '@/platform/Platform';
-import { splitIntoChunks } from '@/utils/arrays';
 import { UserFacingError } from '@/utils/errors';
 import type { WriteOperation } from '../writes/operations';
 import type { WriteQueue } from '../writes/WriteQueue';

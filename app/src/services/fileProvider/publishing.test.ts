@@ -103,7 +103,7 @@ describe('listings', () => {
     expect(phone.platform.fileProvider.writtenUris.size).toBe(expectedWriteCount);
   });
 
-  it('stay whole at every step of an update', async () => {
+  it('stay consistent at every step of an update', async () => {
     const { fileSystem } = phone.platform;
     await cacheListing('a', createNames(1200));
     await publishChanges();

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import type { FileEntry } from '@hayloft/contract/entries';
 import {
   getLabelNameTakenMessage,
@@ -7,7 +8,6 @@ import {
 } from '@hayloft/contract/labels';
 import { MAX_IDS_PER_REQUEST } from '@hayloft/contract/limits';
 import { getNameKey } from '@hayloft/contract/names';
-import { splitIntoChunks } from '@/utils/arrays';
 import { UserFacingError } from '@/utils/errors';
 import type { SessionCore } from '../createSessionCore';
 import { getVisibleLabels } from './visibleLabels';

@@ -119,7 +119,7 @@ describe('with an offline folder', () => {
     expect(listStoredUris()).toHaveLength(1);
   });
 
-  it('keeps the old copy, also across a relaunch, until the new one is whole', async () => {
+  it('keeps the old copy, also across a relaunch, until the new one is complete', async () => {
     phone.proxy.requests.length = 0;
     phone.proxy.setFaults((request) => isContentRequest(request) && 'hang');
     await user.replaceContent(file, 'second');
@@ -131,7 +131,7 @@ describe('with an offline folder', () => {
     expect(await readOfflineText(phone, file)).toBe('first');
   });
 
-  it('keeps the old copy when the new one arrives damaged', async () => {
+  it('keeps the old copy when the new one arrives corrupted', async () => {
     phone.proxy.setFaults(
       (request) => isContentRequest(request) && { status: 200, body: 'sec0nd' },
     );

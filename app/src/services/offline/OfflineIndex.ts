@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import type { FileEntry } from '@hayloft/contract/entries';
 import pLimit from 'p-limit';
 import {
@@ -10,7 +11,6 @@ import {
 } from '@/database/offlineRepository';
 import type { FileSystem } from '@/platform/files';
 import type { SqlDatabase } from '@/platform/storage';
-import { splitIntoChunks } from '@/utils/arrays';
 import { Emitter } from '@/utils/Emitter';
 import { logError } from '@/utils/errors';
 import { OfflineDirectory } from './OfflineDirectory';

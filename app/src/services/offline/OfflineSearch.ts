@@ -1,7 +1,8 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import type { PageQuery } from '@hayloft/contract/entries';
 import { createEntryMatcher, type SearchCriteria, type SearchPage } from '@hayloft/contract/search';
 import { createCancelledError } from '@/api/ApiError';
-import { insertSorted, splitIntoChunks } from '@/utils/arrays';
+import { insertSorted } from '@/utils/arrays';
 import { TimeSlicer } from '@/utils/TimeSlicer';
 import type { SessionCore } from '../createSessionCore';
 import { CacheScan, type SearchMatch } from './CacheScan';

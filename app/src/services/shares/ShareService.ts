@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import type { Link, LinkSettings } from '@hayloft/contract/links';
 import { MAX_IDS_PER_REQUEST } from '@hayloft/contract/limits';
 import {
@@ -8,7 +9,6 @@ import {
 import { fetchEntries } from '@/api/entries';
 import { deleteLink, saveLink } from '@/api/links';
 import { changeShares, createShares, fetchShares } from '@/api/shares';
-import { splitIntoChunks } from '@/utils/arrays';
 import { logError } from '@/utils/errors';
 import type { SessionCore } from '../createSessionCore';
 import { SHARED_BY_ME_SOURCE } from './sharedSources';

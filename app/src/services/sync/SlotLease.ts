@@ -13,7 +13,7 @@ interface SlotLeaseOptions {
 }
 
 /**
- * One run's hold on a slot. When its time slice ends while other runs wait, its transfers are
+ * One run's lease of a slot. When its time slice ends while other runs wait, its transfers are
  * interrupted, and it queues again and continues where it was.
  */
 export class SlotLease {

@@ -93,7 +93,7 @@ export class SyncScheduler {
       if (task) await runSyncTask({ session, registry, task, lease, knownTreeVersion });
     } catch (error) {
       if (session.lifetime.signal.aborted) return;
-      // A cancelled run is no failure, and saves only its `pendingCount`.
+      // A cancelled run is not a failure, and saves only its `pendingCount`.
       await registry.saveTask(taskId, signal.aborted ? {} : { error: describeError(error) });
       if (!signal.aborted && !(error instanceof UserFacingError)) logError(error);
     } finally {

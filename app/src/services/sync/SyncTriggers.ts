@@ -1,7 +1,6 @@
 import type { FileEntry } from '@hayloft/contract/entries';
-import { isConnectionError } from '@/api/ApiError';
+import { logUnexpectedError } from '@/api/ApiError';
 import { fetchEntries } from '@/api/entries';
-import { logError } from '@/utils/errors';
 import { Timer } from '@/utils/Timer';
 import type { SessionCore } from '../createSessionCore';
 import { subscribeToRunTriggers } from '../runTriggers';
@@ -26,7 +25,7 @@ export class SyncTriggers {
 
   start(): void {
     const { lifetime, remoteChanges, backgroundWork } = this.session;
-    const startAllTasks = (): void => void this.runAllTasks().catch(logUnlessOffline);
+    const startAllTasks = (): void => void this.runAllTasks().catch(logUnexpectedError);
     subscribeToRunTriggers(this.session, startAllTasks);
     lifetime.addCleanup(() => this.changeTimer.cancelCallback());
     lifetime.addCleanup(remoteChanges.subscribe(() => this.handleRemoteChange()));
@@ -80,14 +79,12 @@ export class SyncTriggers {
 
   private handleRemoteChange(): void {
     this.changeTimer.throttleCallback(CHANGE_EVENT_DELAY_MS, () => {
-      this.runRemotelyChangedTasks().catch(logUnlessOffline);
+      this.runRemotelyChangedTasks().catch(logUnexpectedError);
     });
   }
 
   private async runInBackground(expirationSignal: AbortSignal): Promise<void> {
-    const { platform, connection } = this.session;
-    if (this.registry.listTasks().length === 0) return;
-    if (!connection.isOnline) await connection.checkConnection();
+    const { platform } = this.session;
     const versions = await this.fetchTreeVersions();
     if (expirationSignal.aborted) return;
 
@@ -96,9 +93,4 @@ export class SyncTriggers {
     });
     await this.runTasks(versions);
   }
-}
-
-/** Reconnecting triggers the next check. */
-function logUnlessOffline(error: unknown): void {
-  if (!isConnectionError(error)) logError(error);
 }

@@ -58,7 +58,7 @@ it('reports a remote name of more than 255 bytes', async () => {
   ]);
 });
 
-it('does not take a file that iOS has offloaded to iCloud for deleted', async () => {
+it('does not treat a file that iOS has offloaded to iCloud as deleted', async () => {
   const { local, remote } = await createSyncedPair(user, { localFiles: NOTES });
   local.deleteEntry('notes.txt');
   local.writeFiles({ '.notes.txt.icloud': 'placeholder' });

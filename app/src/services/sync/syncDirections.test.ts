@@ -21,7 +21,7 @@ describe('two_way', () => {
     expect(await remote.readFiles()).toEqual(local.readFiles());
   });
 
-  it('sends a deleted directory to the trash, from which it returns whole', async () => {
+  it('sends a deleted directory to the trash, from which it is restored with its contents', async () => {
     const { local, remote } = await createSyncedPair(user, { localFiles: TRIP });
     const { id } = await remote.getEntry('trip');
     local.deleteEntry('trip');

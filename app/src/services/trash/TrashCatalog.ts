@@ -1,10 +1,10 @@
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import type { FileEntry } from '@hayloft/contract/entries';
 import { MAX_IDS_PER_REQUEST, MAX_PAGE_SIZE } from '@hayloft/contract/limits';
 import type { TrashedEntry } from '@hayloft/contract/trash';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { emptyTrash, fetchTrashPage, purgeEntries } from '@/api/trash';
-import { splitIntoChunks } from '@/utils/arrays';
 import { UserFacingError } from '@/utils/errors';
 import type { SessionCore } from '../createSessionCore';
 import type { WriteOperation } from '../writes/operations';

@@ -11,7 +11,7 @@ const TEMPORARY_PREFIXES = [INCOMING_PREFIX, DISPLACED_PREFIX, MOVING_PREFIX];
 
 /**
  * Changes a picked directory in atomic steps, none of which overwrites. A file is deleted only
- * after it was renamed out of other apps' reach and then hashed.
+ * after it was given a temporary name and then hashed.
  */
 export class DirectoryWriter {
   constructor(
@@ -35,7 +35,7 @@ export class DirectoryWriter {
     return this.directory.listEntries();
   }
 
-  /** Tells an empty directory from an unreadable one: only the former lists a new entry. */
+  /** Distinguishes an empty directory from an unreadable one: only the former lists a new entry. */
   async isListable(): Promise<boolean> {
     const probePath = INCOMING_PREFIX + this.platform.createUuid();
     try {

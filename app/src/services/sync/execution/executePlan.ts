@@ -67,7 +67,7 @@ export async function executePlan(
   return outcome;
 }
 
-/** Deletions come last, so that an interrupted run leaves a copy too many and never too few. */
+/** Deletions come last, so that an interrupted run can leave a duplicate but never loses a file. */
 function splitIntoPhases(
   operations: SyncOperation[],
 ): [operations: MutatingOperation[], concurrency: number][] {
@@ -82,7 +82,7 @@ function splitIntoPhases(
     [transfers.filter(isSmallTransfer), SMALL_TRANSFER_CONCURRENCY],
     [transfers.filter((transfer) => !isSmallTransfer(transfer)), 1],
     [filterOperations(operations, 'trashRemote'), REQUEST_CONCURRENCY],
-    // Longer paths first, so that each directory is empty by its turn.
+    // Longer paths first, so that each directory is empty before its deletion.
     [localDeletions.sort((left, right) => right.path.length - left.path.length), 1],
   ];
 }
