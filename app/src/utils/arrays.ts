@@ -1,9 +1,3 @@
-export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
-
 /** Inserts `item` into `sortedItems` in place, with O(log n) calls to `compareItems`. */
 export function insertSorted<Item>(
   sortedItems: Item[],
