@@ -42,6 +42,20 @@ describe('search', () => {
     expect(getListedNames(laterSource)).toEqual(['receipt.bin']);
   });
 
+  it('evicts the results of an old query, except those that another list shows', async () => {
+    const { catalog, listLoader } = phone.session;
+    await listLoader.revalidateList(createSource('re'));
+    await listLoader.revalidateList(createSource('return'));
+    expect(catalog.getEntry(file.id)).toBeDefined();
+
+    for (let index = 0; index < 9; index++)
+      await listLoader.revalidateList(createSource(`absent${index}`));
+
+    expect(catalog.getListing(createSource('re').key)).toBeNull();
+    expect(catalog.getEntry(file.id)).toBeUndefined();
+    expect(getListedNames(createSource('return'))).toEqual(['return.bin']);
+  });
+
   it.each(['receipt', 'taxes'])(
     'does not treat the results for %s as a folder listing',
     async (query) => {

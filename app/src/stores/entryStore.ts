@@ -75,6 +75,23 @@ export function removeListing(store: EntryStore, listKey: string): void {
   store.setState({ ...state });
 }
 
+/** Removes the listing, and its entries that no other listing shows. Returns the ids of those. */
+export function evictListing(store: EntryStore, listKey: string): string[] {
+  const state = store.getState();
+  const entries = getListing(state, listKey)?.entries ?? [];
+  const otherListings = findAffectedListings(state, entries);
+  otherListings.delete(listKey);
+
+  const evictedIds = new Set(entries.map((entry) => entry.id));
+  for (const { entryIds, folderId } of otherListings.values()) {
+    for (const entryId of entryIds) evictedIds.delete(entryId);
+    if (folderId) evictedIds.delete(folderId);
+  }
+  for (const entryId of evictedIds) state.entries.delete(entryId);
+  removeListing(store, listKey);
+  return [...evictedIds];
+}
+
 /** Returns the listings, by key, that show one of `changedEntries` before or after it is stored. */
 export function findAffectedListings(
   { entries, listings, mixedListKeys }: EntryState,

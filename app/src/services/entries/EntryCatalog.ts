@@ -4,19 +4,27 @@ import type { Listing, MetadataCache } from '@/database/MetadataCache';
 import type { Clock } from '@/platform/clock';
 import type { Unsubscribe } from '@/platform/device';
 import { applyEntryChange, type EntryChange } from '@/stores/entryChanges';
-import { createEntryStore, getListing, putListing, removeListing } from '@/stores/entryStore';
+import {
+  createEntryStore,
+  evictListing,
+  getListing,
+  putListing,
+  removeListing,
+} from '@/stores/entryStore';
 import { Emitter } from '@/utils/Emitter';
 import { logError } from '@/utils/errors';
 import { getFolderListKey } from './listSources';
 
 const FLUSH_DELAY_MS = 500;
 const MAX_FLUSH_DELAY_MS = 10_000;
+const MAX_TRANSIENT_LISTINGS = 10;
 
 /** Owns the entry store, and keeps the metadata cache consistent with it. */
 export class EntryCatalog {
   readonly store = createEntryStore();
   /** One entry can be cached in several listings of different ages. The newest copy wins. */
   private readonly entryTimesMs = new Map<string, number>();
+  /** In the order of their last `setListing`, oldest first. */
   private readonly transientKeys = new Set<string>();
   private readonly dirtyKeys = new Set<string>();
   private readonly changes = new Emitter<EntryChange>();
@@ -53,8 +61,8 @@ export class EntryCatalog {
 
   /** Stores a listing that the server has just returned. */
   setListing(listKey: string, listing: Listing, isTransient = false): void {
-    if (isTransient) this.transientKeys.add(listKey);
     this.mergeListing(listKey, listing, Infinity);
+    if (isTransient) this.addTransientKey(listKey);
     this.markDirty(listKey);
   }
 
@@ -108,6 +116,16 @@ export class EntryCatalog {
     putListing(this.store, listKey, listing, isNewer);
     const entries = listing.folder ? [listing.folder, ...listing.entries] : listing.entries;
     for (const entry of entries.filter(isNewer)) this.entryTimesMs.set(entry.id, timeMs);
+  }
+
+  /** Evicts the oldest transient listings above `MAX_TRANSIENT_LISTINGS`. */
+  private addTransientKey(listKey: string): void {
+    this.transientKeys.delete(listKey);
+    this.transientKeys.add(listKey);
+    for (const evictedKey of [...this.transientKeys].slice(0, -MAX_TRANSIENT_LISTINGS)) {
+      this.transientKeys.delete(evictedKey);
+      for (const entryId of evictListing(this.store, evictedKey)) this.entryTimesMs.delete(entryId);
+    }
   }
 
   private markDirty(listKey: string): void {

@@ -10,7 +10,7 @@ export interface ListSource {
   key: string;
   /** Set for a folder. */
   order?: SortOrder;
-  /** Keeps the list out of the metadata cache. */
+  /** Keeps the list out of the metadata cache. Only the latest such lists stay in memory. */
   isTransient?: boolean;
   fetchPage(api: ApiClient, page: PageQuery): Promise<Listing>;
 }
