@@ -1,4 +1,5 @@
 import { splitIntoChunks } from '@hayloft/contract/arrays';
+import type { Comment } from '@hayloft/contract/comments';
 import type { FileEntry, PathSegment } from '@hayloft/contract/entries';
 import { MIB } from '@hayloft/contract/limits';
 import type { SortOrder } from '@hayloft/contract/sorting';
@@ -16,6 +17,8 @@ const MAX_SIZE_BYTES = 64 * MIB;
 const EVICTION_MARGIN = 0.1;
 const HEADER_PREFIX = 'cache/headers/';
 const CHUNK_PREFIX = 'cache/chunks/';
+/** Starts the list key of a file's comments. */
+const COMMENTS_PREFIX = 'comments/';
 /** Holds the number of bytes that can be added before the next eviction. */
 const FREE_BYTES_KEY = 'cache/freeBytes';
 
@@ -44,7 +47,8 @@ export interface ListingHeader extends Omit<CachedListing, 'entries'> {
 
 /**
  * Persists listings by list key, as a header and chunks of entries. Above `maxSizeBytes` it evicts
- * the listings that were saved longest ago, but never one that `listRetainedKeys` names.
+ * the listings that were saved longest ago, but never one that `listRetainedKeys` names. A file's
+ * comments are stored as a listing too, so that they share the bound.
  */
 export class MetadataCache {
   /** Emits the list key after each write, removal and eviction. */
@@ -66,14 +70,14 @@ export class MetadataCache {
   }
 
   /** Awaits `visitChunk` for each chunk of the listing. Returns null when it is not cached. */
-  visitChunks(
+  visitChunks<Item = FileEntry>(
     listKey: string,
-    visitChunk: (entries: FileEntry[]) => unknown,
+    visitChunk: (items: Item[]) => unknown,
   ): Promise<ListingHeader | null> {
     return this.runExclusively(async () => {
       const header = await this.readHeader(listKey);
       for (const chunkKey of header?.chunkKeys ?? []) {
-        const chunk = await this.storage.getValue<FileEntry[]>(chunkKey);
+        const chunk = await this.storage.getValue<Item[]>(chunkKey);
         if (!chunk) return null;
         await visitChunk(chunk);
       }
@@ -81,8 +85,57 @@ export class MetadataCache {
     });
   }
 
-  /** Returns the headers of all listings, the most recently saved first. */
+  /** Returns the headers of the listings of entries, the most recently saved first. */
   async listHeaders(): Promise<ListingHeader[]> {
+    const headers = await this.listAllHeaders();
+    return headers.filter(({ listKey }) => !listKey.startsWith(COMMENTS_PREFIX));
+  }
+
+  writeListing(listKey: string, { entries, ...listing }: CachedListing): Promise<void> {
+    return this.writeItems(listKey, entries, listing);
+  }
+
+  removeListing(listKey: string): Promise<void> {
+    return this.runExclusively(async () => {
+      const header = await this.readHeader(listKey);
+      if (header) await this.removeListings([header]);
+    });
+  }
+
+  async readComments(fileId: string): Promise<Comment[] | null> {
+    const comments: Comment[] = [];
+    const header = await this.visitChunks<Comment>(COMMENTS_PREFIX + fileId, (chunk) =>
+      comments.push(...chunk),
+    );
+    return header ? comments : null;
+  }
+
+  writeComments(fileId: string, comments: Comment[], savedAtMs: number): Promise<void> {
+    return this.writeItems(COMMENTS_PREFIX + fileId, comments, { nextCursor: null, savedAtMs });
+  }
+
+  removeComments(fileId: string): Promise<void> {
+    return this.removeListing(COMMENTS_PREFIX + fileId);
+  }
+
+  /** Returns the size of what `evictAllListings` would remove. */
+  async getEvictableBytes(): Promise<number> {
+    return sumSizes(await this.selectEvictable(await this.listAllHeaders()));
+  }
+
+  /** Removes every listing that is not retained, and the chunks that a crash left without a header. */
+  evictAllListings(): Promise<void> {
+    return this.runExclusively(async () => {
+      const headers = await this.listAllHeaders();
+      await this.removeListings(await this.selectEvictable(headers));
+      const referencedKeys = new Set(headers.flatMap((header) => header.chunkKeys));
+      const chunkKeys = await this.storage.listKeys(CHUNK_PREFIX);
+      await this.storage.removeValues(chunkKeys.filter((key) => !referencedKeys.has(key)));
+    });
+  }
+
+  /** Returns the headers of all listings, the most recently saved first. */
+  private async listAllHeaders(): Promise<ListingHeader[]> {
     const timeSlicer = new TimeSlicer();
     const headerKeys = await this.storage.listKeys(HEADER_PREFIX);
     const headers: ListingHeader[] = [];
@@ -95,14 +148,18 @@ export class MetadataCache {
   }
 
   /** Alternates between two slots and writes the header last, so a crash keeps the old listing. */
-  writeListing(listKey: string, { entries, ...listing }: CachedListing): Promise<void> {
+  private writeItems(
+    listKey: string,
+    items: unknown[],
+    listing: Omit<CachedListing, 'entries'>,
+  ): Promise<void> {
     return this.runExclusively(async () => {
       const previousHeader = await this.readHeader(listKey);
       const slot = previousHeader?.slot === 0 ? 1 : 0;
 
       const chunkKeys: string[] = [];
       let sizeBytes = JSON.stringify(listing).length;
-      for (const [index, chunk] of splitIntoChunks(entries, ENTRIES_PER_CHUNK).entries()) {
+      for (const [index, chunk] of splitIntoChunks(items, ENTRIES_PER_CHUNK).entries()) {
         const chunkKey = `${CHUNK_PREFIX}${listKey}/${slot}/${index}`;
         const json = JSON.stringify(chunk);
         await this.storage.setSerializedValue(chunkKey, json);
@@ -117,29 +174,6 @@ export class MetadataCache {
     });
   }
 
-  removeListing(listKey: string): Promise<void> {
-    return this.runExclusively(async () => {
-      const header = await this.readHeader(listKey);
-      if (header) await this.removeListings([header]);
-    });
-  }
-
-  /** Returns the size of what `evictAllListings` would remove. */
-  async getEvictableBytes(): Promise<number> {
-    return sumSizes(await this.selectEvictable(await this.listHeaders()));
-  }
-
-  /** Removes every listing that is not retained, and the chunks that a crash left without a header. */
-  evictAllListings(): Promise<void> {
-    return this.runExclusively(async () => {
-      const headers = await this.listHeaders();
-      await this.removeListings(await this.selectEvictable(headers));
-      const referencedKeys = new Set(headers.flatMap((header) => header.chunkKeys));
-      const chunkKeys = await this.storage.listKeys(CHUNK_PREFIX);
-      await this.storage.removeValues(chunkKeys.filter((key) => !referencedKeys.has(key)));
-    });
-  }
-
   /** Removals are not counted. They only make the next eviction, which measures the cache, early. */
   private async recordGrowth(addedBytes: number): Promise<void> {
     const previousFreeBytes = await this.storage.getValue<number>(FREE_BYTES_KEY);
@@ -151,7 +185,7 @@ export class MetadataCache {
   /** Returns the free bytes: at least the margin, even if retained listings fill the cache. */
   private async evictOldestListings(): Promise<number> {
     const marginBytes = this.maxSizeBytes * EVICTION_MARGIN;
-    const headers = await this.listHeaders();
+    const headers = await this.listAllHeaders();
     let freeBytes = this.maxSizeBytes - sumSizes(headers);
 
     const evictedHeaders: ListingHeader[] = [];

@@ -83,7 +83,7 @@ export async function createSessionCore(
   const catalog = new EntryCatalog(metadataCache, platform.clock);
   lifetime.addCleanup(() => catalog.flushCache());
 
-  const commentCatalog = new CommentCatalog({ api, storage });
+  const commentCatalog = new CommentCatalog({ api, metadataCache, platform });
   const labelCatalog = new LabelCatalog({ api, storage, catalog });
   await labelCatalog.restoreLabels();
 

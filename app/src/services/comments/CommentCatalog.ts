@@ -16,7 +16,7 @@ export class CommentCatalog {
   /** Keeps a response from overwriting a write that was confirmed after its request. */
   private readonly runExclusively = pLimit(1);
 
-  constructor(private readonly options: Pick<SessionCore, 'api' | 'storage'>) {}
+  constructor(private readonly options: Pick<SessionCore, 'api' | 'metadataCache' | 'platform'>) {}
 
   /** Shows the cached comments, then fetches as many as are loaded. */
   async revalidateComments(fileId: string): Promise<void> {
@@ -58,22 +58,20 @@ export class CommentCatalog {
 
   private async loadCachedPage(fileId: string): Promise<void> {
     if (this.getPage(fileId)) return;
-    const comments = await this.options.storage.getValue<Comment[]>(getCacheKey(fileId));
+    const comments = await this.options.metadataCache.readComments(fileId);
     if (comments && !this.getPage(fileId))
       this.store.setState({ [fileId]: { comments, nextCursor: null } });
   }
 
   private savePage(fileId: string, page: CommentPage): Promise<void> {
+    const { metadataCache, platform } = this.options;
     this.store.setState({ [fileId]: page });
-    return this.options.storage.setValue(getCacheKey(fileId), page.comments.slice(0, PAGE_SIZE));
+    const newestComments = page.comments.slice(0, PAGE_SIZE);
+    return metadataCache.writeComments(fileId, newestComments, platform.clock.getTime());
   }
 
   private removePage(fileId: string): Promise<void> {
     this.store.setState({ [fileId]: undefined });
-    return this.options.storage.removeValues([getCacheKey(fileId)]);
+    return this.options.metadataCache.removeComments(fileId);
   }
-}
-
-function getCacheKey(fileId: string): string {
-  return `cache/comments/${fileId}`;
 }

@@ -1,5 +1,6 @@
 import { listCachedNames } from '@hayloft/dev/testing/offlineCopies';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
+import { postComment } from '@hayloft/dev/testing/sharing';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { beforeEach, expect, it } from 'vitest';
@@ -22,6 +23,24 @@ it('removes the listing of a folder that leads to no offline file', async () => 
   await clearCache(phone.session);
 
   expect(await listCachedNames(phone, folder.id)).toBeNull();
+});
+
+it('keeps comments for offline reading until the cache is cleared', async () => {
+  const file = await user.createFile('a.hdoc');
+  await postComment(user, file.id, 'Signed');
+  await phone.session.commentCatalog.revalidateComments(file.id);
+  phone.disconnectNetwork();
+  async function readCommentsAfterRelaunch() {
+    await phone.relaunchApp();
+    const { commentCatalog } = phone.session;
+    await Promise.allSettled([commentCatalog.revalidateComments(file.id)]);
+    return commentCatalog.store.getState()[file.id]?.comments;
+  }
+  expect(await readCommentsAfterRelaunch()).toMatchObject([{ body: 'Signed' }]);
+
+  await clearCache(phone.session);
+
+  expect(await readCommentsAfterRelaunch()).toBeUndefined();
 });
 
 it('frees the space of a finished download', async () => {
