@@ -26,12 +26,14 @@ export function applyEntryChange(
   function getNextEntryIds({ folderId, order, entryIds }: StoredListing): string[] {
     // Removed ids stay in a mixed list, so that Undo restores the entry at its index.
     if (!order) return entryIds;
-    const sortedEntries = entryIds
-      .filter((entryId) => !changedIds.has(entryId))
-      .flatMap((entryId) => entries.get(entryId) ?? []);
+    const sortedIds = entryIds.filter(
+      (entryId) => !changedIds.has(entryId) && entries.has(entryId),
+    );
+    const compareByOrder = (leftId: string, rightId: string): number =>
+      compareEntries(entries.get(leftId) as FileEntry, entries.get(rightId) as FileEntry, order);
     for (const child of updatedEntries.filter((entry) => entry.parentId === folderId))
-      insertSorted(sortedEntries, child, (left, right) => compareEntries(left, right, order));
-    return sortedEntries.map((entry) => entry.id);
+      insertSorted(sortedIds, child.id, compareByOrder);
+    return sortedIds;
   }
 
   for (const [listKey, listing] of affectedListings)
