@@ -13,7 +13,7 @@ interface ApiClientOptions {
   /** Cancels every request of this client. */
   signal?: AbortSignal;
   /** Called after each `request`, with its error or with null. */
-  onSettled?(error: unknown): void;
+  onSettled?(error: unknown, request: ApiRequest): void;
 }
 
 export interface ApiRequest {
@@ -42,10 +42,10 @@ export class ApiClient {
   async request<Body>(schema: z.ZodType<Body>, request: ApiRequest): Promise<Body> {
     try {
       const body = parseResponse(schema, await this.sendRequest(request));
-      this.options.onSettled?.(null);
+      this.options.onSettled?.(null, request);
       return body;
     } catch (error) {
-      this.options.onSettled?.(error);
+      this.options.onSettled?.(error, request);
       throw error;
     }
   }

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { ApiRequest } from '@/api/ApiClient';
 import { isConnectionError } from '@/api/ApiError';
 import type { NetworkType, Unsubscribe } from '@/platform/device';
 import type { Platform } from '@/platform/Platform';
@@ -22,7 +23,13 @@ export class ConnectionMonitor {
     isOnline: false,
     errorMessage: null,
   }));
-  private failureCount = 0;
+  /** Keyed by route, so that a successful probe does not reset the backoff of a blocked route. */
+  private readonly failureCounts = new Map<string, number>();
+  /**
+   * A route that has taken the app offline again. Until the next probe, the success of another
+   * route does not reconnect, because each reconnection would repeat both requests at once.
+   */
+  private blockedRoute: string | null = null;
   private readonly probeTimer: Timer;
 
   constructor(
@@ -54,6 +61,7 @@ export class ConnectionMonitor {
 
   /** Probes the server now, and returns whether it answered. */
   async checkConnection(): Promise<boolean> {
+    this.blockedRoute = null;
     await Promise.allSettled([this.sendProbe()]);
     return this.isOnline;
   }
@@ -65,15 +73,31 @@ export class ConnectionMonitor {
   }
 
   /** Receives the error of an API request, or null for a successful one. */
-  reportOutcome(error: unknown): void {
+  reportOutcome(error: unknown, { method = 'GET', path }: ApiRequest): void {
     if (hasErrorCode(error, 'cancelled') || this.lifetime.signal.aborted) return;
-    if (isConnectionError(error)) {
-      this.store.setState({ isOnline: false, errorMessage: error.message });
-      this.scheduleProbe();
-    } else if (!this.isOnline && this.store.getState().networkType !== 'none') {
-      this.failureCount = 0;
+    const route = `${method} ${path}`;
+    if (isConnectionError(error)) this.handleFailure(route, error.message);
+    else this.handleResponse(route);
+  }
+
+  private handleResponse(route: string): void {
+    this.failureCounts.delete(route);
+    if (route === this.blockedRoute) this.blockedRoute = null;
+    if (!this.isOnline && !this.blockedRoute && this.store.getState().networkType !== 'none')
       this.store.setState({ isOnline: true, errorMessage: null });
-    }
+  }
+
+  private handleFailure(route: string, errorMessage: string): void {
+    const { isOnline: wasOnline, networkType } = this.store.getState();
+    this.store.setState({ isOnline: false, errorMessage });
+    if (networkType === 'none' || (!wasOnline && this.probeTimer.isPending)) return;
+
+    const failureCount = (this.failureCounts.get(route) ?? 0) + 1;
+    this.failureCounts.set(route, failureCount);
+    if (wasOnline && failureCount > 1) this.blockedRoute = route;
+    this.probeTimer.scheduleCallback(getBackoffDelayMs(failureCount), () => {
+      if (!this.isOnline) void this.checkConnection();
+    });
   }
 
   private handleNetworkChange(networkType: NetworkType): void {
@@ -83,13 +107,5 @@ export class ConnectionMonitor {
     }
     this.store.setState({ networkType });
     if (!this.isOnline) void this.checkConnection();
-  }
-
-  private scheduleProbe(): void {
-    if (this.probeTimer.isPending || this.store.getState().networkType === 'none') return;
-    this.failureCount += 1;
-    this.probeTimer.scheduleCallback(getBackoffDelayMs(this.failureCount), () => {
-      if (!this.isOnline) void this.checkConnection();
-    });
   }
 }

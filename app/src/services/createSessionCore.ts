@@ -66,9 +66,9 @@ export async function createSessionCore(
     token,
     clock: platform.clock,
     signal: lifetime.signal,
-    onSettled(error) {
+    onSettled(error, request) {
       if (isSessionError(error)) onSessionError(error);
-      connection.reportOutcome(error);
+      connection.reportOutcome(error, request);
     },
   });
   const connection = new ConnectionMonitor(platform, lifetime, () => fetchServerStatus(api));
