@@ -47,14 +47,7 @@ export const MAX_BATCH_FILES = 100;
 export const batchManifestSchema = z
   .array(z.object({ metadata: uploadMetadataSchema, sizeBytes: z.int().min(0) }))
   .min(1)
-  .max(MAX_BATCH_FILES, `must list at most ${MAX_BATCH_FILES} files`)
-  .refine(
-    (files) =>
-      (['fileId', 'revision'] as const).every(
-        (key) => new Set(files.map(({ metadata }) => metadata[key])).size === files.length,
-      ),
-    'Each fileId and revision must be unique within a batch',
-  );
+  .max(MAX_BATCH_FILES, `must list at most ${MAX_BATCH_FILES} files`);
 export type BatchManifest = z.infer<typeof batchManifestSchema>;
 
 export const batchReceiptSchema = z.object({ receipts: z.array(uploadReceiptSchema) });

@@ -8,6 +8,7 @@ import { JOB_QUEUES, type JobQueue } from './jobs/types';
 import { findMissingPrograms } from './programs/prerequisites';
 import { findBubblewrapSandbox, type Sandbox } from './programs/sandbox';
 import { ContentStore } from './storage/ContentStore';
+import { CommitQueue } from './uploads/CommitQueue';
 
 /** The resources that routes, jobs and admin commands share. */
 export interface ServerContext {
@@ -16,6 +17,7 @@ export interface ServerContext {
   pool: Pool;
   database: Database;
   contentStore: ContentStore;
+  commitQueue: CommitQueue;
   jobQueues: readonly JobQueue[];
   missingPrograms: string[];
   /** Null makes the server refuse to open office files. */
@@ -51,6 +53,7 @@ export async function openContext(
     pool,
     database,
     contentStore,
+    commitQueue: new CommitQueue(database),
     jobQueues: options.jobQueues ?? JOB_QUEUES,
     missingPrograms: findMissingPrograms(),
     sandbox: bubblewrapSandbox ?? options.fallbackSandbox ?? null,

@@ -12,7 +12,7 @@ import { supersedeVersion } from '../versions/repository';
 import { insertVersions } from './repository';
 import { checkUploadTargets } from './uploadTargets';
 
-interface StoredUpload extends StoredContent {
+export interface StoredUpload extends StoredContent {
   metadata: UploadMetadata;
 }
 

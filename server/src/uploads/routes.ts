@@ -1,6 +1,6 @@
 import { idParamsSchema } from '@hayloft/contract/ids';
 import { TUS_CONTENT_TYPE, TUS_VERSION } from '@hayloft/contract/uploads';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import type { RoutePlugin } from '../http/types';
 import { findCommittedUpload } from './service';
 import { createTusHandler } from './tusServer';
@@ -8,13 +8,8 @@ import { createTusHandler } from './tusServer';
 export const registerUploadRoutes: RoutePlugin = async (server, context) => {
   const handleTusRequest = createTusHandler(context);
 
-  async function forwardToTus(request: FastifyRequest, reply: FastifyReply): Promise<void> {
-    for (const [name, value] of Object.entries(reply.getHeaders())) {
-      if (value !== undefined) reply.raw.setHeader(name, value);
-    }
-    reply.hijack();
-    await handleTusRequest(request.session.userId, request.raw, reply.raw);
-  }
+  const forwardToTus = ({ session, raw }: FastifyRequest): Promise<Response> =>
+    handleTusRequest(session.userId, raw);
 
   // tus reads the body from the raw request.
   server.addContentTypeParser(TUS_CONTENT_TYPE, (_request, _body, done) => done(null));
@@ -33,7 +28,7 @@ export const registerUploadRoutes: RoutePlugin = async (server, context) => {
         request.session.userId,
         request.params.id,
       );
-      if (!upload) return forwardToTus(request, reply);
+      if (!upload) return forwardToTus(request);
 
       // The reply to the last chunk was lost: confirm the commit again.
       reply.headers({

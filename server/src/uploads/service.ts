@@ -5,7 +5,6 @@ import type { Database } from '../database/connection';
 import { getFileEntries } from '../entries/serialization';
 import { RequestError } from '../errors';
 import { findVersion } from '../versions/repository';
-import { commitUploads } from './commitService';
 import { checkUploadTargets } from './uploadTargets';
 
 interface StagedFile {
@@ -40,14 +39,13 @@ export async function validateUpload(
 
 /** Stores and commits `uploads`, all or nothing. The content is durable before the transaction. */
 export async function commitStagedUploads(
-  { database, contentStore }: ServerContext,
+  { commitQueue, contentStore }: ServerContext,
   userId: string,
   uploads: StagedUpload[],
 ): Promise<void> {
   const pendingContent = await contentStore.addFiles(uploads);
-  const referencedKeys = await database
-    .transaction()
-    .execute((transaction) => commitUploads(transaction, userId, pendingContent.files))
+  const referencedKeys = await commitQueue
+    .commitUploads(userId, pendingContent.files)
     .catch(async (error: unknown) => {
       // After any other error the transaction may have committed, so the cleanup job decides.
       if (error instanceof RequestError)

@@ -1,32 +1,29 @@
-import type { IncomingMessage, ServerResponse } from 'node:http';
+import type { IncomingMessage } from 'node:http';
 import {
   uploadMetadataSchema,
   type UploadMetadata,
   type UploadReceipt,
 } from '@hayloft/contract/uploads';
-import { MemoryLocker, Server, type ServerOptions } from '@tus/server';
+import { MemoryLocker, Server } from '@tus/server';
 import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
 import { createErrorResponse } from '../http/errorResponse';
 import { parseRequestPart } from '../http/parseRequestPart';
+import { createWebRequest } from './createWebRequest';
 import { HashingFileStore } from './HashingFileStore';
 import { commitStagedFile, validateUpload } from './service';
 
-type TusRequest = Parameters<NonNullable<ServerOptions['onIncomingRequest']>>[0];
-type TusHandler = (
-  userId: string,
-  request: IncomingMessage,
-  response: ServerResponse,
-) => Promise<void>;
+type TusHandler = (userId: string, request: IncomingMessage) => Promise<Response>;
 
 /** Carries the authenticated user into the tus hooks, which receive only the request. */
 const userIdsByRequest = new WeakMap<object, string>();
 
 export function createTusHandler(context: ServerContext): TusHandler {
   const tusServer = createTusServer(context);
-  return (userId, request, response) => {
+  return (userId, nodeRequest) => {
+    const request = createWebRequest(nodeRequest);
     userIdsByRequest.set(request, userId);
-    return tusServer.handle(request, response);
+    return tusServer.handleWeb(request);
   };
 }
 
@@ -89,15 +86,14 @@ function createTusServer(context: ServerContext): Server {
   });
 }
 
-function getUserId(request: TusRequest): string {
-  const nodeRequest = request.runtime?.node?.req;
-  const userId = nodeRequest && userIdsByRequest.get(nodeRequest);
+function getUserId(request: Request): string {
+  const userId = userIdsByRequest.get(request);
   if (!userId) throw new Error('Request reached the tus server without a userId');
   return userId;
 }
 
 /** The user id is part of the file name, so no request can address another user's upload. */
-function getUploadId(request: TusRequest, revision: string): string {
+function getUploadId(request: Request, revision: string): string {
   return `${getUserId(request)}_${revision}`;
 }
 

@@ -13,6 +13,11 @@ export async function checkUploadTargets(
   userId: string,
   uploads: UploadMetadata[],
 ): Promise<Set<string>> {
+  for (const key of ['fileId', 'revision'] as const) {
+    if (new Set(uploads.map((upload) => upload[key])).size < uploads.length) {
+      throw new RequestError('invalid_request', `Each ${key} must be unique within a batch`);
+    }
+  }
   const versions = await listVersionsByRevision(
     database,
     uploads.map((upload) => upload.revision),
