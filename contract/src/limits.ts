@@ -1,7 +1,7 @@
 export const MIB = 1024 ** 2;
 export const GIB = 1024 ** 3;
 
-export const MAX_JSON_BODY_BYTES = MIB;
+export const MAX_JSON_BODY_BYTES = 1 * MIB;
 export const MAX_IDS_PER_REQUEST = 1000;
 export const MAX_PAGE_SIZE = 2000;
 export const MAX_FOLDER_DEPTH = 100;

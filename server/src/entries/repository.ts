@@ -38,7 +38,7 @@ export async function insertEntries(database: Database, entries: NewEntry[]): Pr
   return rows;
 }
 
-export async function insertEntry(database: Database, entry: NewEntry): Promise<EntryRow> {
+async function insertEntry(database: Database, entry: NewEntry): Promise<EntryRow> {
   const [row] = await insertEntries(database, [entry]);
   return row as EntryRow;
 }

@@ -7,7 +7,10 @@ export function createWebRequest(request: IncomingMessage): Request {
   const hasBody = method === 'POST' || method === 'PATCH';
   const options = {
     method,
-    headers: Object.entries(headersDistinct).map(([name, values = []]) => [name, values.join()]),
+    headers: Object.entries(headersDistinct).map(([name, values = []]): [string, string] => [
+      name,
+      values.join(),
+    ]),
     body: hasBody ? ReadableStream.from(readUntilDisconnect(request)) : null,
     duplex: 'half',
   };

@@ -5,7 +5,7 @@ import type { TransportRequest } from '@/platform/files';
 import type { Platform } from '@/platform/Platform';
 
 /** Allows for a proxy that buffers a whole chunk, and for the fsync of a large file. */
-export const INACTIVITY_TIMEOUT_MS = 60_000;
+const INACTIVITY_TIMEOUT_MS = 60_000;
 
 export interface TransferEnvironment {
   platform: Pick<Platform, 'clock' | 'createUuid' | 'fileSystem' | 'fileTransport'>;
