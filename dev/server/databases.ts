@@ -25,7 +25,12 @@ export async function createDatabase(name: string): Promise<boolean> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  // `with (force)` needs a superuser whenever autovacuum is connected.
+  await runAdminQuery(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+    [name],
+  );
+  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)}`);
 }
 
 function getUtf8Locale(): string {

@@ -4,6 +4,9 @@ import { runTestCleanups } from '../cleanup';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React captures a stack for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 function suppressConsoleMessage(level, text) {
   const writeLog = console[level];
   console[level] = (...logArguments) => {
