@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import type { ServerContext } from '../context';
 import { hasErrorCode, RequestError } from '../errors';
@@ -43,7 +44,7 @@ export async function runProgram(
 
   const inheritedVariables = INHERITED_VARIABLES.map((name) => [name, process.env[name]]);
   const subprocess = execa('nice', ['-n', NICENESS, ...command], {
-    // Starts a process group, so that the program's children are killed with it.
+    // Starts a session, which has no terminal, and whose process group can be killed as a whole.
     detached: true,
     // The server's environment holds the database password.
     extendEnv: false,
@@ -53,6 +54,7 @@ export async function runProgram(
     stripFinalNewline: false,
     reject: false,
   });
+  lowerSessionPriority(subprocess.pid);
   const killProgram = (): void => killProcessGroup(subprocess.pid);
   let isTimedOut = false;
   const timer = setTimeout(() => {
@@ -95,4 +97,10 @@ function killProcessGroup(leaderPid: number | undefined): void {
     // The group has already exited. macOS reports that as EPERM.
     if (!hasErrorCode(error, 'ESRCH') && !hasErrorCode(error, 'EPERM')) throw error;
   }
+}
+
+/** Where Linux schedules each session as one group, `nice` has no effect outside that group. */
+function lowerSessionPriority(pid: number | undefined): void {
+  // The file is absent on systems without autogroups, where `nice` is enough.
+  writeFile(`/proc/${pid}/autogroup`, NICENESS).catch(() => {});
 }
