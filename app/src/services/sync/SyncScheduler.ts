@@ -9,7 +9,7 @@ import { SlotLease } from './SlotLease';
 import { SlotPool } from './SlotPool';
 import type { SyncTaskRegistry } from './SyncTaskRegistry';
 
-const MAX_RUNNING_TASKS = 3;
+export const MAX_RUNNING_TASKS = 3;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
 
 /** Runs at most MAX_RUNNING_TASKS tasks at once, and repeats a run that left work. */

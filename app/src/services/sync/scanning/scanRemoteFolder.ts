@@ -27,7 +27,7 @@ export async function fetchTreeVersion({ session, task }: RunContext): Promise<s
  * differs from the cached one. `treeVersion` must have been fetched after the task's last write.
  */
 export async function scanRemoteFolder(
-  { session, task, cache, lease }: RunContext,
+  { session, task, cache, lease }: Pick<RunContext, 'session' | 'task' | 'cache' | 'lease'>,
   treeVersion: string,
 ): Promise<(RemoteEntry | ExcludedEntry)[]> {
   const cachedListings = await cache.getListingsByFolderId();
