@@ -1,10 +1,10 @@
+import { findFreePort } from '@hayloft/dev/testing/findFreePort';
 import { defineConfig } from '@playwright/test';
-import getPort from 'get-port';
 import which from 'which';
 
 // Workers load this file again, and inherit the ports through the environment.
-process.env.TEST_SERVER_PORT ??= String(await getPort());
-process.env.TEST_PREVIEW_PORT ??= String(await getPort());
+process.env.TEST_SERVER_PORT ??= String(await findFreePort());
+process.env.TEST_PREVIEW_PORT ??= String(await findFreePort());
 const serverPort = process.env.TEST_SERVER_PORT;
 const previewPort = process.env.TEST_PREVIEW_PORT;
 

@@ -34,6 +34,12 @@ export class TestPhone {
     await this.dependencies.restoreState();
   }
 
+  /** Makes the clock run about ten times as fast for the rest of the test, to shorten backoffs. */
+  accelerateClock(): void {
+    const timer = setInterval(() => this.platform.clock.advanceTime(100), 10);
+    addTestCleanup(() => clearInterval(timer));
+  }
+
   disconnectNetwork(): void {
     this.proxy.setFaults(() => 'reset');
     this.platform.network.setType('none');

@@ -4,9 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseConfig } from '@hayloft/server/config';
 import { startServer, type RunningServer, type ServerOptions } from '@hayloft/server/startServer';
-import getPort from 'get-port';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../server/databases';
 import { runWithoutSandbox } from '../server/runWithoutSandbox';
+import { findFreePort } from './findFreePort';
 import { registerTestRoutes } from './testRoutes';
 
 export interface TestServer extends RunningServer {
@@ -37,7 +37,7 @@ export async function startTestServer(options: ServerOptions = {}): Promise<Test
   const storage = await createTemporaryStorage();
   const config = parseConfig({
     ...storage.environment,
-    PORT: String(await getPort()),
+    PORT: String(await findFreePort()),
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
   });
   const server = await startServer(config, {

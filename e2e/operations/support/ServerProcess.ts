@@ -1,9 +1,9 @@
+import { findFreePort } from '@hayloft/dev/testing/findFreePort';
 import { addTestCleanup } from '@hayloft/dev/testing/cleanup';
 import { createTemporaryStorage } from '@hayloft/dev/testing/testServer';
 import { signInTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import { execa, type ResultPromise } from 'execa';
-import getPort from 'get-port';
 
 /** The production build, run as an owner runs it. */
 export class ServerProcess {
@@ -56,7 +56,7 @@ export class ServerProcess {
 /** Returns a stopped server with an empty database, which is removed after the current test. */
 export async function createServerProcess() {
   const storage = await createTemporaryStorage();
-  const server = new ServerProcess({ ...storage.environment, PORT: String(await getPort()) });
+  const server = new ServerProcess({ ...storage.environment, PORT: String(await findFreePort()) });
   // These override the settings for a device in .env.
   Object.assign(server.environment, {
     HOST: '127.0.0.1',

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
+import { findFreePort } from '@hayloft/dev/testing/findFreePort';
 import { addTestCleanup } from '@hayloft/dev/testing/cleanup';
-import getPort from 'get-port';
 
 /** Lets one server lose PostgreSQL as in a restart, while other tests keep using it. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
-  const port = await getPort();
+  const port = await findFreePort();
   const sockets = new Set<Socket>();
   const server = createServer((socket) => {
     sockets.add(socket);

@@ -1,17 +1,17 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { globalAgent } from 'node:https';
+import { findFreePort } from '@hayloft/dev/testing/findFreePort';
 import { addTestCleanup } from '@hayloft/dev/testing/cleanup';
 import { createTestDirectory } from '@hayloft/dev/testing/directoryTree';
 import { createNginxConfig, getNginxArguments } from '@hayloft/dev/testing/nginxConfig';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import axios from 'axios';
 import { execa } from 'execa';
-import getPort from 'get-port';
 
 /** Runs the documented nginx location with TLS and a 1 MiB body limit. Returns the public URL. */
 export async function startNginx(serverUrl: string) {
   const directory = await createTestDirectory();
-  const port = await getPort();
+  const port = await findFreePort();
   await execa({
     cwd: directory,
   })`openssl req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=127.0.0.1

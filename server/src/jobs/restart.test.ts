@@ -1,3 +1,4 @@
+import { findFreePort } from '@hayloft/dev/testing/findFreePort';
 import { addTestCleanup } from '@hayloft/dev/testing/cleanup';
 import { waitForJob } from '@hayloft/dev/testing/jobs';
 import { createShortRecording } from '@hayloft/dev/testing/recordings';
@@ -5,7 +6,6 @@ import { createTemporaryStorage } from '@hayloft/dev/testing/testServer';
 import { signInTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { expect, it } from 'vitest';
 import { createUser } from '../auth/userService';
 import { parseConfig } from '../config';
@@ -15,7 +15,11 @@ import { startServer } from '../startServer';
 async function startServerProcess() {
   const storage = await createTemporaryStorage();
   addTestCleanup(storage.removeStorage);
-  const environment = { ...storage.environment, PORT: String(await getPort()), LOG_LEVEL: 'error' };
+  const environment = {
+    ...storage.environment,
+    PORT: String(await findFreePort()),
+    LOG_LEVEL: 'error',
+  };
   const config = parseConfig(environment);
   const context = await openContext(config);
   await createUser(context.database, {

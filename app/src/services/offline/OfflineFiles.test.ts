@@ -135,6 +135,7 @@ describe('with an offline folder', () => {
     phone.proxy.setFaults(
       (request) => isContentRequest(request) && { status: 200, body: 'sec0nd' },
     );
+    phone.accelerateClock();
     await user.replaceContent(file, 'second');
 
     await updateCopies();

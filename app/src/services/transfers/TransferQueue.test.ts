@@ -3,7 +3,7 @@ import { MIB } from '@hayloft/contract/limits';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
 let user, phone;
@@ -96,8 +96,7 @@ it('finishes an upload that is interrupted more often than the failure limit, bu
     if (bodyBytes > MIB) return { status: 413, body: '' };
     return method === 'PATCH' && chunkCount++ % 2 === 0 && 'reset';
   });
-  const backoffTimer = setInterval(() => phone.platform.clock.advanceTime(100), 10);
-  onTestFinished(() => clearInterval(backoffTimer));
+  phone.accelerateClock();
 
   const receipt = await uploadFile('a.bin', { content });
 
