@@ -102,10 +102,12 @@ it('does not call a file damaged when LibreOffice crashes', async () => {
   const file = await user.createFile('report.docx', {
     content: readFixture('formats/sample.docx'),
   });
-  const sandbox = (command, jobDirectory) =>
+  const crashConversion = (command, jobDirectory) =>
     command.includes('--convert-to')
       ? ['sh', '-c', 'exit 134']
       : context.sandbox(command, jobDirectory);
 
-  await expect(renderPdf(file, { sandbox })).rejects.toThrow('stopped unexpectedly');
+  await expect(renderPdf(file, { sandbox: crashConversion })).rejects.toThrow(
+    'stopped unexpectedly',
+  );
 });
