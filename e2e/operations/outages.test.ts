@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import { MIB } from '@hayloft/contract/limits';
 import { TUS_CONTENT_TYPE, TUS_VERSION } from '@hayloft/contract/uploads';
 import { readFixture } from '@hayloft/dev/testing/fixtures';
@@ -58,6 +59,8 @@ describe.runIf(shouldRunWith('bwrap', '--dev-bind', '/', '/', 'true'))(
         ...['--size', String(4 * MIB), '--tmpfs', server.environment.DATA_DIRECTORY],
       ]);
       user = await server.addUser();
+      // With one connection, a body that the server left unread would block the next request.
+      user.http.defaults.httpAgent = new Agent({ keepAlive: true, maxSockets: 1 });
       const revision = randomUUID();
       await user.sendUpload({
         name: 'refused.bin',

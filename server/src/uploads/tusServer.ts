@@ -9,7 +9,7 @@ import type { ServerContext } from '../context';
 import { RequestError } from '../errors';
 import { createErrorResponse } from '../http/errorResponse';
 import { parseRequestPart } from '../http/parseRequestPart';
-import { createWebRequest } from './createWebRequest';
+import { forwardAsWebRequest } from './forwardAsWebRequest';
 import { HashingFileStore } from './HashingFileStore';
 import { commitStagedFile, validateUpload } from './service';
 
@@ -20,11 +20,11 @@ const userIdsByRequest = new WeakMap<object, string>();
 
 export function createTusHandler(context: ServerContext): TusHandler {
   const tusServer = createTusServer(context);
-  return (userId, nodeRequest) => {
-    const request = createWebRequest(nodeRequest);
-    userIdsByRequest.set(request, userId);
-    return tusServer.handleWeb(request);
-  };
+  return (userId, nodeRequest) =>
+    forwardAsWebRequest(nodeRequest, (request) => {
+      userIdsByRequest.set(request, userId);
+      return tusServer.handleWeb(request);
+    });
 }
 
 function createTusServer(context: ServerContext): Server {
