@@ -1,5 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { Agent } from 'node:http';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { MIB } from '@hayloft/contract/limits';
 import { TUS_CONTENT_TYPE, TUS_VERSION } from '@hayloft/contract/uploads';
 import { readFixture } from '@hayloft/dev/testing/fixtures';
@@ -50,7 +52,13 @@ describe.runIf(shouldRunWith('bwrap', '--dev-bind', '/', '/', 'true'))(
   'on a disk of 4 MiB that fills up during an upload',
   () => {
     const content = randomBytes(3 * MIB);
-    let response;
+    const revision = randomUUID();
+    const headers = {
+      'Tus-Resumable': TUS_VERSION,
+      'Content-Type': TUS_CONTENT_TYPE,
+      'Upload-Offset': 0,
+    };
+    const sendContent = () => user.http.patch(`/uploads/${revision}`, content, { headers });
 
     beforeEach(async () => {
       const server = await createServerProcess();
@@ -59,9 +67,6 @@ describe.runIf(shouldRunWith('bwrap', '--dev-bind', '/', '/', 'true'))(
         ...['--size', String(4 * MIB), '--tmpfs', server.environment.DATA_DIRECTORY],
       ]);
       user = await server.addUser();
-      // With one connection, a body that the server left unread would block the next request.
-      user.http.defaults.httpAgent = new Agent({ keepAlive: true, maxSockets: 1 });
-      const revision = randomUUID();
       await user.sendUpload({
         name: 'refused.bin',
         revision,
@@ -69,22 +74,37 @@ describe.runIf(shouldRunWith('bwrap', '--dev-bind', '/', '/', 'true'))(
         sizeBytes: content.length,
       });
       await user.createFile('stored.bin', { content });
-      response = await user.http.patch(`/uploads/${revision}`, content, {
-        headers: {
-          'Tus-Resumable': TUS_VERSION,
-          'Content-Type': TUS_CONTENT_TYPE,
-          'Upload-Offset': 0,
-        },
-      });
     });
 
     it('answers with storage_full, and lists no partial file', async () => {
-      expect(response).toMatchObject({ status: 507, data: { code: 'storage_full' } });
+      expect(await sendContent()).toMatchObject({ status: 507, data: { code: 'storage_full' } });
       expect(await user.listNames()).toEqual(['stored.bin']);
     });
 
     it('frees the space of the failed upload for the next one', async () => {
+      await sendContent();
+
       expect(await user.createFile('small.bin')).toMatchObject({ name: 'small.bin' });
+    });
+
+    it('answers the next request on the connection of the failed upload', async () => {
+      const { host, hostname, port } = new URL(user.serverUrl);
+      const socket = connect(Number(port), hostname);
+      const fields = {
+        ...headers,
+        host,
+        authorization: `Bearer ${user.token}`,
+        'content-length': content.length,
+      };
+      const fieldLines = Object.entries(fields).map(([name, value]) => `${name}: ${value}\r\n`);
+      socket.write(`PATCH /uploads/${revision} HTTP/1.1\r\n${fieldLines.join('')}\r\n`);
+      socket.write(content.subarray(0, 2 * MIB));
+      await once(socket, 'readable');
+
+      socket.write(content.subarray(2 * MIB));
+      socket.write(`GET /health HTTP/1.1\r\nhost: ${host}\r\nconnection: close\r\n\r\n`);
+
+      expect((await text(socket)).match(/(?<=HTTP\/1.1 )\d+/g)).toEqual(['507', '200']);
     });
   },
 );
