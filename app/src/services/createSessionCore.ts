@@ -19,6 +19,7 @@ import { LabelCatalog } from './labels/LabelCatalog';
 import type { Lifetime } from './Lifetime';
 import { OfflineIndex } from './offline/OfflineIndex';
 import { listRetainedKeys } from './offline/retainedListings';
+import { readPushToken } from './push/pushTokenStorage';
 import { TransferQueue } from './transfers/TransferQueue';
 import { WriteQueue } from './writes/WriteQueue';
 
@@ -101,7 +102,7 @@ export async function createSessionCore(
 
   return {
     platform,
-    account,
+    account: { ...account, pushToken: await readPushToken(storage) },
     token,
     lifetime,
     storage,

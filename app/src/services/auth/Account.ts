@@ -4,7 +4,10 @@ export interface Server extends ServerStatus {
   serverUrl: string;
 }
 
-export type Account = Server & UserProfile;
+export interface Account extends Server, UserProfile {
+  /** The result of `PushService.register`. Absent while the phone is not registered. */
+  pushToken?: string;
+}
 
 export type AccountIdentity = Pick<Account, 'serverId' | 'id'>;
 

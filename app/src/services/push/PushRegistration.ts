@@ -3,18 +3,19 @@ import { createStore } from 'zustand/vanilla';
 import { sendPushToken } from '@/api/notifications';
 import type { PushService } from '@/platform/push';
 import type { SessionCore } from '../createSessionCore';
+import { savePushToken } from './pushTokenStorage';
 
 const REFUSAL_KEY = 'push/isPermissionRefused';
 
 type PushStatus = 'unregistered' | 'registered' | 'denied' | 'failed';
 
-/** Keeps the server's push subscription consistent with the phone's notification permission. */
+/** Keeps `Account.pushToken`, here and on the server, consistent with the notification permission. */
 export class PushRegistration {
   readonly store = createStore<{ status: PushStatus }>(() => ({ status: 'unregistered' }));
   private readonly runExclusively = pLimit(1);
 
   constructor(
-    private readonly session: Pick<SessionCore, 'platform' | 'api' | 'storage'>,
+    private readonly session: Pick<SessionCore, 'platform' | 'account' | 'api' | 'storage'>,
     private readonly pushService: PushService,
   ) {}
 
@@ -31,12 +32,19 @@ export class PushRegistration {
     if (status === this.store.getState().status) return status;
 
     if (status === 'registered') {
-      await sendPushToken(this.session.api, await this.pushService.register());
+      await this.setPushToken(await this.pushService.register());
     } else {
       await this.pushService.unregister();
-      await sendPushToken(this.session.api, null);
+      await this.setPushToken(undefined);
     }
     return status;
+  }
+
+  private async setPushToken(pushToken: string | undefined): Promise<void> {
+    const { account, api, storage } = this.session;
+    await savePushToken(storage, pushToken);
+    account.pushToken = pushToken;
+    await sendPushToken(api, account.pushToken ?? null);
   }
 
   /** Android would repeat its prompt after a refusal, so a refusal is remembered. */

@@ -10,7 +10,6 @@ import { Timer } from '@/utils/Timer';
 import type { SessionCore } from '../createSessionCore';
 import type { EventSocket } from './EventSocket';
 
-const TOKEN_KEY = 'push/token';
 const DELIVERED_IDS_KEY = 'push/deliveredIds';
 /** Far more than the server's backlog holds. */
 const MAX_DELIVERED_IDS = 500;
@@ -20,12 +19,15 @@ export class SocketPushService implements PushService {
   private readonly handlers = new Set<PushHandler>();
   private readonly runExclusively = pLimit(1);
   private readonly retryTimer: Timer;
+  /** Undefined while unregistered. */
+  private pushToken: string | undefined;
 
   constructor(
     private readonly session: SessionCore,
     socket: EventSocket,
   ) {
     this.retryTimer = new Timer(session.platform.clock);
+    this.pushToken = session.account.pushToken;
     socket.subscribe((event) => {
       if (event.type === 'ready') this.deliverBacklogWithRetry();
       if (event.type === 'notification_added')
@@ -38,10 +40,8 @@ export class SocketPushService implements PushService {
   }
 
   async register(): Promise<string> {
-    const { storage, platform } = this.session;
-    const pushToken = (await storage.getValue<string>(TOKEN_KEY)) ?? platform.createUuid();
-    await storage.setValue(TOKEN_KEY, pushToken);
-    return pushToken;
+    this.pushToken ??= this.session.platform.createUuid();
+    return this.pushToken;
   }
 
   onEvent(handler: PushHandler): Unsubscribe {
@@ -49,8 +49,8 @@ export class SocketPushService implements PushService {
     return () => this.handlers.delete(handler);
   }
 
-  unregister(): Promise<void> {
-    return this.session.storage.removeValues([TOKEN_KEY]);
+  async unregister(): Promise<void> {
+    this.pushToken = undefined;
   }
 
   /** Retries after a server error. After a connection error, the next `ready` event does. */
@@ -72,7 +72,7 @@ export class SocketPushService implements PushService {
   private deliverEvent(event: Notification): Promise<void> {
     const { storage, lifetime } = this.session;
     return this.runExclusively(async () => {
-      if (lifetime.signal.aborted || !(await storage.getValue(TOKEN_KEY))) return;
+      if (lifetime.signal.aborted || !this.pushToken) return;
       const deliveredIds = (await storage.getValue<string[]>(DELIVERED_IDS_KEY)) ?? [];
       if (deliveredIds.includes(event.id)) return;
       for (const handleEvent of this.handlers) await handleEvent(event);

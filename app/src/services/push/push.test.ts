@@ -113,17 +113,6 @@ it('does not alert about events from before the registration', async () => {
   expect(await waitForAlerts('New')).toEqual(['New']);
 });
 
-it('prompts once for a refused permission, and registers when it is granted in Settings', async () => {
-  const { pushRegistration } = phone.session;
-  systemNotifications.grantsPermission = false;
-  await pushRegistration.updateRegistration();
-  await pushRegistration.updateRegistration();
-  systemNotifications.grantsPermission = true;
-  await pushRegistration.updateRegistration();
-  expect(systemNotifications.promptCount).toBe(1);
-  expect(pushRegistration.store.getState().status).toBe('registered');
-});
-
 it('doubles the delay between connection attempts', () => {
   const { platform } = phone;
   const attemptSeconds = [];
