@@ -39,6 +39,8 @@ export interface TransportRequest {
   url: string;
   fileUri: string;
   headers: Record<string, string>;
+  /** Lets iOS continue the request while the app is suspended, on any network and despite `signal`. */
+  continuesWhenSuspended?: boolean;
   signal: AbortSignal;
   onProgress(byteCount: number): void;
 }

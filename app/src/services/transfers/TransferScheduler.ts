@@ -119,6 +119,8 @@ export class TransferScheduler {
           signal,
           failureCount,
           isRetry,
+          // Every other origin can be limited to Wi-Fi, which a suspended app cannot enforce.
+          continuesWhenSuspended: summary.origin === 'user',
           onProgress,
           onOffsetConfirmed,
         });

@@ -20,18 +20,22 @@ export interface TransferAttempt {
   /** The number of attempts since the last progress that failed while the server was reachable. */
   failureCount: number;
   isRetry: boolean;
+  continuesWhenSuspended: boolean;
   onProgress(transferredBytes: number): void;
   /** Reports that the first `offset` bytes need not be transferred again. */
   onOffsetConfirmed(offset: number): void;
 }
+
+type RequestControl = Pick<TransportRequest, 'continuesWhenSuspended' | 'signal' | 'onProgress'>;
 
 /** Runs the native request for the chunk at `offset`, with a timeout on inactivity. */
 export function runChunkRequest<Result>(
   { platform }: TransferEnvironment,
   attempt: TransferAttempt,
   offset: number,
-  sendRequest: (control: Pick<TransportRequest, 'signal' | 'onProgress'>) => Promise<Result>,
+  sendRequest: (control: RequestControl) => Promise<Result>,
 ): Promise<Result> {
+  const { continuesWhenSuspended } = attempt;
   attempt.onOffsetConfirmed(offset);
   const timeout = {
     clock: platform.clock,
@@ -45,7 +49,7 @@ export function runChunkRequest<Result>(
       attempt.onProgress(offset + byteCount);
     }
     try {
-      return await sendRequest({ signal, onProgress });
+      return await sendRequest({ continuesWhenSuspended, signal, onProgress });
     } catch {
       throw createConnectionError('unreachable');
     }
