@@ -72,6 +72,11 @@ for (const targetName of ['HayloftFileProvider', 'HayloftFileProviderUI']) {
     assert.match(sources, new RegExp(`class ${className}:`));
   });
 
+  it(`gives ${targetName} the app's version`, () => {
+    const { CFBundleShortVersionString } = readPlist('Hayloft', 'INFOPLIST_FILE');
+    assert.equal(getBuildSetting(targetName, 'MARKETING_VERSION'), CFBundleShortVersionString);
+  });
+
   it(`shows ${targetName} as Hayloft`, () => {
     assert.equal(getBuildSetting(targetName, 'INFOPLIST_KEY_CFBundleDisplayName'), 'Hayloft');
   });
@@ -80,6 +85,12 @@ for (const targetName of ['HayloftFileProvider', 'HayloftFileProviderUI']) {
 it("keeps the provider's documents in the App Group", () => {
   const { NSExtension } = readPlist('HayloftFileProvider', 'INFOPLIST_FILE');
   assert.equal(NSExtension.NSExtensionFileProviderDocumentGroup, APP_GROUP_ID);
+});
+
+it('registers the URL scheme that the unlock sheet opens', () => {
+  const [, scheme] = readSources('targets/file-provider-ui', '.swift').match(/"(\w+):\/\/unlock"/);
+  const { CFBundleURLTypes } = readPlist('Hayloft', 'INFOPLIST_FILE');
+  assert.ok(CFBundleURLTypes.some((type) => type.CFBundleURLSchemes.includes(scheme)));
 });
 
 it('uses the entitled App Group in TypeScript and Swift', () => {

@@ -5,7 +5,7 @@ module.exports = (config) => ({
   displayName: config.name,
   bundleIdentifier: '.file-provider',
   deploymentTarget: '16.4',
-  frameworks: ['FileProvider', 'Security'],
+  frameworks: ['CryptoKit', 'FileProvider', 'Security'],
   entitlements: {
     'com.apple.security.application-groups':
       config.ios.entitlements['com.apple.security.application-groups'],
