@@ -1,3 +1,4 @@
+import type { AuthState } from '@/services/auth/AuthService';
 import { createDependencies, type Dependencies } from '@/services/createDependencies';
 import type { Session } from '@/services/createSession';
 import { createFakePlatform } from '../fakes/createFakePlatform';
@@ -12,8 +13,12 @@ export class TestPhone {
 
   constructor(readonly proxy: FaultProxy) {}
 
+  get authState(): AuthState {
+    return this.dependencies.auth.store.getState();
+  }
+
   get session(): Session {
-    const { session } = this.dependencies.auth.store.getState();
+    const { session } = this.authState;
     if (!session) throw new Error('TestPhone is not signed in');
     return session;
   }
@@ -24,7 +29,7 @@ export class TestPhone {
   }
 
   async terminateApp(): Promise<void> {
-    await this.dependencies.auth.store.getState().session?.lifetime.dispose();
+    await this.authState.session?.lifetime.dispose();
   }
 
   /** Discards everything in memory, and starts again from the device's storage. */
@@ -32,6 +37,19 @@ export class TestPhone {
     await this.terminateApp();
     this.dependencies = createDependencies(this.platform);
     await this.dependencies.restoreState();
+  }
+
+  /** Returns the keys, database names, file URIs and notification ids, except the UI state. */
+  async listStoredItems(): Promise<string[]> {
+    const { keyValueStorage, secureStorage, sqlite, fileSystem, systemNotifications } =
+      this.platform;
+    return [
+      ...keyValueStorage.items.keys(),
+      ...secureStorage.items.keys(),
+      ...sqlite.databases.keys(),
+      ...fileSystem.files.keys(),
+      ...(await systemNotifications.listShownIds()),
+    ].filter((name) => !name.endsWith('device/uiState'));
   }
 
   /** Makes the clock run about ten times as fast for the rest of the test, to shorten backoffs. */

@@ -23,6 +23,10 @@ export interface Transfer {
   error: string | null;
 }
 
+export function isUnsentUpload({ request, status }: Transfer): boolean {
+  return request.direction === 'upload' && status !== 'done';
+}
+
 export async function listTransfers(database: SqlDatabase): Promise<Transfer[]> {
   const rows = await database.queryRows<Omit<Transfer, 'request'> & { request: string }>(
     'select id, request, status, error from transfers order by sequence',

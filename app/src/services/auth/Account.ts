@@ -15,3 +15,13 @@ export type AccountIdentity = Pick<Account, 'serverId' | 'id'>;
 export function getAccountKey({ serverId, id }: AccountIdentity): string {
   return `${serverId}_${id}`;
 }
+
+export function isSameAccount(left: AccountIdentity, right: AccountIdentity): boolean {
+  return getAccountKey(left) === getAccountKey(right);
+}
+
+/** The inverse of `getAccountKey`. Returns null for any other text. */
+export function parseAccountKey(accountKey: string): AccountIdentity | null {
+  const [, serverId, id] = /^([\da-f-]{36})_([\da-f-]{36})$/.exec(accountKey) ?? [];
+  return serverId && id ? { serverId, id } : null;
+}

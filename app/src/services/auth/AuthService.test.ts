@@ -5,6 +5,7 @@ import {
   makeAvailableOffline,
   readOfflineText,
 } from '@hayloft/dev/testing/offlineCopies';
+import { expireSession, listPhoneSessions, removePhone } from '@hayloft/dev/testing/phoneSessions';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
@@ -24,22 +25,6 @@ beforeEach(async () => {
   await makeAvailableOffline(phone, file);
 });
 
-const getAuthState = () => phone.dependencies.auth.store.getState();
-
-async function listPhoneSessions() {
-  const { data } = await user.http.get('/sessions');
-  return data.sessions.filter(({ deviceName }) => deviceName === 'Test phone');
-}
-
-async function expireSession() {
-  await server.context.pool.query(
-    "delete from sessions where user_id = $1 and device_name = 'Test phone'",
-    [user.id],
-  );
-  await phone.relaunchApp();
-  await waitUntil(() => getAuthState().expiry);
-}
-
 async function addDeviceWideData() {
   await phone.session.passcodeLock.setPasscode('1234');
   await phone.platform.imageCache.addImage('thumbnail', 10);
@@ -51,19 +36,6 @@ async function addDeviceWideData() {
   });
 }
 
-/** Returns the names of everything that the phone stores, apart from the theme and the sub-tabs. */
-async function listStoredItems() {
-  const { keyValueStorage, secureStorage, sqlite, fileSystem, systemNotifications } =
-    phone.platform;
-  return [
-    ...keyValueStorage.items.keys(),
-    ...secureStorage.items.keys(),
-    ...sqlite.databases.keys(),
-    ...fileSystem.files.keys(),
-    ...(await systemNotifications.listShownIds()),
-  ].filter((name) => !name.endsWith('device/uiState'));
-}
-
 it('keeps offline files and queued writes through a TLS error, a 401 and Clear cache', async () => {
   const tlsFailure = vi
     .spyOn(axios, 'request')
@@ -72,7 +44,7 @@ it('keeps offline files and queued writes through a TLS error, a 401 and Clear c
   await phone.session.writeQueue.sendWrites();
   await phone.terminateApp();
   tlsFailure.mockRestore();
-  await expireSession();
+  await expireSession(phone, server.context.pool);
   phone.proxy.setFaults(({ method }) => method === 'PATCH' && 'hang');
   await phone.signIn(user);
   phone.disconnectNetwork();
@@ -91,13 +63,13 @@ describe('signing out', () => {
   it('leaves nothing of the account on the phone', async () => {
     await phone.dependencies.auth.signOut();
 
-    expect(await listStoredItems()).toEqual([]);
+    expect(await phone.listStoredItems()).toEqual([]);
   });
 
   it('revokes the token', async () => {
     await phone.dependencies.auth.signOut();
 
-    await expect.poll(listPhoneSessions, { timeout: 20_000 }).toEqual([]);
+    await expect.poll(() => listPhoneSessions(user), { timeout: 20_000 }).toEqual([]);
   });
 
   it('revokes the token at the next launch when the server was unreachable', async () => {
@@ -108,7 +80,7 @@ describe('signing out', () => {
 
     await phone.relaunchApp();
 
-    await expect.poll(listPhoneSessions, { timeout: 20_000 }).toEqual([]);
+    await expect.poll(() => listPhoneSessions(user), { timeout: 20_000 }).toEqual([]);
   });
 
   it('stops a running download', async () => {
@@ -122,6 +94,22 @@ describe('signing out', () => {
     expect(progressStore.getState()).toEqual({});
   });
 
+  it('leaves nothing when a 401 arrives meanwhile', async () => {
+    const { keyValueStorage } = phone.platform;
+    const { api, notificationInbox } = phone.session;
+    await user.http.post('/auth/logout', {}, { headers: api.getAuthHeaders() });
+    vi.spyOn(keyValueStorage, 'setItems').mockImplementationOnce(() =>
+      notificationInbox.refreshInbox(),
+    );
+
+    await phone.dependencies.auth.signOut();
+    // Waits for the handling of the 401, which is queued behind the first call.
+    await phone.dependencies.auth.signOut();
+
+    expect(phone.authState.expiry).toBeNull();
+    expect(await phone.listStoredItems()).toEqual([]);
+  });
+
   it('is finished by the next launch when it was interrupted', async () => {
     vi.spyOn(phone.platform.sqlite, 'deleteDatabase').mockRejectedValueOnce(
       new Error('Terminated'),
@@ -130,7 +118,7 @@ describe('signing out', () => {
 
     await phone.relaunchApp();
 
-    expect(await listStoredItems()).toEqual([]);
+    expect(await phone.listStoredItems()).toEqual([]);
   });
 });
 
@@ -138,14 +126,13 @@ describe('when the device is removed', () => {
   beforeEach(async () => {
     await addDeviceWideData();
     await phone.terminateApp();
-    const [{ id }] = await listPhoneSessions();
-    await user.http.delete(`/sessions/${id}`);
+    await removePhone(user);
   });
 
   it('erases the account at the first contact with the server', async () => {
     await phone.relaunchApp();
 
-    await expect.poll(listStoredItems, { timeout: 20_000 }).toEqual([]);
+    await expect.poll(() => phone.listStoredItems(), { timeout: 20_000 }).toEqual([]);
   });
 
   it('clears the image cache on opening, after an erasure in the background', async () => {
@@ -176,18 +163,17 @@ describe('after a password change signed the phone out', () => {
   });
 
   it('erases the account at the next launch once the device is removed', async () => {
-    const [{ id }] = await listPhoneSessions();
-    await user.http.delete(`/sessions/${id}`);
+    await removePhone(user);
 
     await phone.relaunchApp();
 
-    await expect.poll(listStoredItems, { timeout: 20_000 }).toEqual([]);
+    await expect.poll(() => phone.listStoredItems(), { timeout: 20_000 }).toEqual([]);
   });
 });
 
 it("shows another account nothing of an expired account's data", async () => {
   await addDeviceWideData();
-  await expireSession();
+  await expireSession(phone, server.context.pool);
 
   await phone.signIn(await createTestUser(server));
 
@@ -229,7 +215,7 @@ describe('changing the server address', () => {
   it('revokes the old token', async () => {
     await changeAddress();
 
-    await expect.poll(listPhoneSessions, { timeout: 20_000 }).toHaveLength(1);
+    await expect.poll(() => listPhoneSessions(user), { timeout: 20_000 }).toHaveLength(1);
   });
 
   it('sends no credentials to a different server', async () => {

@@ -11,7 +11,9 @@ import type { Session } from '../createSession';
 import type { SessionRequest } from '../createSessionCore';
 import { deleteProviderData } from '../fileProvider/providerStorage';
 import { Lifetime } from '../Lifetime';
+import { subscribeToRunTriggers } from '../runTriggers';
 import type { Account, Server } from './Account';
+import { InactiveAccounts } from './InactiveAccounts';
 import { parseServerAddress } from './serverAddress';
 import { StoredSignIn } from './StoredSignIn';
 import { requestRevocation, retryRevocations } from './tokenRevocation';
@@ -30,6 +32,7 @@ const REMOVAL_EXPIRY = { account: null, message: 'This phone was removed from yo
 export class AuthService {
   readonly store = createStore<AuthState>(() => ({ session: null, expiry: null }));
   private readonly storedSignIn: StoredSignIn;
+  private readonly inactiveAccounts: InactiveAccounts;
   /** A session must be fully closed before the next one opens the same database. */
   private readonly runExclusively = pLimit(1);
   /** Set while no session is open. */
@@ -41,21 +44,23 @@ export class AuthService {
     private readonly createSession: (request: SessionRequest) => Promise<Session>,
   ) {
     this.storedSignIn = new StoredSignIn(platform, deviceStorage);
+    this.inactiveAccounts = new InactiveAccounts(platform, this.storedSignIn, this.runExclusively);
   }
 
   /** Opens the stored session without waiting for the server. */
-  restoreSession(): Promise<void> {
+  async restoreSession(): Promise<void> {
     retryRevocations(this.platform).catch(logError);
     this.subscribeToLifecycle();
-    return this.runExclusively(async () => {
+    await this.runExclusively(async () => {
       await this.storedSignIn.finishErasure();
       const account = await this.storedSignIn.readAccount();
       if (!account) return;
       const token = await this.storedSignIn.readToken();
       if (token) await this.openSession(account, token);
       else await this.requestSignIn(account);
-      this.checkDeviceRemoval().catch(logError);
     });
+    this.inactiveAccounts.trimStorage().catch(logError);
+    this.checkDeviceRemoval().catch(logError);
   }
 
   /** Checks that a supported drive server answers at `typedAddress`. */
@@ -95,13 +100,21 @@ export class AuthService {
       await this.storedSignIn.startErasure(session.account);
       await session.lifetime.dispose();
       this.store.setState({ session: null, expiry: null });
+      this.subscribeToLifecycle();
       this.revokeToken(session.account.serverUrl, session.token);
       await this.storedSignIn.finishErasure();
     });
   }
 
-  /** Erases an expired account when its owner has removed this phone since the expiry. */
+  /** Erases each expired or inactive account whose owner has removed this phone since its expiry. */
   async checkDeviceRemoval(): Promise<void> {
+    await Promise.all([
+      this.eraseExpiredAccountIfRemoved(),
+      this.inactiveAccounts.eraseRemovedAccounts(),
+    ]);
+  }
+
+  private async eraseExpiredAccountIfRemoved(): Promise<void> {
     const account = this.store.getState().expiry?.account;
     const tokenHash = account && (await this.storedSignIn.readExpiredTokenHash());
     if (!account || !tokenHash) return;
@@ -140,6 +153,7 @@ export class AuthService {
         throw error;
       }
     });
+    await this.inactiveAccounts.trimStorage().catch(logError);
   }
 
   /** Keeps the data of `account`, and withdraws its drive from the system file browser. */
@@ -159,6 +173,7 @@ export class AuthService {
       const session = await this.createSession({ account, token, lifetime, onSessionError });
       this.unsubscribeFromLifecycle?.();
       this.unsubscribeFromLifecycle = null;
+      subscribeToRunTriggers(session, () => void this.checkDeviceRemoval().catch(logError));
       this.store.setState({ session, expiry: null });
     } catch (error) {
       await lifetime.dispose();
@@ -174,6 +189,8 @@ export class AuthService {
     const expiry = isDeviceRemoved ? REMOVAL_EXPIRY : { account, message: getUserMessage(error) };
     lifetime.abortSignal();
     return this.runExclusively(async () => {
+      // A sign-out or a new sign-in that was already running has ended the session.
+      if (this.store.getState().session?.lifetime !== lifetime) return;
       this.store.setState({ session: null, expiry });
       this.subscribeToLifecycle();
       if (isDeviceRemoved) await this.storedSignIn.startErasure(account);

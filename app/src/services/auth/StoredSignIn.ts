@@ -3,8 +3,13 @@ import type { Platform } from '@/platform/Platform';
 import { logError } from '@/utils/errors';
 import { deleteProviderData } from '../fileProvider/providerStorage';
 import { deletePasscode } from '../passcode/passcodeStorage';
-import { getAccountKey, type Account } from './Account';
-import { deleteAccountStorage } from './accountStorage';
+import { isSameAccount, type Account, type AccountIdentity } from './Account';
+import {
+  createJsonStorage,
+  deleteAccountStorage,
+  listStoredAccounts,
+  releaseDirectoryGrants,
+} from './accountStorage';
 
 const TOKEN_KEY = 'v1.sessionToken';
 const ACCOUNT_KEY = 'account';
@@ -12,6 +17,14 @@ const ACCOUNT_KEY = 'account';
 const ERASURE_KEY = 'accountToErase';
 /** Lets a phone that the server signed out ask whether it was removed afterwards. */
 const EXPIRED_TOKEN_HASH_KEY = 'expiredTokenHash';
+/** Holds an ExpiredSignIn in the storage of an inactive account. */
+const EXPIRED_SIGN_IN_KEY = 'expiredSignIn';
+
+interface ExpiredSignIn {
+  serverUrl: string;
+  /** Null when the token was lost before it expired. */
+  tokenHash: string | null;
+}
 
 /** The account and the token that this phone keeps between launches. */
 export class StoredSignIn {
@@ -35,12 +48,23 @@ export class StoredSignIn {
     return this.deviceStorage.getValue<string>(EXPIRED_TOKEN_HASH_KEY);
   }
 
-  /** The storage of an expired account stays, with its unsent work, for its next sign-in. */
+  /** Returns the accounts that have data on this phone, although another has signed in since. */
+  async listInactiveAccounts(): Promise<AccountIdentity[]> {
+    const currentAccount = await this.readAccount();
+    const accounts = await listStoredAccounts(this.platform);
+    return accounts.filter((account) => !currentAccount || !isSameAccount(account, currentAccount));
+  }
+
+  readExpiredSignIn(inactiveAccount: AccountIdentity): Promise<ExpiredSignIn | null> {
+    return createJsonStorage(this.platform, inactiveAccount).getValue(EXPIRED_SIGN_IN_KEY);
+  }
+
+  /** A different previous account becomes inactive. */
   async saveSignIn(account: Account, token: string): Promise<void> {
     await this.finishErasure();
     const previousAccount = await this.readAccount();
-    if (previousAccount && getAccountKey(previousAccount) !== getAccountKey(account))
-      await this.deleteDeviceWideData(previousAccount);
+    if (previousAccount && !isSameAccount(previousAccount, account))
+      await this.deactivateAccount(previousAccount);
 
     // In this order, a crash cannot pair one server's token with another server's address.
     await this.platform.secureStorage.removeItem(TOKEN_KEY);
@@ -51,8 +75,10 @@ export class StoredSignIn {
 
   /** Replaces the stored `token` with its hash, which is not a credential. */
   async expireToken(token: string): Promise<void> {
+    const tokenHash = await this.platform.hashText(token);
+    // In this order, a crash cannot leave the phone with neither. A full phone still deletes `token`.
+    await this.deviceStorage.setValue(EXPIRED_TOKEN_HASH_KEY, tokenHash).catch(logError);
     await this.deleteToken();
-    await this.deviceStorage.setValue(EXPIRED_TOKEN_HASH_KEY, await this.platform.hashText(token));
   }
 
   /** From here on the account cannot be restored, even if the app ends before `finishErasure`. */
@@ -68,10 +94,19 @@ export class StoredSignIn {
     if (!account) return;
     await this.deleteToken();
     await this.deviceStorage.removeValues([ACCOUNT_KEY, EXPIRED_TOKEN_HASH_KEY]);
+    await releaseDirectoryGrants(this.platform, account).catch(logError);
     await deleteAccountStorage(this.platform, account);
     if (await this.deleteDeviceWideData(account))
       await this.deviceStorage.removeValues([ERASURE_KEY]);
     this.accountToErase = null;
+  }
+
+  private async deactivateAccount(account: Account): Promise<void> {
+    await createJsonStorage(this.platform, account).setValue(EXPIRED_SIGN_IN_KEY, {
+      serverUrl: account.serverUrl,
+      tokenHash: await this.readExpiredTokenHash(),
+    } satisfies ExpiredSignIn);
+    await this.deleteDeviceWideData(account);
   }
 
   /** Also withdraws the drive from the system file browser, which has a copy of the token. */

@@ -6,7 +6,9 @@ import type { SqlDatabase } from '@/platform/storage';
 import { logError } from '@/utils/errors';
 import { joinUri } from '@/utils/uris';
 import type { Lifetime } from '../Lifetime';
-import { getAccountKey, type Account } from './Account';
+import { getAccountKey, parseAccountKey, type AccountIdentity } from './Account';
+
+const ACCOUNTS_DIRECTORY_NAME = 'accounts';
 
 export interface AccountDirectories {
   /** Below the document directory, and excluded from the phone's cloud backup. */
@@ -31,7 +33,7 @@ export interface AccountStorage {
 /** The storage closes when `lifetime` is disposed. */
 export async function openAccountStorage(
   platform: Platform,
-  account: Account,
+  account: AccountIdentity,
   lifetime: Lifetime,
 ): Promise<AccountStorage> {
   const { fileSystem } = platform;
@@ -47,49 +49,67 @@ export async function openAccountStorage(
   const database = await platform.sqlite.openDatabase(getDatabaseName(account));
   lifetime.addCleanup(() => database.close());
   await migrateDatabase(database);
-  const storage = new JsonStorage(platform.keyValueStorage, getAccountKey(account));
+  const storage = createJsonStorage(platform, account);
   lifetime.addCleanup(() => storage.close());
   return { storage, database, directories };
 }
 
-/** Safe to repeat. The account's database must be closed. */
-export async function deleteAccountStorage(platform: Platform, account: Account): Promise<void> {
-  const storage = new JsonStorage(platform.keyValueStorage, getAccountKey(account));
-  await storage.removeValues(await storage.listKeys());
-  const { offline, documents, cache } = getDirectories(platform, account);
-  await platform.fileSystem.deleteDirectory(offline);
-  await platform.fileSystem.deleteDirectory(documents);
-  await platform.fileSystem.deleteDirectory(cache);
-  // deleteDatabase throws for a missing database, and opening one creates it.
-  const database = await platform.sqlite.openDatabase(getDatabaseName(account));
-  await releaseDirectoryGrants(platform, database);
-  await database.close();
-  await platform.sqlite.deleteDatabase(getDatabaseName(account));
+export function createJsonStorage(platform: Platform, account: AccountIdentity): JsonStorage {
+  return new JsonStorage(platform.keyValueStorage, getAccountKey(account));
 }
 
-async function releaseDirectoryGrants(
-  { directoryAccess }: Platform,
-  database: SqlDatabase,
+/** Returns the accounts whose storage was opened, and is not completely deleted. */
+export async function listStoredAccounts({ fileSystem }: Platform): Promise<AccountIdentity[]> {
+  const directoryUri = joinUri(fileSystem.documentDirectory, ACCOUNTS_DIRECTORY_NAME);
+  return (await fileSystem.listNames(directoryUri)).flatMap((name) => parseAccountKey(name) ?? []);
+}
+
+/** Safe to repeat. The account's database must be closed. */
+export async function deleteAccountStorage(
+  platform: Platform,
+  account: AccountIdentity,
 ): Promise<void> {
+  const { fileSystem, sqlite } = platform;
+  const { offline, uploads, cache, documents } = getDirectories(platform, account);
+  for (const directoryUri of [offline, uploads, cache])
+    await fileSystem.deleteDirectory(directoryUri);
+  // deleteDatabase throws for a missing database, and opening one creates it.
+  const database = await sqlite.openDatabase(getDatabaseName(account));
+  await database.close();
+  await sqlite.deleteDatabase(getDatabaseName(account));
+  const storage = createJsonStorage(platform, account);
+  await storage.removeValues(await storage.listKeys());
+  // Last, so that `listStoredAccounts` still finds an account whose deletion was interrupted.
+  await fileSystem.deleteDirectory(documents);
+}
+
+/** Ends the app's access to the directories that `account` syncs. Its database must be closed. */
+export async function releaseDirectoryGrants(
+  { directoryAccess, sqlite }: Platform,
+  account: AccountIdentity,
+): Promise<void> {
+  const database = await sqlite.openDatabase(getDatabaseName(account));
   // In a repeated erasure, the database is new and has no tables.
   const tasks = await listSyncTasks(database).catch(() => []);
+  await database.close();
   for (const task of tasks) await directoryAccess.releaseDirectory(task.localScope).catch(logError);
 }
 
-function getDatabaseName(account: Account): string {
+function getDatabaseName(account: AccountIdentity): string {
   return `${getAccountKey(account)}.db`;
 }
 
 function getDirectories(
   { fileSystem, sharedDirectory }: Platform,
-  account: Account,
+  account: AccountIdentity,
 ): AccountDirectories {
-  const documents = joinUri(fileSystem.documentDirectory, 'accounts', getAccountKey(account));
-  const cache = joinUri(fileSystem.cacheDirectory, 'accounts', getAccountKey(account));
+  const accountKey = getAccountKey(account);
+  const documents = joinUri(fileSystem.documentDirectory, ACCOUNTS_DIRECTORY_NAME, accountKey);
+  const cache = joinUri(fileSystem.cacheDirectory, ACCOUNTS_DIRECTORY_NAME, accountKey);
   return {
     documents,
     uploads: joinUri(documents, 'uploads'),
-    offline: joinUri(sharedDirectory, 'offline', getAccountKey(account)),
+    offline: joinUri(sharedDirectory, 'offline', accountKey),
     cache,
     downloads: joinUri(cache, 'downloads'),
     staging: joinUri(cache, 'staging'),

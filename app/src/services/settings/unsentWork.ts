@@ -1,12 +1,11 @@
+import { isUnsentUpload } from '@/database/transferRepository';
 import { formatCount } from '@/utils/formatting';
 import type { Session } from '../createSession';
 
 /** Returns one line for each kind of work that has not reached the server. */
 export function describeUnsentWork(session: Session): string[] {
   const { folderSync, offlineIndex, photoBackup, userTransfers, writeQueue } = session;
-  const uploads = userTransfers.store
-    .getState()
-    .transfers.filter(({ request, status }) => request.direction === 'upload' && status !== 'done');
+  const uploads = userTransfers.store.getState().transfers.filter(isUnsentUpload);
   const onlyCopies = offlineIndex.listRecords().filter((record) => record.isUnknownToServer);
 
   const work = [
