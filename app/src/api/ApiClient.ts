@@ -12,8 +12,8 @@ interface ApiClientOptions {
   token?: string;
   /** Cancels every request of this client. */
   signal?: AbortSignal;
-  /** Called after each `request`, with its error or with null. */
-  onSettled?(error: unknown, request: ApiRequest): void;
+  /** Receives the error of each `request`, or null. The request settles after it. */
+  onSettled?(error: unknown, request: ApiRequest): Promise<void>;
 }
 
 export interface ApiRequest {
@@ -42,10 +42,10 @@ export class ApiClient {
   async request<Body>(schema: z.ZodType<Body>, request: ApiRequest): Promise<Body> {
     try {
       const body = parseResponse(schema, await this.sendRequest(request));
-      this.options.onSettled?.(null, request);
+      await this.options.onSettled?.(null, request);
       return body;
     } catch (error) {
-      this.options.onSettled?.(error, request);
+      await this.options.onSettled?.(error, request);
       throw error;
     }
   }

@@ -1,51 +1,75 @@
 import { createFakePlatform } from '@hayloft/dev/fakes/createFakePlatform';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { addTestCleanup } from '@hayloft/dev/testing/cleanup';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createConnectionError } from '@/api/ApiError';
 import { ConnectionMonitor } from './ConnectionMonitor';
 import { Lifetime } from './Lifetime';
 
-const BLOCKED_REQUEST = { path: '/recent' };
+const REQUEST = { path: '/recent' };
 const PROXY_ERROR = createConnectionError('unexpected_response', 403);
-let clock, connection;
+const TIMEOUT_ERROR = createConnectionError('unreachable');
+let connection, sendProbe;
 
 beforeEach(async () => {
-  const platform = createFakePlatform();
-  clock = platform.clock;
-  vi.spyOn(clock, 'startTimer');
-  connection = new ConnectionMonitor(platform, new Lifetime(), async () =>
-    connection.reportOutcome(null, { path: '/status' }),
-  );
+  vi.useFakeTimers({ now: 0 });
+  addTestCleanup(() => vi.useRealTimers());
+  sendProbe = async () => {};
+  connection = new ConnectionMonitor(createFakePlatform(), new Lifetime(), () => sendProbe());
   await connection.start();
 });
 
-/** Returns the delay of the probe that brings the app back online. */
-function failAndReconnect() {
-  connection.reportOutcome(PROXY_ERROR, BLOCKED_REQUEST);
-  const [delayMs] = clock.startTimer.mock.lastCall;
-  clock.advanceTime(delayMs);
-  expect(connection.isOnline).toBe(true);
-  return delayMs;
-}
+it('goes offline after a timeout without waiting for a probe', async () => {
+  sendProbe = () => new Promise(() => {});
 
-it('backs off while a proxy blocks one route and the probe succeeds', () => {
-  const delaysMs = Array.from({ length: 6 }, failAndReconnect);
-
-  expect(delaysMs).toEqual([1000, 2000, 4000, 8000, 16_000, 30_000]);
-});
-
-it('resets the backoff when the blocked route answers', () => {
-  failAndReconnect();
-
-  connection.reportOutcome(null, BLOCKED_REQUEST);
-
-  expect(failAndReconnect()).toBe(1000);
-});
-
-it('waits for the probe when another route answers after the blocked one', () => {
-  failAndReconnect();
-
-  connection.reportOutcome(PROXY_ERROR, BLOCKED_REQUEST);
-  connection.reportOutcome(null, { path: '/labels' });
+  await connection.reportOutcome(TIMEOUT_ERROR, REQUEST);
 
   expect(connection.isOnline).toBe(false);
+});
+
+it('probes an unreachable server with a backoff of 1 to 30 seconds', async () => {
+  const probeSeconds = [];
+  sendProbe = async () => {
+    probeSeconds.push(Date.now() / 1000);
+    throw TIMEOUT_ERROR;
+  };
+  await connection.reportOutcome(TIMEOUT_ERROR, REQUEST);
+
+  await vi.advanceTimersByTimeAsync(100_000);
+
+  expect(probeSeconds).toEqual([1, 3, 7, 15, 31, 61, 91]);
+});
+
+describe('while a proxy blocks one route', () => {
+  let retrySeconds;
+
+  beforeEach(async () => {
+    retrySeconds = [];
+    connection.onReconnect(() => {
+      retrySeconds.push(Date.now() / 1000);
+      void connection.reportOutcome(PROXY_ERROR, REQUEST);
+    });
+    await connection.reportOutcome(PROXY_ERROR, REQUEST);
+    await vi.advanceTimersByTimeAsync(70_000);
+  });
+
+  it('doubles the delay between retries', () => {
+    expect(retrySeconds).toEqual([1, 3, 7, 15, 31, 63]);
+  });
+
+  it('retries another route after 1 second', async () => {
+    await connection.reportOutcome(PROXY_ERROR, { path: '/labels' });
+
+    await vi.advanceTimersByTimeAsync(1000);
+
+    expect(retrySeconds.at(-1)).toBe(71);
+  });
+
+  it('resets the backoff when the route has answered', async () => {
+    await connection.reportOutcome(null, REQUEST);
+    await connection.reportOutcome(PROXY_ERROR, REQUEST);
+
+    await vi.advanceTimersByTimeAsync(1000);
+
+    expect(retrySeconds.at(-1)).toBe(71);
+  });
 });

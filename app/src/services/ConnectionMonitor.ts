@@ -1,12 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 import type { ApiRequest } from '@/api/ApiClient';
-import { isConnectionError } from '@/api/ApiError';
+import { isConnectionError, type ApiError } from '@/api/ApiError';
 import type { NetworkType, Unsubscribe } from '@/platform/device';
 import type { Platform } from '@/platform/Platform';
 import { getBackoffDelayMs } from '@/utils/async';
+import { Emitter } from '@/utils/Emitter';
 import { hasErrorCode } from '@/utils/errors';
 import { Timer } from '@/utils/Timer';
 import type { Lifetime } from './Lifetime';
+
+const MAX_RETRY_DELAY_MS = 15 * 60_000;
 
 export interface ConnectionState {
   networkType: NetworkType;
@@ -16,29 +19,32 @@ export interface ConnectionState {
   errorMessage: string | null;
 }
 
-/** Tracks whether the server can be reached, and probes it with backoff while it cannot. */
+/**
+ * Tracks whether the server can be reached, and probes it with backoff while it cannot. A route
+ * that fails while the probe succeeds, as when a proxy blocks it, leaves the app online.
+ */
 export class ConnectionMonitor {
   readonly store = createStore<ConnectionState>(() => ({
     networkType: 'none',
     isOnline: false,
     errorMessage: null,
   }));
-  /** Keyed by route, so that a successful probe does not reset the backoff of a blocked route. */
+  /** By route, the connection errors while online since that route's last response. */
   private readonly failureCounts = new Map<string, number>();
-  /**
-   * A route that has taken the app offline again. Until the next probe, the success of another
-   * route does not reconnect, because each reconnection would repeat both requests at once.
-   */
-  private blockedRoute: string | null = null;
+  private readonly retries = new Emitter<null>();
+  private readonly retryTimer: Timer;
+  private retryDelayMs = 0;
   private readonly probeTimer: Timer;
+  private probeCount = 0;
 
   constructor(
     private readonly platform: Pick<Platform, 'network' | 'lifecycle' | 'clock'>,
     private readonly lifetime: Lifetime,
-    /** Sends a request whose outcome reaches `reportOutcome`. */
+    /** Sends a request whose outcome does not reach `reportOutcome`. */
     private readonly sendProbe: () => Promise<unknown>,
   ) {
     this.probeTimer = new Timer(platform.clock);
+    this.retryTimer = new Timer(platform.clock);
   }
 
   get isOnline(): boolean {
@@ -57,47 +63,79 @@ export class ConnectionMonitor {
       }),
     );
     this.lifetime.addCleanup(() => this.probeTimer.cancelCallback());
+    this.lifetime.addCleanup(() => this.retryTimer.cancelCallback());
   }
 
   /** Probes the server now, and returns whether it answered. */
   async checkConnection(): Promise<boolean> {
-    this.blockedRoute = null;
-    await Promise.allSettled([this.sendProbe()]);
+    try {
+      await this.sendProbe();
+      this.markOnline();
+    } catch (error) {
+      if (isConnectionError(error)) this.markOffline(error.message);
+      else if (!hasErrorCode(error, 'cancelled')) this.markOnline();
+    }
     return this.isOnline;
   }
 
+  /**
+   * Calls `listener` when it should repeat a request that had a connection error: when the app is
+   * online again or, if it stayed online, after a backoff.
+   */
   onReconnect(listener: () => void): Unsubscribe {
-    return this.store.subscribe((state, previousState) => {
+    const unsubscribeFromRetries = this.retries.subscribe(() => listener());
+    const unsubscribeFromStore = this.store.subscribe((state, previousState) => {
       if (state.isOnline && !previousState.isOnline) listener();
     });
+    return () => {
+      unsubscribeFromRetries();
+      unsubscribeFromStore();
+    };
   }
 
-  /** Receives the error of an API request, or null for a successful one. */
-  reportOutcome(error: unknown, { method = 'GET', path }: ApiRequest): void {
+  /** Receives the error of an API request, or null. Resolves when `isOnline` accounts for it. */
+  async reportOutcome(error: unknown, { method = 'GET', path }: ApiRequest): Promise<void> {
     if (hasErrorCode(error, 'cancelled') || this.lifetime.signal.aborted) return;
     const route = `${method} ${path}`;
-    if (isConnectionError(error)) this.handleFailure(route, error.message);
-    else this.handleResponse(route);
-  }
-
-  private handleResponse(route: string): void {
+    if (isConnectionError(error)) return this.handleFailure(route, error);
     this.failureCounts.delete(route);
-    if (route === this.blockedRoute) this.blockedRoute = null;
-    if (!this.isOnline && !this.blockedRoute && this.store.getState().networkType !== 'none')
-      this.store.setState({ isOnline: true, errorMessage: null });
+    this.markOnline();
   }
 
-  private handleFailure(route: string, errorMessage: string): void {
-    const { isOnline: wasOnline, networkType } = this.store.getState();
-    this.store.setState({ isOnline: false, errorMessage });
-    if (networkType === 'none' || (!wasOnline && this.probeTimer.isPending)) return;
-
+  private async handleFailure(route: string, { message, status }: ApiError): Promise<void> {
+    if (!this.isOnline) return this.markOffline(message);
     const failureCount = (this.failureCounts.get(route) ?? 0) + 1;
     this.failureCounts.set(route, failureCount);
-    if (wasOnline && failureCount > 1) this.blockedRoute = route;
-    this.probeTimer.scheduleCallback(getBackoffDelayMs(failureCount), () => {
-      if (!this.isOnline) void this.checkConnection();
-    });
+    // No response is usually an outage, in which a probe could add a second timeout.
+    if (status === 0 && failureCount === 1) this.markOffline(message);
+    else if (await this.checkConnection()) this.scheduleRetry(failureCount);
+  }
+
+  private scheduleRetry(failureCount: number): void {
+    if (this.lifetime.signal.aborted) return;
+    const delayMs = getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS);
+    // The long backoff of a blocked route must not delay the retry of another route.
+    if (this.retryTimer.isPending && this.retryDelayMs <= delayMs) return;
+    this.retryDelayMs = delayMs;
+    this.retryTimer.scheduleCallback(delayMs, () => this.retries.emitEvent(null));
+  }
+
+  private markOnline(): void {
+    if (this.isOnline || this.store.getState().networkType === 'none') return;
+    this.probeCount = 0;
+    this.probeTimer.cancelCallback();
+    this.store.setState({ isOnline: true, errorMessage: null });
+  }
+
+  private markOffline(errorMessage: string): void {
+    this.retryTimer.cancelCallback();
+    this.store.setState({ isOnline: false, errorMessage });
+    if (this.store.getState().networkType === 'none' || this.probeTimer.isPending) return;
+    this.probeCount += 1;
+    this.probeTimer.scheduleCallback(
+      getBackoffDelayMs(this.probeCount),
+      () => void this.checkConnection(),
+    );
   }
 
   private handleNetworkChange(networkType: NetworkType): void {

@@ -62,17 +62,23 @@ export async function createSessionCore(
   lifetime.addCleanup(() => toastStore.setState({ toast: null }));
   const { storage, database, directories } = await openAccountStorage(platform, account, lifetime);
 
-  const api: ApiClient = new ApiClient({
+  const clientOptions = {
     serverUrl: account.serverUrl,
-    token,
     clock: platform.clock,
     signal: lifetime.signal,
+  };
+  const probeClient = new ApiClient(clientOptions);
+  const connection = new ConnectionMonitor(platform, lifetime, () =>
+    fetchServerStatus(probeClient),
+  );
+  const api = new ApiClient({
+    ...clientOptions,
+    token,
     onSettled(error, request) {
       if (isSessionError(error)) onSessionError(error);
-      connection.reportOutcome(error, request);
+      return connection.reportOutcome(error, request);
     },
   });
-  const connection = new ConnectionMonitor(platform, lifetime, () => fetchServerStatus(api));
   await connection.start();
 
   const offlineIndex = new OfflineIndex(database, platform.fileSystem, directories.offline);

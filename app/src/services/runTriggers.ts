@@ -3,7 +3,7 @@ import type { SessionCore } from './createSessionCore';
 export type TriggerSources = Pick<SessionCore, 'platform' | 'connection' | 'lifetime'>;
 
 /**
- * Calls `listener` when the app returns from the background, when the server becomes reachable
+ * Calls `listener` when the app returns from the background, on `connection.onReconnect`
  * and when the phone joins Wi-Fi, until the session ends.
  */
 export function subscribeToRunTriggers(
@@ -21,10 +21,11 @@ export function subscribeToRunTriggers(
     }),
   );
 
+  lifetime.addCleanup(connection.onReconnect(listener));
   lifetime.addCleanup(
     connection.store.subscribe((state, previousState) => {
       const hasJoinedWifi = state.networkType === 'wifi' && previousState.networkType !== 'wifi';
-      if (state.isOnline && (!previousState.isOnline || hasJoinedWifi)) listener();
+      if (state.isOnline && hasJoinedWifi) listener();
     }),
   );
 }

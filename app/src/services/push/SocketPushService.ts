@@ -1,6 +1,5 @@
 import type { Notification } from '@hayloft/contract/notifications';
 import pLimit from 'p-limit';
-import { isConnectionError } from '@/api/ApiError';
 import { fetchPushBacklog } from '@/api/notifications';
 import type { Unsubscribe } from '@/platform/device';
 import type { PushHandler, PushService } from '@/platform/push';
@@ -53,11 +52,11 @@ export class SocketPushService implements PushService {
     this.pushToken = undefined;
   }
 
-  /** Retries after a server error. After a connection error, the next `ready` event does. */
+  /** Retries while the app is online. After an outage, the next `ready` event does. */
   private deliverBacklogWithRetry(failureCount = 0): void {
-    const { lifetime } = this.session;
-    this.deliverBacklog().catch((error: unknown) => {
-      if (isConnectionError(error) || lifetime.signal.aborted) return;
+    const { connection, lifetime } = this.session;
+    this.deliverBacklog().catch(() => {
+      if (!connection.isOnline || lifetime.signal.aborted) return;
       this.retryTimer.scheduleCallback(getBackoffDelayMs(failureCount + 1), () =>
         this.deliverBacklogWithRetry(failureCount + 1),
       );

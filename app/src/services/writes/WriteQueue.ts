@@ -136,9 +136,10 @@ export class WriteQueue {
   }
 
   private async handleFailure(write: QueuedWrite, error: unknown): Promise<void> {
-    const { lifetime, toastStore } = this.options;
+    const { connection, lifetime, toastStore } = this.options;
+    const isOutage = isConnectionError(error) && !connection.isOnline;
     // The write stays pending until the connection returns or the account signs in again.
-    if ((await this.isOutage(error)) || isSessionError(error) || lifetime.signal.aborted) return;
+    if (isOutage || isSessionError(error) || lifetime.signal.aborted) return;
 
     this.serverErrorCount += 1;
     if (!isRefusal(error) && this.serverErrorCount < MAX_SERVER_ERRORS) {
@@ -155,12 +156,6 @@ export class WriteQueue {
       error: message,
     });
     toastStore.setState({ toast: { message } });
-  }
-
-  /** False when a proxy rejects only this request, which would otherwise be repeated without end. */
-  private async isOutage(error: unknown): Promise<boolean> {
-    if (!isConnectionError(error)) return false;
-    return error.status === 0 || !(await this.options.connection.checkConnection());
   }
 
   private async saveWrite(write: QueuedWrite): Promise<void> {
