@@ -147,6 +147,6 @@ export async function createTestUser(
   displayName = 'Test User',
 ): Promise<TestUser> {
   const username = `user-${randomUUID().slice(0, 8)}`;
-  await axios.post(`${server.url}/test/users`, { username, displayName, password: TEST_PASSWORD });
+  await axios.post(`${server.url}/test/users`, { username, displayName });
   return signInTestUser(server.url, username);
 }

@@ -5,6 +5,15 @@ export function addTestCleanup(cleanup: () => unknown): void {
   cleanups.push(cleanup);
 }
 
+/** Removes the cleanups that were added so far, and returns a function that runs them. */
+export function deferTestCleanups(): () => Promise<void> {
+  const deferredCleanups = cleanups.splice(0).reverse();
+  return async () => {
+    for (const cleanup of deferredCleanups) await cleanup();
+  };
+}
+
 export async function runTestCleanups(): Promise<void> {
-  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+  const runCleanups = deferTestCleanups();
+  await runCleanups();
 }

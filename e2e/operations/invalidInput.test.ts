@@ -6,16 +6,20 @@ import {
   MAX_UPLOAD_BYTES,
 } from '@hayloft/contract/limits';
 import { uploadMetadataSchema } from '@hayloft/contract/uploads';
+import { createTestLabel } from '@hayloft/dev/testing/organization';
+import { fetchSignedUrl } from '@hayloft/dev/testing/previews';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
+import { putLink } from '@hayloft/dev/testing/sharing';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createArbitraryInput } from './support/arbitraryInput';
 
-const RUN_OPTIONS = { seed: 11, numRuns: Number(process.env.FUZZ_RUNS ?? 30), endOnFailure: true };
+const RUN_OPTIONS = { numRuns: Number(process.env.FUZZ_RUNS ?? 30), endOnFailure: true };
 
 const routes = [];
 const server = await setUpTestServer({
+  jobQueues: [],
   async extendHttpServer(httpServer) {
     httpServer.addHook('onRoute', ({ method: methods, url, schema }) => {
       if (url.startsWith('/test/')) return;
@@ -26,18 +30,13 @@ const server = await setUpTestServer({
 });
 const otherUser = await createTestUser(server);
 
-/** Returns a user, the ids of what that user has, and valid values for `:token` parameters. */
+/** Returns a user, the ids of what that user has, and the tokens of a link and a signed URL. */
 async function createDrive() {
   const user = await createTestUser(server);
   const folder = await user.createFolder('Folder');
   const file = await user.createFile('a.txt', { parentId: folder.id });
   const shareId = await user.grantRole(file.id, otherUser, 'commenter');
-  const labelId = randomUUID();
-  await user.http.post('/labels', { id: labelId, name: 'Label', color: '#112233' });
-  const urls = [
-    await user.http.get(`/files/${file.id}/preview`),
-    await user.http.put(`/files/${folder.id}/link`, {}),
-  ];
+  const label = await createTestLabel(user, 'Label');
   return {
     user,
     ids: [
@@ -46,12 +45,13 @@ async function createDrive() {
       user.rootFolderId,
       file.revision,
       shareId,
-      labelId,
+      label.id,
       otherUser.id,
       otherUser.rootFolderId,
       randomUUID(),
     ],
-    tokens: urls.map(({ data }) => new URL(data.url).pathname.split('/')[2]),
+    linkToken: (await putLink(user, folder.id)).split('/').pop(),
+    previewToken: new URL(await fetchSignedUrl(user, file.id)).searchParams.get('token'),
   };
 }
 
@@ -64,19 +64,16 @@ function encodeValue(value) {
 it.each(routes)(
   'answers generated input to $method $url without a server error',
   async ({ method, url, schema }) => {
-    const { user, ids, tokens } = await createDrive();
+    const { user, ids, linkToken, previewToken } = await createDrive();
     const request = fc.record({
-      params: createArbitraryInput(schema?.params, ids),
-      query: createArbitraryInput(schema?.querystring, ids),
+      params: createArbitraryInput(schema?.params, ids, linkToken),
+      query: createArbitraryInput(schema?.querystring, ids, previewToken),
       body: createArbitraryInput(schema?.body, ids),
-      token: fc.option(fc.constantFrom(...tokens)),
     });
 
     await fc.assert(
-      fc.asyncProperty(request, async ({ params, query, body, token }) => {
-        const path = url.replace(/:(\w+)/g, (_match, name) =>
-          encodeValue((name === 'token' && token) || params?.[name]),
-        );
+      fc.asyncProperty(request, async ({ params, query, body }) => {
+        const path = url.replace(/:(\w+)/g, (_match, name) => encodeValue(params?.[name]));
         const pairs = Object.entries(query ?? {}).map((pair) => pair.map(encodeValue).join('='));
 
         const response = await user.http.request({
@@ -93,7 +90,10 @@ it.each(routes)(
   },
 );
 
-it('answers generated upload metadata without a server error', async () => {
+it.each([
+  ['an upload', (user, metadata) => user.sendUpload(metadata)],
+  ['a batch', (user, metadata) => user.sendBatch([metadata, {}])],
+])('answers generated metadata of %s without a server error', async (_description, sendRequest) => {
   const { user, ids } = await createDrive();
 
   await fc.assert(
@@ -101,10 +101,10 @@ it('answers generated upload metadata without a server error', async () => {
       const pairs = Object.keys(uploadMetadataSchema.shape)
         .filter((key) => typeof input?.[key] === 'string')
         .map((key) => [key, input[key]]);
-      const metadata = Object.fromEntries(pairs);
 
-      expect((await user.sendUpload(metadata)).status).toBeLessThan(500);
-      expect((await user.sendBatch([metadata, {}])).status).toBeLessThan(500);
+      const response = await sendRequest(user, Object.fromEntries(pairs));
+
+      expect(response.status).toBeLessThan(500);
     }),
     RUN_OPTIONS,
   );

@@ -3,12 +3,15 @@ import { cp } from 'node:fs/promises';
 import { PassThrough } from 'node:stream';
 import { TUS_CONTENT_TYPE, TUS_VERSION } from '@hayloft/contract/uploads';
 import { createTestDirectory } from '@hayloft/dev/testing/directoryTree';
+import { waitForJob } from '@hayloft/dev/testing/jobs';
+import { createShortRecording } from '@hayloft/dev/testing/recordings';
 import { signInTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import { execa } from 'execa';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { shouldRunWith } from './support/programs';
 import { createServerProcess, ServerProcess, startServerProcess } from './support/ServerProcess';
+import { setUpSuite } from './support/setUpSuite';
 
 it('names each invalid setting', async () => {
   const server = new ServerProcess({ DATABASE_URL: 'localhost', PORT: 'http', TRUST_PROXY: 'yes' });
@@ -22,16 +25,37 @@ it('has no account after its first start', async () => {
   expect((await server.runAdminCommand(['user', 'list'])).stdout).toBe('');
 });
 
-it('logs neither passwords nor tokens', async () => {
-  const server = await startServerProcess();
-  const user = await server.addUser();
-  await user.listEntries();
-  await server.stop();
+describe('after a sign-in, an upload and a shutdown', () => {
+  let server, user;
 
-  const log = JSON.stringify(server.logRecords);
-  expect(log).toContain('/auth/login');
-  expect(log).not.toContain(TEST_PASSWORD);
-  expect(log).not.toContain(user.token);
+  setUpSuite(async () => {
+    server = await startServerProcess();
+    user = await server.addUser();
+    await user.createFile('a.bin');
+    await server.stop();
+  });
+
+  it('has logged the requests without the password and the token', () => {
+    const log = JSON.stringify(server.logRecords);
+
+    expect(log).toContain('/auth/login');
+    expect(log).not.toContain(TEST_PASSWORD);
+    expect(log).not.toContain(user.token);
+  });
+
+  it('refuses to start with this database and an empty directory', async () => {
+    const otherServer = await createServerProcess();
+    otherServer.environment.DATABASE_URL = server.environment.DATABASE_URL;
+
+    await expect(otherServer.start()).rejects.toThrow('does not hold the files of this database');
+  });
+
+  it('refuses to start with this directory and another database', async () => {
+    const otherServer = await createServerProcess();
+    otherServer.environment.DATA_DIRECTORY = server.environment.DATA_DIRECTORY;
+
+    await expect(otherServer.start()).rejects.toThrow('belongs to another database');
+  });
 });
 
 it('finishes a running upload before it exits on SIGTERM', async () => {
@@ -54,22 +78,17 @@ it('finishes a running upload before it exits on SIGTERM', async () => {
   expect(await exitCode).toBe(0);
 });
 
-it('refuses to start on an empty directory in place of its files', async () => {
+it('finishes a transcription that SIGTERM interrupted after the next start', async () => {
   const server = await startServerProcess();
-  await (await server.addUser()).createFile('a.bin');
+  const user = await server.addUser();
+  const file = await user.createFile('memo.wav', { content: createShortRecording() });
+  const { data: job } = await user.http.post('/transcribe', { fileId: file.id });
+  await waitUntil(async () => (await user.http.get(`/jobs/${job.id}`)).data.status !== 'queued');
+
   await server.stop();
+  await server.start();
 
-  server.environment.DATA_DIRECTORY = await createTestDirectory();
-
-  await expect(server.start()).rejects.toThrow('does not hold the files of this database');
-});
-
-it('refuses to start on the files of another database', async () => {
-  const [server, otherServer] = [await createServerProcess(), await startServerProcess()];
-
-  server.environment.DATA_DIRECTORY = otherServer.environment.DATA_DIRECTORY;
-
-  await expect(server.start()).rejects.toThrow('belongs to another database');
+  expect((await waitForJob(user, job)).text).toContain('kitchen renovation');
 });
 
 it.runIf(shouldRunWith('pg_dump', '--version'))(

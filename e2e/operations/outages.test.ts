@@ -4,47 +4,45 @@ import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { MIB } from '@hayloft/contract/limits';
 import { TUS_CONTENT_TYPE, TUS_VERSION } from '@hayloft/contract/uploads';
-import { readFixture } from '@hayloft/dev/testing/fixtures';
-import { waitUntil } from '@hayloft/dev/testing/waitUntil';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { convertFile } from '@hayloft/dev/testing/jobs';
+import { describe, expect, it } from 'vitest';
 import { startDatabaseProxy } from './support/databaseProxy';
 import { shouldRunWith } from './support/programs';
 import { createServerProcess } from './support/ServerProcess';
+import { setUpSuite } from './support/setUpSuite';
 
-let user;
+describe('an outage of PostgreSQL', () => {
+  let proxy, user, file;
 
-describe('while PostgreSQL is down', () => {
-  let proxy, file;
-
-  beforeEach(async () => {
+  setUpSuite(async () => {
     const server = await createServerProcess();
     proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
     server.environment.DATABASE_URL = proxy.databaseUrl;
     await server.start();
     user = await server.addUser();
-    file = await user.createFile('empty.docx', { content: readFixture('invalid/empty.docx') });
+    file = await user.createFile('prices.csv');
+  });
+
+  it.each([
+    ['the health check', () => user.http.get('/health')],
+    ['an upload', () => user.sendUpload({})],
+  ])('fails %s with 503', async (_description, sendRequest) => {
     proxy.dropConnections();
+
+    expect(await sendRequest()).toMatchObject({
+      status: 503,
+      data: { message: expect.stringContaining('database') },
+    });
   });
 
-  it('answers requests and the health check with 503', async () => {
-    const responses = [await user.http.get('/health'), await user.sendUpload({})];
-
-    for (const response of responses) {
-      expect(response).toMatchObject({
-        status: 503,
-        data: { message: expect.stringContaining('database') },
-      });
-    }
-  });
-
-  it('runs requests and jobs again once it is back', async () => {
+  it('does not stop the jobs that start after it', async () => {
+    proxy.dropConnections();
     await user.http.get('/health');
     await proxy.acceptConnections();
 
-    const { data: job } = await user.http.post('/convert', { fileId: file.id });
+    const job = await convertFile(user, file.id);
 
-    const error = await waitUntil(async () => (await user.http.get(`/jobs/${job.id}`)).data.error);
-    expect(error).toContain('empty');
+    expect(job.status).toBe('done');
   });
 });
 
@@ -52,38 +50,43 @@ describe.runIf(shouldRunWith('bwrap', '--dev-bind', '/', '/', 'true'))(
   'on a disk of 4 MiB that fills up during an upload',
   () => {
     const content = randomBytes(3 * MIB);
-    const revision = randomUUID();
+    const [firstRevision, secondRevision] = [randomUUID(), randomUUID()];
     const headers = {
       'Tus-Resumable': TUS_VERSION,
       'Content-Type': TUS_CONTENT_TYPE,
       'Upload-Offset': 0,
     };
-    const sendContent = () => user.http.patch(`/uploads/${revision}`, content, { headers });
+    let user, firstResponse;
 
-    beforeEach(async () => {
+    setUpSuite(async () => {
       const server = await createServerProcess();
       await server.start([
         ...['bwrap', '--die-with-parent', '--dev-bind', '/', '/'],
         ...['--size', String(4 * MIB), '--tmpfs', server.environment.DATA_DIRECTORY],
       ]);
       user = await server.addUser();
-      await user.sendUpload({
-        name: 'refused.bin',
-        revision,
-        content: '',
-        sizeBytes: content.length,
-      });
+      // Both uploads are created while there is space, so that they pass the initial check.
+      for (const revision of [firstRevision, secondRevision])
+        await user.sendUpload({
+          name: 'refused.bin',
+          revision,
+          content: '',
+          sizeBytes: content.length,
+        });
       await user.createFile('stored.bin', { content });
+
+      firstResponse = await user.http.patch(`/uploads/${firstRevision}`, content, { headers });
     });
 
-    it('answers with storage_full, and lists no partial file', async () => {
-      expect(await sendContent()).toMatchObject({ status: 507, data: { code: 'storage_full' } });
-      expect(await user.listNames()).toEqual(['stored.bin']);
+    it('answers with storage_full', () => {
+      expect(firstResponse).toMatchObject({ status: 507, data: { code: 'storage_full' } });
+    });
+
+    it('lists no partial file', async () => {
+      expect(await user.listNames()).not.toContain('refused.bin');
     });
 
     it('frees the space of the failed upload for the next one', async () => {
-      await sendContent();
-
       expect(await user.createFile('small.bin')).toMatchObject({ name: 'small.bin' });
     });
 
@@ -97,7 +100,7 @@ describe.runIf(shouldRunWith('bwrap', '--dev-bind', '/', '/', 'true'))(
         'content-length': content.length,
       };
       const fieldLines = Object.entries(fields).map(([name, value]) => `${name}: ${value}\r\n`);
-      socket.write(`PATCH /uploads/${revision} HTTP/1.1\r\n${fieldLines.join('')}\r\n`);
+      socket.write(`PATCH /uploads/${secondRevision} HTTP/1.1\r\n${fieldLines.join('')}\r\n`);
       socket.write(content.subarray(0, 2 * MIB));
       await once(socket, 'readable');
 

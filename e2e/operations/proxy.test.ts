@@ -2,21 +2,24 @@ import { hash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { Agent, globalAgent } from 'node:https';
 import { MAX_PASSWORD_ATTEMPTS, MIB } from '@hayloft/contract/limits';
+import { fetchSignedUrl } from '@hayloft/dev/testing/previews';
+import { putLink } from '@hayloft/dev/testing/sharing';
 import { createTestPhone } from '@hayloft/dev/testing/TestPhone';
 import { signInTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
 import axios from 'axios';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
 import { startNginx } from './support/nginx';
 import { shouldRunWith } from './support/programs';
 import { createServerProcess } from './support/ServerProcess';
+import { setUpSuite } from './support/setUpSuite';
 
 describe.runIf(shouldRunWith('nginx', '-v'))(
   'behind nginx with TLS, a sub-path and a 1 MiB body limit',
   () => {
     let publicUrl, user;
 
-    beforeEach(async () => {
+    setUpSuite(async () => {
       const server = await createServerProcess();
       publicUrl = await startNginx(server.url);
       server.environment.PUBLIC_URL = publicUrl;
@@ -27,26 +30,36 @@ describe.runIf(shouldRunWith('nginx', '-v'))(
     it('receives a 20 MiB upload from the app', async () => {
       const phone = await createTestPhone(publicUrl);
       await phone.dependencies.auth.signIn(publicUrl, user.username, TEST_PASSWORD);
+      const folder = await user.createFolder('Uploads');
       const content = randomBytes(20 * MIB);
       const { userTransfers } = phone.session;
 
       await userTransfers.addUpload(phone.platform.documentPicker.addFile('a.bin', content), {
-        parentId: user.rootFolderId,
+        parentId: folder.id,
       });
       await userTransfers.waitUntilIdle();
 
-      expect(await user.listEntries()).toMatchObject([{ sha256: hash('sha256', content) }]);
+      expect(await user.listEntries(folder.id)).toMatchObject([
+        { sha256: hash('sha256', content) },
+      ]);
     });
 
-    it('builds link and preview URLs that work from outside', async () => {
-      const file = await user.createFile('notes.txt', { content: 'Public text' });
+    it('serves a link below the public URL', async () => {
+      const file = await user.createFile('linked.txt');
 
-      const { data: link } = await user.http.put(`/files/${file.id}/link`, {});
-      const { data: preview } = await user.http.get(`/files/${file.id}/preview`);
+      const url = await putLink(user, file.id);
 
-      expect([link.url, preview.url].filter((url) => !url.startsWith(`${publicUrl}/`))).toEqual([]);
-      expect((await axios.get(link.url)).data).toContain('notes.txt');
-      expect((await axios.get(preview.url)).data).toContain('Public text');
+      expect(url).toContain(`${publicUrl}/`);
+      expect((await axios.get(url)).data).toContain('linked.txt');
+    });
+
+    it('serves a preview below the public URL', async () => {
+      const file = await user.createFile('notes.txt', { content: 'Buy oats' });
+
+      const url = await fetchSignedUrl(user, file.id);
+
+      expect(url).toContain(`${publicUrl}/`);
+      expect((await axios.get(url)).data).toContain('Buy oats');
     });
 
     it('opens the event socket', async () => {

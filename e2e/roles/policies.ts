@@ -7,8 +7,11 @@ export const CALLERS = [
   'owner',
 ] as const;
 
-/** `ok` is any status below 300. `omitted` is such a response that leaves the protected item out. */
-export type Outcome = 'ok' | 'omitted' | number;
+/**
+ * `ok` is any status below 300, and `omitted` is such a response that leaves the protected item out.
+ * `leaked` is an error response that holds a protected name or text.
+ */
+export type Outcome = 'ok' | 'omitted' | 'leaked' | number;
 
 /** Each policy holds the expected outcomes in the order of CALLERS. */
 export const POLICIES = {

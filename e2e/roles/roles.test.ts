@@ -13,6 +13,7 @@ const ROUTES = { ...ACCOUNT_ROUTES, ...ENTRY_ROUTES, ...SHARING_ROUTES, ...CONTE
 
 const registeredRoutes = new Set<string>();
 const server = await setUpTestServer({
+  jobQueues: [],
   async extendHttpServer(httpServer) {
     httpServer.addHook('onRoute', ({ method: methods, url }) => {
       for (const method of [methods].flat()) {
@@ -37,8 +38,11 @@ async function getOutcome(
 
   const text = JSON.stringify(data);
   if (status < 300) return text.includes(expectedText) ? 'ok' : 'omitted';
-  expect(text).not.toContain(SECRET);
-  return status;
+  return text.includes(SECRET) ? 'leaked' : status;
+}
+
+function indexByCaller(outcomes: Outcome[]) {
+  return Object.fromEntries(CALLERS.map((caller, index) => [caller, outcomes[index]]));
 }
 
 it('has a row for every route', () => {
@@ -52,10 +56,9 @@ it.each(Object.entries(ROUTES))(
     for (const [index, user] of drive.users.entries()) {
       const request = (await prepareRequest?.(drive, user)) ?? {};
       const caller = CALLERS[index] === 'anonymous' ? new TestUser(server.url, '', user) : user;
-      outcomes.push(`${CALLERS[index]}: ${await getOutcome(route, caller, request)}`);
+      outcomes.push(await getOutcome(route, caller, request));
     }
-    expect(outcomes).toEqual(
-      CALLERS.map((caller, index) => `${caller}: ${POLICIES[policy][index]}`),
-    );
+
+    expect(indexByCaller(outcomes)).toEqual(indexByCaller(POLICIES[policy]));
   },
 );

@@ -29,11 +29,13 @@ const EDGE_DATES = [
 
 /**
  * Mostly has the shape of `schema`, so that requests get past validation to the code behind it,
- * and holds edge values or values of the wrong type. An id is usually one of `knownIds`.
+ * and holds edge values or values of the wrong type. An id is usually one of `knownIds`, and a
+ * property named `token` is usually `validToken`.
  */
 export function createArbitraryInput(
   schema: z.ZodType | undefined,
   knownIds: string[],
+  validToken?: string,
 ): fc.Arbitrary<unknown> {
   function createValue(node): fc.Arbitrary<unknown> {
     return fc.oneof(
@@ -51,7 +53,9 @@ export function createArbitraryInput(
       case 'object': {
         const properties = Object.entries(node.properties ?? {}).map(([name, property]) => [
           name,
-          createValue(property),
+          name === 'token'
+            ? fc.oneof({ weight: 3, arbitrary: fc.constant(validToken) }, createValue(property))
+            : createValue(property),
         ]);
         return fc.record(Object.fromEntries(properties), {
           requiredKeys: node.required ?? [],

@@ -17,6 +17,7 @@ export async function startNginx(serverUrl: string) {
   })`openssl req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=127.0.0.1
     -addext subjectAltName=IP:127.0.0.1 -keyout key.pem -out certificate.pem`;
   globalAgent.options.ca = await readFile(`${directory}/certificate.pem`);
+  addTestCleanup(() => delete globalAgent.options.ca);
 
   const location = (await readFile('deploy/nginx-location.conf', 'utf8'))
     .replace('http://127.0.0.1:8420', serverUrl)

@@ -1,11 +1,15 @@
+import { hash } from 'node:crypto';
+import { addTestCleanup } from '@hayloft/dev/testing/cleanup';
 import { readFixture } from '@hayloft/dev/testing/fixtures';
 import { fetchSignedUrl, getPageResourceUrl } from '@hayloft/dev/testing/previews';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
+import { uninstallPrograms } from '@hayloft/dev/testing/uninstallPrograms';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-const user = await createTestUser(await setUpTestServer());
+const server = await setUpTestServer();
+const user = await createTestUser(server);
 
 async function createPageUrl(name, content) {
   return fetchSignedUrl(user, (await user.createFile(name, { content })).id);
@@ -41,6 +45,26 @@ it.each([
     status: 422,
     data: { message: expect.stringContaining(expectedReason) },
   });
+});
+
+it('names a missing program', async () => {
+  uninstallPrograms(server, ['pdfinfo']);
+  const file = await user.createFile('lease.pdf', { content: readFixture('preview/lease.pdf') });
+
+  expect(await user.http.get(`/files/${file.id}/preview`)).toMatchObject({
+    status: 503,
+    data: { message: expect.stringContaining("Poppler isn't installed") },
+  });
+});
+
+it('answers 422 when the process that reads a CSV file crashes', async () => {
+  const { execPath } = process;
+  addTestCleanup(() => (process.execPath = execPath));
+  // The program `false` exits with code 1.
+  process.execPath = 'false';
+  const file = await user.createFile('prices.csv');
+
+  expect((await user.http.get(`/files/${file.id}/preview`)).status).toBe(422);
 });
 
 describe('a PDF', () => {
@@ -103,5 +127,30 @@ describe('a text file', () => {
 
   it('says when it is longer than the preview', async () => {
     expect(await fetchPage('server.log', 'line\n'.repeat(1e6))).toContain('The preview ends here');
+  });
+});
+
+describe('the offline preview', () => {
+  it.each([
+    ['lease.pdf', '.html'],
+    ['rotated.heic', '.jpg'],
+  ])('of %s is described by its size and SHA-256', async (name, extension) => {
+    const file = await user.createFile(name, { content: readFixture(`preview/${name}`) });
+    const path = `/files/${file.id}/offline-preview`;
+
+    const { data: bytes } = await user.http.get(`${path}/content`, { responseType: 'arraybuffer' });
+
+    expect((await user.http.get(path)).data).toEqual({
+      status: 'ready',
+      sizeBytes: bytes.length,
+      sha256: hash('sha256', bytes),
+      extension,
+    });
+  });
+
+  it.each(['damaged.pdf', 'backup.zip'])('of %s does not exist', async (name) => {
+    const file = await user.createFile(name);
+
+    expect((await user.http.get(`/files/${file.id}/offline-preview`)).data.status).toBe('none');
   });
 });
