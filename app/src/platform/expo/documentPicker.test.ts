@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
+import { joinUri } from '@/utils/uris';
 import { documentPicker } from './documentPicker';
 import { fileSystem } from './fileSystem';
 import { hayloftFiles } from './hayloftFiles';
@@ -7,6 +8,24 @@ import { hayloftFiles } from './hayloftFiles';
 jest.mock('expo-document-picker');
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('./hayloftFiles', () => ({ hayloftFiles: { copyDocument: jest.fn() } }));
+
+const ASSET = {
+  uri: joinUri(fileSystem.documentDirectory, 'picked'),
+  name: 'Lease.pdf',
+  lastModified: 1000,
+};
+const UNREADABLE_ASSET = {
+  uri: joinUri(fileSystem.documentDirectory, 'missing'),
+  name: 'Film.mp4',
+};
+
+jest.mocked(hayloftFiles.copyDocument).mockImplementation(async (sourceUri, destinationUri) => {
+  // A copy that fails leaves an incomplete file.
+  await fileSystem.writeText(destinationUri, '');
+  await fileSystem.writeText(destinationUri, await fileSystem.readText(sourceUri));
+});
+
+beforeEach(() => fileSystem.writeText(ASSET.uri, 'content'));
 
 function pickAssets(assets) {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: assets === null, assets });
@@ -18,43 +37,32 @@ it('returns no files when the user cancels', async () => {
 });
 
 it('keeps the name and modification time of a picked file', async () => {
-  const asset = { uri: 'file:///cache/1f3a.pdf', name: 'Lease.pdf', lastModified: 1000 };
-  const expectedUri = Platform.select({
-    ios: asset.uri,
-    android: expect.stringContaining(fileSystem.cacheDirectory),
-  });
-
-  expect(await pickAssets([asset])).toEqual([
-    { uri: expectedUri, name: 'Lease.pdf', modifiedAtMs: 1000 },
-  ]);
+  expect(await pickAssets([ASSET])).toMatchObject([{ name: 'Lease.pdf', modifiedAtMs: 1000 }]);
 });
 
-describe('on Android', () => {
-  let platformProperty;
+it('returns a copy in the cache directory', async () => {
+  const [file] = await pickAssets([ASSET]);
 
-  beforeAll(() => {
-    platformProperty = jest.replaceProperty(Platform, 'OS', 'android');
-    jest.mocked(hayloftFiles.copyDocument).mockImplementation(async (sourceUri, destinationUri) => {
-      await fileSystem.writeText(destinationUri, `content of ${sourceUri}`);
-      if (sourceUri === 'content://unreadable') throw new Error('Read failed');
-    });
-  });
-  afterAll(() => platformProperty.restore());
+  expect(file.uri).toContain(fileSystem.cacheDirectory);
+  expect(await fileSystem.readText(file.uri)).toBe('content');
+});
 
-  it('returns a local copy of the document', async () => {
-    const [file] = await pickAssets([{ uri: 'content://lease', name: 'Lease.pdf' }]);
-    expect(await fileSystem.readText(file.uri)).toBe('content of content://lease');
-  });
+it("removes the picker's own copy on iOS, and keeps the original on Android", async () => {
+  await pickAssets([ASSET]);
 
-  it('leaves no copy behind when one document is unreadable', async () => {
-    const initialNames = await fileSystem.listNames(fileSystem.cacheDirectory);
+  expect(await fileSystem.getFileSize(ASSET.uri)).toBe(
+    Platform.OS === 'ios' ? null : 'content'.length,
+  );
+});
 
-    const result = pickAssets([
-      { uri: 'content://lease', name: 'Lease.pdf' },
-      { uri: 'content://unreadable', name: 'Film.mp4' },
-    ]);
+it('names an unreadable document in its error', async () => {
+  await expect(pickAssets([ASSET, UNREADABLE_ASSET])).rejects.toThrow("Couldn't read “Film.mp4”");
+});
 
-    await expect(result).rejects.toThrow("Couldn't read “Film.mp4”");
-    expect(await fileSystem.listNames(fileSystem.cacheDirectory)).toEqual(initialNames);
-  });
+it('leaves no copy in the cache when one document is unreadable', async () => {
+  const initialNames = await fileSystem.listNames(fileSystem.cacheDirectory);
+
+  await Promise.allSettled([pickAssets([ASSET, UNREADABLE_ASSET])]);
+
+  expect(await fileSystem.listNames(fileSystem.cacheDirectory)).toEqual(initialNames);
 });
