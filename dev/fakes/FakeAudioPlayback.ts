@@ -13,7 +13,7 @@ class FakeAudioPlayer implements AudioPlayer {
   ) {}
 
   updateState(changes: Partial<PlaybackState> = {}): void {
-    if (this.isReleased) throw new Error(`The player of ${this.uri} was released`);
+    this.requireUnreleasedPlayer();
     const state = { ...this.state, ...changes };
     this.state = { ...state, isPlaying: this.playsWhenReady && state.status === 'ready' };
     this.onStateChange(this.state);
@@ -39,7 +39,12 @@ class FakeAudioPlayer implements AudioPlayer {
   }
 
   release(): void {
+    this.requireUnreleasedPlayer();
     this.isReleased = true;
+  }
+
+  private requireUnreleasedPlayer(): void {
+    if (this.isReleased) throw new Error(`The player of ${this.uri} was released`);
   }
 }
 

@@ -87,7 +87,8 @@ export class FakeDirectoryAccess implements DirectoryAccess {
   }
 
   async releaseDirectory(bookmark: string): Promise<void> {
-    this.grantedPaths.delete(bookmark);
+    if (!this.grantedPaths.delete(bookmark))
+      throw new Error(`Access to ${bookmark} is not granted`);
   }
 
   private requireGrant(bookmark: string): void {

@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils';
 import type { ByteRange, FileSystem } from '@/platform/files';
+import { joinUri } from '@/utils/uris';
 
 const MAX_NAME_BYTES = 255;
 /** A phone parses "#", "?" and "%" as URI syntax, so an unencoded name addresses another file. */
@@ -45,7 +46,7 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async getDirectorySize(uri: string): Promise<number> {
-    return this.countBytes(`${uri}/`);
+    return this.countBytes(getChildPrefix(uri));
   }
 
   async getFreeBytes(): Promise<number> {
@@ -53,9 +54,10 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async listNames(directoryUri: string): Promise<string[]> {
+    const prefix = getChildPrefix(directoryUri);
     return [...this.files.keys(), ...this.directories]
-      .filter((uri) => getParentUri(uri) === directoryUri)
-      .map((uri) => decodeURIComponent(uri.slice(directoryUri.length + 1)));
+      .filter((uri) => `${getParentUri(uri)}/` === prefix)
+      .map((uri) => decodeURIComponent(uri.slice(prefix.length)));
   }
 
   async readText(uri: string): Promise<string> {
@@ -82,11 +84,13 @@ export class FakeFileSystem implements FileSystem {
 
   async moveFile(sourceUri: string, destinationUri: string): Promise<void> {
     this.requireWritablePath(destinationUri);
+    this.files.delete(destinationUri);
     this.files.set(destinationUri, this.readFile(sourceUri));
     this.files.delete(sourceUri);
   }
 
   async copyFile(sourceUri: string, destinationUri: string): Promise<void> {
+    this.files.delete(destinationUri);
     this.writeFile(destinationUri, this.readFile(sourceUri));
   }
 
@@ -109,9 +113,10 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async deleteDirectory(uri: string): Promise<void> {
+    const prefix = getChildPrefix(uri);
     for (const collection of [this.files, this.directories]) {
       for (const itemUri of collection.keys()) {
-        if (`${itemUri}/`.startsWith(`${uri}/`)) collection.delete(itemUri);
+        if (`${itemUri}/`.startsWith(prefix)) collection.delete(itemUri);
       }
     }
   }
@@ -147,4 +152,9 @@ function requireValidUri(uri: string): void {
 
 function getParentUri(uri: string): string {
   return uri.slice(0, uri.lastIndexOf('/'));
+}
+
+/** Accepts `directoryUri` with or without a trailing slash. */
+function getChildPrefix(directoryUri: string): string {
+  return `${joinUri(directoryUri)}/`;
 }

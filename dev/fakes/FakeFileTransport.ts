@@ -23,6 +23,8 @@ export class FakeFileTransport implements FileTransport {
   }
 
   async downloadFile({ fileUri, onProgress, ...request }: TransportRequest): Promise<void> {
+    // On Android, a download that fails can leave an incomplete file.
+    this.fileSystem.files.set(fileUri, new Uint8Array());
     const { data } = await axios.request<ArrayBuffer>({
       ...request,
       responseType: 'arraybuffer',

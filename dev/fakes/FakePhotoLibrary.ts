@@ -92,6 +92,9 @@ export class FakePhotoLibrary implements PhotoLibrary {
   }
 
   async listAssets({ albumId, includesVideos, offset, limit }: AssetQuery): Promise<PhotoAsset[]> {
+    // On iOS this would show the permission prompt.
+    if (this.permission === 'undetermined')
+      throw new Error('Cannot list assets with permission "undetermined"');
     if (albumId !== null && !(await this.listAlbums()).some((album) => album.id === albumId))
       throw new Error(`Album ${albumId} does not exist`);
     return [...this.assets.values()]

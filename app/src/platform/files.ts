@@ -22,7 +22,7 @@ export interface FileSystem {
   /** Creates missing parents, and succeeds when the directory exists. */
   createDirectory(uri: string): Promise<void>;
   excludeFromBackup(directoryUri: string): Promise<void>;
-  /** Replaces a file at `destinationUri`, not atomically. The destination's directory must exist. */
+  /** First deletes a file at `destinationUri`, even if it then fails. Its directory must exist. */
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** As `moveFile`, but keeps the source. */
   copyFile(sourceUri: string, destinationUri: string): Promise<void>;
@@ -51,7 +51,7 @@ export interface FileTransport {
   uploadFile(
     request: TransportRequest & { method: 'POST' | 'PUT' | 'PATCH' },
   ): Promise<{ status: number; body: string }>;
-  /** Also rejects for a status other than 2xx, without a machine-readable cause. */
+  /** Also rejects for a status other than 2xx, without the status. It can leave an incomplete file. */
   downloadFile(request: TransportRequest): Promise<void>;
 }
 

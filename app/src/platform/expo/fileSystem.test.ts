@@ -31,6 +31,10 @@ describe.each([
     expect(await fileSystem.readText(getUri('output'))).toBe('0123456789');
   });
 
+  it('lists a directory whose URI ends with a slash', async () => {
+    expect(await fileSystem.listNames(`${directory}/`)).toEqual(['source']);
+  });
+
   it('keeps the source of a copy', async () => {
     await fileSystem.copyFile(getUri('source'), getUri('output'));
     expect((await fileSystem.listNames(directory)).sort()).toEqual(['output', 'source']);
@@ -75,6 +79,17 @@ describe('the fake of the native module', () => {
     const result = fileSystem.appendRange(sourceUri, { offset: 8, length: 5 }, outputUri);
     await expect(result).rejects.toThrow('ends before byte 13');
   });
+
+  it.each(['moveFile', 'copyFile'])(
+    'loses the destination when %s finds no source',
+    async (methodName) => {
+      await fileSystem.writeText(outputUri, 'previous');
+
+      await Promise.allSettled([fileSystem[methodName]('file:///cache/missing', outputUri)]);
+
+      expect(await fileSystem.getFileSize(outputUri)).toBeNull();
+    },
+  );
 
   it('rejects a name that is not percent-encoded', async () => {
     const result = fileSystem.writeText('file:///cache/Invoice #1.txt', '');
