@@ -1,21 +1,26 @@
-import * as ScreenCapture from 'expo-screen-capture';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 import { Platform } from 'react-native';
 import { appSwitcher } from './appSwitcher';
 
 jest.mock('expo-screen-capture');
 
-it.each(
-  Platform.select({
-    android: [
-      [true, 'preventScreenCaptureAsync'],
-      [false, 'allowScreenCaptureAsync'],
-    ],
-    ios: [
-      [true, 'enableAppSwitcherProtectionAsync'],
-      [false, 'disableAppSwitcherProtectionAsync'],
-    ],
-  }),
-)('sets isHidden to %s with %s', async (isHidden, expectedFunctionName) => {
-  await appSwitcher.setPreviewHidden(isHidden);
-  expect(ScreenCapture[expectedFunctionName]).toHaveBeenCalledTimes(1);
+it("enables the platform's protection to hide the preview", async () => {
+  await appSwitcher.setPreviewHidden(true);
+
+  expect(
+    Platform.select({ android: preventScreenCaptureAsync, ios: enableAppSwitcherProtectionAsync }),
+  ).toHaveBeenCalledTimes(1);
+});
+
+it("disables the platform's protection to show the preview", async () => {
+  await appSwitcher.setPreviewHidden(false);
+
+  expect(
+    Platform.select({ android: allowScreenCaptureAsync, ios: disableAppSwitcherProtectionAsync }),
+  ).toHaveBeenCalledTimes(1);
 });

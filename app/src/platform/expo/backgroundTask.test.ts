@@ -36,7 +36,7 @@ it('reports a failed job to the system', async () => {
   expect(await launchTask(async () => false)).toBe(BackgroundTaskResult.Failed);
 });
 
-it('ends on the expiration event', async () => {
+it('aborts the run on the expiration event', async () => {
   const result = launchTask(runUntilAborted);
 
   jest.mocked(addExpirationListener).mock.lastCall[0]();
@@ -44,7 +44,7 @@ it('ends on the expiration event', async () => {
   expect(await result).toBe(BackgroundTaskResult.Success);
 });
 
-it("ends before Android's limit of 10 minutes", async () => {
+it("aborts the run before Android's limit of 10 minutes", async () => {
   const result = launchTask(runUntilAborted);
 
   jest.advanceTimersByTime(9.5 * 60_000);
@@ -52,7 +52,7 @@ it("ends before Android's limit of 10 minutes", async () => {
   expect(await result).toBe(BackgroundTaskResult.Success);
 });
 
-it('drops the deadline of a suspended run when the next one starts', () => {
+it('cancels the deadline timer of a suspended run when the next one starts', () => {
   const runTask = jest.fn(runUntilAborted);
   launchTask(runTask);
   jest.advanceTimersByTime(8 * 60_000);

@@ -18,7 +18,7 @@ it.each([SecurityLevel.NONE, SecurityLevel.SECRET, SecurityLevel.BIOMETRIC_WEAK]
   },
 );
 
-it("names an enrolled method in the platform's words", async () => {
+it("returns the platform's name for an enrolled method", async () => {
   jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel.BIOMETRIC_STRONG);
   jest
     .mocked(supportedAuthenticationTypesAsync)

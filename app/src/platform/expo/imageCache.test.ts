@@ -2,15 +2,12 @@ import { Image } from 'expo-image';
 import { imageCache } from './imageCache';
 
 it.each([
-  [true, true, true],
-  [true, false, false],
-  [false, true, false],
-])(
-  'with memory cleared: %s and disk cleared: %s, returns %s',
-  async (isMemoryCleared, isDiskCleared, expected) => {
-    jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(isMemoryCleared);
-    jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(isDiskCleared);
+  [true, 'both caches are cleared', true, true],
+  [false, 'only the memory cache is cleared', true, false],
+  [false, 'only the disk cache is cleared', false, true],
+])('returns %s when %s', async (expectedResult, _condition, isMemoryCleared, isDiskCleared) => {
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(isMemoryCleared);
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(isDiskCleared);
 
-    expect(await imageCache.clearImages()).toBe(expected);
-  },
-);
+  expect(await imageCache.clearImages()).toBe(expectedResult);
+});

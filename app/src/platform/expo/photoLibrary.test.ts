@@ -51,21 +51,32 @@ it.each([
 });
 
 it.each([
-  [{}, ['a', 'b', 'd']],
-  [{ includesVideos: false }, ['a', 'd']],
-  [{ albumId: 'camera' }, ['a', 'b']],
-  [{ offset: 1, limit: 1 }, ['b']],
-])('lists %j as %j', async (overrides, expectedIds) => {
+  ['photos and videos, but no audio', {}, ['a', 'b', 'd']],
+  ['only photos', { includesVideos: false }, ['a', 'd']],
+  ['one album', { albumId: 'camera' }, ['a', 'b']],
+  ['one page', { offset: 1, limit: 1 }, ['b']],
+])('lists %s', async (_description, overrides, expectedIds) => {
   const assets = await photoLibrary.listAssets({ ...QUERY, ...overrides });
 
   expect(assets.map((asset) => asset.id)).toEqual(expectedIds);
 });
 
-it('keeps an asset that has neither a name nor dates', async () => {
-  expect(await photoLibrary.listAssets({ ...QUERY, includesVideos: false })).toEqual([
-    { id: 'a', name: 'a.jpg', capturedAtMs: 1, modifiedAtMs: 2 },
-    { id: 'd', name: 'Untitled', capturedAtMs: null, modifiedAtMs: null },
-  ]);
+it('returns the name and times of an asset', async () => {
+  expect(await photoLibrary.listAssets(QUERY)).toContainEqual({
+    id: 'a',
+    name: 'a.jpg',
+    capturedAtMs: 1,
+    modifiedAtMs: 2,
+  });
+});
+
+it('lists an asset that has neither a name nor times', async () => {
+  expect(await photoLibrary.listAssets(QUERY)).toContainEqual({
+    id: 'd',
+    name: 'Untitled',
+    capturedAtMs: null,
+    modifiedAtMs: null,
+  });
 });
 
 it('cancels an aborted export on iOS only', async () => {

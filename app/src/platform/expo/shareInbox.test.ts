@@ -17,7 +17,7 @@ it('returns the local copy of a shared file, without the text beside it', async 
   expect(await shareInbox.readFiles()).toEqual([{ uri: contentUri, name: 'Lease.pdf' }]);
 });
 
-it('does not take a shared link for a file', async () => {
+it('returns no file for a shared link', async () => {
   const url = 'https://example.test/Lease.pdf';
   receivePayloads([{ shareType: 'url', value: url, contentUri: url, originalName: 'Lease.pdf' }]);
   expect(await shareInbox.readFiles()).toEqual([]);

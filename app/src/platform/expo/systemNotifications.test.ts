@@ -16,20 +16,34 @@ it('shows markup in a comment as text', async () => {
   );
 });
 
-it('keeps a tap from the background until it is taken', async () => {
+it('stores a tap that arrives in the background', async () => {
   const notifications = createSystemNotifications();
+
   await notifee.onBackgroundEvent.mock.lastCall[0](pressEvent);
-  expect([notifications.takeTap(), notifications.takeTap()]).toEqual([target, null]);
+
+  expect(notifications.takeTap()).toEqual(target);
 });
 
-it('reports the tap that launched the app once', async () => {
-  notifee.getInitialNotification.mockResolvedValueOnce(pressEvent.detail);
-  const notifications = createSystemNotifications();
-  await new Promise((resolve) => notifications.onTap(resolve));
-  expect(notifications.takeTap()).toEqual(target);
+describe('after a tap has launched the app', () => {
+  let notifications;
 
-  await notifee.onForegroundEvent.mock.lastCall[0](pressEvent);
-  expect(notifications.takeTap()).toBeNull();
+  beforeEach(async () => {
+    notifee.getInitialNotification.mockResolvedValueOnce(pressEvent.detail);
+    notifications = createSystemNotifications();
+    await new Promise((resolve) => notifications.onTap(resolve));
+  });
+
+  it('returns that tap once', () => {
+    expect([notifications.takeTap(), notifications.takeTap()]).toEqual([target, null]);
+  });
+
+  it('ignores the press event of the same tap', async () => {
+    notifications.takeTap();
+
+    await notifee.onForegroundEvent.mock.lastCall[0](pressEvent);
+
+    expect(notifications.takeTap()).toBeNull();
+  });
 });
 
 it.each([
@@ -37,7 +51,7 @@ it.each([
   ['DENIED', false],
   ['AUTHORIZED', true],
   ['PROVISIONAL', true],
-])('reports the permission %s as %s', async (status, expectedResult) => {
+])('maps authorization status %s to %s', async (status, expectedResult) => {
   notifee.requestPermission.mockResolvedValueOnce({
     authorizationStatus: AuthorizationStatus[status],
   });
