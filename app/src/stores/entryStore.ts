@@ -2,10 +2,11 @@ import type { FileEntry } from '@hayloft/contract/entries';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Listing } from '@/database/MetadataCache';
 import { getFolderListKey, parseFolderListKey } from '@/services/entries/listSources';
+import { ListingIndex } from './ListingIndex';
 
 /** A listing that refers to its entries by id, so that one update shows in every list. */
 export interface StoredListing extends Omit<Listing, 'entries' | 'folder'> {
-  entryIds: string[];
+  index: ListingIndex;
   folderId?: string;
 }
 
@@ -39,12 +40,12 @@ export function getListing(state: EntryState, listKey: string): Listing | null {
 
 export function resolveListing(
   state: EntryState,
-  { entryIds, folderId, ...listing }: StoredListing,
+  { index, folderId, ...listing }: StoredListing,
 ): Listing {
   return {
     ...listing,
     folder: folderId ? state.entries.get(folderId) : undefined,
-    entries: entryIds.flatMap((entryId) => state.entries.get(entryId) ?? []),
+    entries: index.listIds().flatMap((entryId) => state.entries.get(entryId) ?? []),
   };
 }
 
@@ -61,9 +62,11 @@ export function putListing(
     state.listings.set(affectedKey, { ...affectedListing });
   for (const entry of newerEntries) state.entries.set(entry.id, entry);
 
-  // A rename between two page requests can put one entry on both pages.
-  const entryIds = [...new Set(entries.map((entry) => entry.id))];
-  state.listings.set(listKey, { ...listing, entryIds, folderId: folder?.id });
+  state.listings.set(listKey, {
+    ...listing,
+    index: new ListingIndex(entries),
+    folderId: folder?.id,
+  });
   if (!parseFolderListKey(listKey)) state.mixedListKeys.add(listKey);
   store.setState({ ...state });
 }
@@ -83,8 +86,8 @@ export function evictListing(store: EntryStore, listKey: string): string[] {
   otherListings.delete(listKey);
 
   const evictedIds = new Set(entries.map((entry) => entry.id));
-  for (const { entryIds, folderId } of otherListings.values()) {
-    for (const entryId of entryIds) evictedIds.delete(entryId);
+  for (const { index, folderId } of otherListings.values()) {
+    for (const entryId of index.listIds()) evictedIds.delete(entryId);
     if (folderId) evictedIds.delete(folderId);
   }
   for (const entryId of evictedIds) state.entries.delete(entryId);
@@ -109,10 +112,9 @@ export function findAffectedListings(
     if (listing) affectedListings.set(getFolderListKey(folderId), listing);
   }
 
-  const changedIds = new Set(changedEntries.map((entry) => entry.id));
   for (const listKey of mixedListKeys) {
     const listing = listings.get(listKey);
-    if (listing?.entryIds.some((entryId) => changedIds.has(entryId)))
+    if (listing && changedEntries.some((entry) => listing.index.hasEntry(entry.id)))
       affectedListings.set(listKey, listing);
   }
   return affectedListings;

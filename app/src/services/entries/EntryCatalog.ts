@@ -1,5 +1,4 @@
 import type { FileEntry } from '@hayloft/contract/entries';
-import debounce from 'lodash.debounce';
 import type { Listing, MetadataCache } from '@/database/MetadataCache';
 import type { Clock } from '@/platform/clock';
 import type { Unsubscribe } from '@/platform/device';
@@ -13,10 +12,13 @@ import {
 } from '@/stores/entryStore';
 import { Emitter } from '@/utils/Emitter';
 import { logError } from '@/utils/errors';
+import { Timer } from '@/utils/Timer';
+import { ProportionalThrottle, RENDER_INTERVAL_MS_PER_ITEM } from '../ProportionalThrottle';
 import { getFolderListKey } from './listSources';
 
-const FLUSH_DELAY_MS = 500;
-const MAX_FLUSH_DELAY_MS = 10_000;
+const MIN_FLUSH_DELAY_MS = 500;
+/** A flush rewrites whole listings, so the next one waits in proportion to what it wrote. */
+const FLUSH_DELAY_MS_PER_ENTRY = 5;
 const MAX_TRANSIENT_LISTINGS = 10;
 
 /** Owns the entry store, and keeps the metadata cache consistent with it. */
@@ -28,15 +30,20 @@ export class EntryCatalog {
   private readonly transientKeys = new Set<string>();
   private readonly dirtyKeys = new Set<string>();
   private readonly changes = new Emitter<EntryChange>();
-  private readonly scheduleFlush = debounce(() => this.flushCache(), FLUSH_DELAY_MS, {
-    maxWait: MAX_FLUSH_DELAY_MS,
-  });
+  private readonly notificationThrottle: ProportionalThrottle;
+  private readonly flushTimer: Timer;
+  private flushDelayMs = MIN_FLUSH_DELAY_MS;
   private lastFlush: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly cache: MetadataCache,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.flushTimer = new Timer(clock);
+    this.notificationThrottle = new ProportionalThrottle(clock, RENDER_INTERVAL_MS_PER_ITEM, () =>
+      this.store.setState((state) => ({ ...state })),
+    );
+  }
 
   getEntry(entryId: string): FileEntry | undefined {
     return this.store.getState().entries.get(entryId);
@@ -44,6 +51,12 @@ export class EntryCatalog {
 
   getListing(listKey: string): Listing | null {
     return getListing(this.store.getState(), listKey);
+  }
+
+  /** Returns the total size of those of the listings that are in memory. */
+  countLoadedEntries(listKeys: Iterable<string>): number {
+    const { listings } = this.store.getState();
+    return [...listKeys].reduce((count, key) => count + (listings.get(key)?.index.size ?? 0), 0);
   }
 
   isListingComplete(listKey: string): boolean {
@@ -85,7 +98,9 @@ export class EntryCatalog {
   updateStore(change: EntryChange): void {
     for (const entry of change.updatedEntries ?? []) this.entryTimesMs.set(entry.id, Infinity);
     for (const entryId of change.removedIds ?? []) this.entryTimesMs.set(entryId, Infinity);
-    for (const listKey of applyEntryChange(this.store, change)) this.markDirty(listKey);
+    const changedKeys = applyEntryChange(this.store.getState(), change);
+    for (const listKey of changedKeys) this.markDirty(listKey);
+    this.notificationThrottle.requestCall(this.countLoadedEntries(changedKeys));
   }
 
   onChange(listener: (change: EntryChange) => void): Unsubscribe {
@@ -94,7 +109,9 @@ export class EntryCatalog {
 
   /** Resolves when every change so far is in the metadata cache. */
   async flushCache(): Promise<void> {
-    this.scheduleFlush.cancel();
+    this.flushTimer.cancelCallback();
+    const entryCount = this.countLoadedEntries(this.dirtyKeys);
+    this.flushDelayMs = Math.max(MIN_FLUSH_DELAY_MS, entryCount * FLUSH_DELAY_MS_PER_ENTRY);
     for (const listKey of this.dirtyKeys) {
       const listing = this.getListing(listKey);
       if (!listing) continue;
@@ -131,6 +148,6 @@ export class EntryCatalog {
   private markDirty(listKey: string): void {
     if (this.transientKeys.has(listKey)) return;
     this.dirtyKeys.add(listKey);
-    void this.scheduleFlush();
+    this.flushTimer.throttleCallback(this.flushDelayMs, () => void this.flushCache());
   }
 }

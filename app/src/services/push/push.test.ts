@@ -1,10 +1,12 @@
 import { HEARTBEAT_INTERVAL_MS } from '@hayloft/contract/events';
+import { createTestEntry } from '@hayloft/dev/testing/createTestEntry';
 import { enableLivePush } from '@hayloft/dev/testing/livePush';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSharedSheet, listNotifications, postComment } from '@hayloft/dev/testing/sharing';
 import { createTestPhone } from '@hayloft/dev/testing/TestPhone';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { getFolderListKey } from '../entries/listSources';
 
 const server = await setUpTestServer();
 let owner, invitee, sheet, phone, systemNotifications;
@@ -141,6 +143,20 @@ it('reports a folder that another device has changed', async () => {
   phone.session.remoteChanges.subscribe((folderIds) => changedIds.push(...folderIds));
   await owner.createFolder('Tickets', folder.id);
   await expect.poll(() => changedIds, { timeout: 20_000 }).toContain(folder.id);
+});
+
+it('reports a burst of changes to a large folder at its start and at its end', () => {
+  const { catalog, eventSocket, remoteChanges } = phone.session;
+  const entries = Array.from({ length: 1000 }, (_, index) => createTestEntry(`${index}.jpg`));
+  catalog.setListing(getFolderListKey('large'), { entries, nextCursor: null });
+  const changedIds = [];
+  remoteChanges.subscribe((folderIds) => changedIds.push(...folderIds));
+
+  for (let index = 0; index < 10; index++)
+    eventSocket.emitEvent({ type: 'folders_changed', folderIds: ['large'] });
+  phone.platform.clock.advanceTime(2000);
+
+  expect(changedIds).toEqual(['large', 'large']);
 });
 
 it('returns to sign-in as soon as the server ends the session', async () => {

@@ -113,6 +113,18 @@ it('waits for the queued creation of the destination folder', async () => {
   expect(await user.listNames(folder.id)).toEqual(['a.txt']);
 });
 
+it('does not publish a long list once for each added upload', async () => {
+  const { store } = phone.session.userTransfers;
+  phone.disconnectNetwork();
+  let updateCount = 0;
+  store.subscribe(() => (updateCount += 1));
+
+  await Promise.all(Array.from({ length: 1000 }, (_, index) => addUpload(`${index}.txt`, 'a')));
+  await waitUntil(() => store.getState().transfers.length === 1000);
+
+  expect(updateCount).toBeLessThan(300);
+});
+
 describe('while a hash takes a long time', () => {
   beforeEach(async () => {
     phone.platform.fileSystem.computeSha256 = () => new Promise(() => {});

@@ -17,6 +17,7 @@ import { getUserMessage, logError } from '@/utils/errors';
 import { toTimestamp } from '@/utils/timestamps';
 import { joinUri } from '@/utils/uris';
 import type { SessionCore } from '../createSessionCore';
+import { ProportionalThrottle, RENDER_INTERVAL_MS_PER_ITEM } from '../ProportionalThrottle';
 import type { TransferOptions } from './TransferQueue';
 
 /** A new file in `parentId` or, with the other fields, a new version of a file. */
@@ -25,18 +26,27 @@ export type UploadTarget = Pick<UploadMetadata, 'parentId'> &
 
 /** The persistent list of the uploads and downloads that the user started. */
 export class UserTransfers {
+  /** Oldest first. While a long list changes rapidly, it is updated at intervals. */
   readonly store = createStore<{ transfers: Transfer[] }>(() => ({ transfers: [] }));
+  private readonly transfersById = new Map<string, Transfer>();
+  private readonly storeThrottle: ProportionalThrottle;
   private readonly activeRuns = new Map<
     string,
     { controller: AbortController; completion: Promise<void> }
   >();
   private readonly limitHashing = pLimit(2);
 
-  constructor(private readonly session: SessionCore) {}
+  constructor(private readonly session: SessionCore) {
+    const { clock } = session.platform;
+    this.storeThrottle = new ProportionalThrottle(clock, RENDER_INTERVAL_MS_PER_ITEM, () =>
+      this.store.setState({ transfers: this.getTransfers() }),
+    );
+  }
 
   async start(): Promise<void> {
     const transfers = await listTransfers(this.session.database);
-    this.store.setState({ transfers });
+    for (const transfer of transfers) this.transfersById.set(transfer.id, transfer);
+    this.updateStore();
     this.session.lifetime.addCleanup(() => {
       for (const { controller } of this.activeRuns.values()) controller.abort();
       return this.waitUntilIdle();
@@ -49,6 +59,7 @@ export class UserTransfers {
 
   async waitUntilIdle(): Promise<void> {
     await Promise.all([...this.activeRuns.values()].map((run) => run.completion));
+    this.storeThrottle.flushCall();
   }
 
   /** Takes ownership of `file`, and keeps it in the document directory until the server has it. */
@@ -101,7 +112,7 @@ export class UserTransfers {
   }
 
   async retryTransfer(transfer: Transfer): Promise<void> {
-    await this.updateTransfer({ ...transfer, status: 'pending', error: null });
+    await this.putTransfer({ ...transfer, status: 'pending', error: null });
     this.startTransfer(transfer, true);
   }
 
@@ -113,9 +124,8 @@ export class UserTransfers {
     await run?.completion;
 
     await deleteTransfer(database, id);
-    this.store.setState({
-      transfers: this.getTransfers().filter((transfer) => transfer.id !== id),
-    });
+    this.transfersById.delete(id);
+    this.updateStore();
     if (request.direction === 'download') {
       await platform.fileSystem.deleteDirectory(joinUri(directories.downloads, id));
       return;
@@ -139,8 +149,7 @@ export class UserTransfers {
 
   private async addTransfer(id: string, request: Transfer['request']): Promise<void> {
     const transfer: Transfer = { id, request, status: 'pending', error: null };
-    await saveTransfer(this.session.database, transfer);
-    this.store.setState({ transfers: [...this.getTransfers(), transfer] });
+    await this.putTransfer(transfer);
     this.startTransfer(transfer, false);
   }
 
@@ -175,10 +184,10 @@ export class UserTransfers {
       }
     } catch (error) {
       if (signal.aborted || lifetime.signal.aborted) return;
-      await this.updateTransfer({ ...transfer, status: 'failed', error: getUserMessage(error) });
+      await this.putTransfer({ ...transfer, status: 'failed', error: getUserMessage(error) });
       return;
     }
-    await this.updateTransfer({ ...transfer, status: 'done', error: null });
+    await this.putTransfer({ ...transfer, status: 'done', error: null });
     if (request.direction === 'upload') await platform.fileSystem.deleteFile(sourceUri);
   }
 
@@ -207,17 +216,18 @@ export class UserTransfers {
     }
   }
 
-  private async updateTransfer(updatedTransfer: Transfer): Promise<void> {
-    await saveTransfer(this.session.database, updatedTransfer);
-    this.store.setState({
-      transfers: this.getTransfers().map((transfer) =>
-        transfer.id === updatedTransfer.id ? updatedTransfer : transfer,
-      ),
-    });
+  private async putTransfer(transfer: Transfer): Promise<void> {
+    await saveTransfer(this.session.database, transfer);
+    this.transfersById.set(transfer.id, transfer);
+    this.updateStore();
+  }
+
+  private updateStore(): void {
+    this.storeThrottle.requestCall(this.transfersById.size);
   }
 
   private getTransfers(): Transfer[] {
-    return this.store.getState().transfers;
+    return [...this.transfersById.values()];
   }
 
   private getUploadUri(transferId: string): string {
