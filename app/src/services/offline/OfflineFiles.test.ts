@@ -6,10 +6,12 @@ import {
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { waitUntil } from '@hayloft/dev/testing/waitUntil';
+import { POLL_OPTIONS, waitUntil } from '@hayloft/dev/testing/waitUntil';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getRemoteContent } from '../transfers/remoteContent';
 import { getEntryStatus } from './offlineStatus';
+
+const SERVER_ERROR = { status: 500, body: { code: 'internal_error', message: 'Broken' } };
 
 const server = await setUpTestServer();
 let user, phone, folderA, folderB, file;
@@ -25,6 +27,7 @@ beforeEach(async () => {
 const updateCopies = () => phone.session.offlineFiles.updateCopies();
 const getState = (entry) => getEntryStatus(phone.session, entry.id)?.state;
 const isContentRequest = ({ path }) => /^\/files\/[^/]+\/content/.test(path);
+const isListingRequest = ({ path }) => /^\/folders\/[^/]+\/entries/.test(path);
 const moveEntry = (entry, destinationId) =>
   user.http.post('/files/move', { fileIds: [entry.id], destinationId });
 
@@ -37,7 +40,6 @@ it('downloads the files of a folder and its sub-folders', async () => {
   await makeAvailableOffline(phone, folderA);
 
   expect(await readOfflineText(phone, file)).toBe('first');
-  expect(getState(folderA)).toBe('available');
 });
 
 it('downloads a file that was chosen offline, after a relaunch and a reconnection', async () => {
@@ -109,14 +111,25 @@ describe('when the phone is nearly full', () => {
 describe('with an offline folder', () => {
   beforeEach(() => makeAvailableOffline(phone, folderA));
 
+  it('reports the folder as available', () => {
+    expect(getState(folderA)).toBe('available');
+  });
+
   it('replaces the copy when the server reports a new version', async () => {
     await user.replaceContent(file, 'second');
 
     phone.session.remoteChanges.emitEvent([folderB.id]);
     phone.platform.clock.advanceTime(10_000);
 
-    await waitUntil(async () => (await readOfflineText(phone, file)) === 'second');
-    expect(listStoredUris()).toHaveLength(1);
+    await expect.poll(() => readOfflineText(phone, file), POLL_OPTIONS).toBe('second');
+  });
+
+  it('deletes the old copy once the new one is complete', async () => {
+    const { revision } = await user.replaceContent(file, 'second');
+
+    await updateCopies();
+
+    expect(listStoredUris()).toEqual([expect.stringContaining(revision)]);
   });
 
   it('keeps the old copy, also across a relaunch, until the new one is complete', async () => {
@@ -149,10 +162,9 @@ describe('with an offline folder', () => {
 
     await updateCopies();
 
-    const listedIds = phone.proxy.requests.flatMap(
-      ({ path }) => /^\/folders\/(.+)\/entries/.exec(path)?.[1] ?? [],
-    );
-    expect(listedIds).toEqual([folderA.id]);
+    expect(phone.proxy.requests.filter(isListingRequest)).toMatchObject([
+      { path: expect.stringContaining(folderA.id) },
+    ]);
   });
 
   it('downloads nothing for a file that moved within it', async () => {
@@ -201,8 +213,19 @@ describe('with an offline folder', () => {
 
   it('deletes nothing when a listing fails', async () => {
     await user.createFile('d.bin', { parentId: folderB.id });
-    const body = { code: 'internal_error', message: 'Broken' };
-    phone.proxy.setFaults(({ path }) => path.startsWith('/folders/') && { status: 500, body });
+    phone.proxy.setFaults((request) => isListingRequest(request) && SERVER_ERROR);
+
+    await updateCopies();
+
+    expect(await readOfflineText(phone, file)).toBe('first');
+  });
+
+  it('keeps the copy of a file that moved into a sub-folder whose listing fails', async () => {
+    const subFolder = await user.createFolder('d', folderB.id);
+    await moveEntry(file, subFolder.id);
+    phone.proxy.setFaults(
+      ({ path }) => path.startsWith(`/folders/${subFolder.id}`) && SERVER_ERROR,
+    );
 
     await updateCopies();
 
@@ -210,19 +233,38 @@ describe('with an offline folder', () => {
   });
 });
 
-it('deletes the copies and listings of a folder that is no longer shared', async () => {
-  const owner = await createTestUser(server);
-  const sharedFolder = await owner.createFolder('shared');
-  await owner.createFile('secret.bin', { parentId: sharedFolder.id });
-  const shareId = await owner.grantRole(sharedFolder.id, user, 'viewer');
-  await makeAvailableOffline(phone, await user.getEntry(sharedFolder.id));
-  expect(listStoredUris()).toHaveLength(1);
+describe('when an offline folder is no longer shared', () => {
+  let sharedFolder;
 
-  await owner.http.delete(`/shares/${shareId}`);
-  await updateCopies();
+  beforeEach(async () => {
+    const owner = await createTestUser(server);
+    sharedFolder = await owner.createFolder('shared');
+    const sharedFile = await owner.createFile('secret.bin', { parentId: sharedFolder.id });
+    const shareId = await owner.grantRole(sharedFolder.id, user, 'viewer');
+    await makeAvailableOffline(phone, await user.getEntry(sharedFolder.id));
+    await waitUntil(() => readOfflineText(phone, sharedFile));
+    await owner.http.delete(`/shares/${shareId}`);
+  });
 
-  expect(listStoredUris()).toEqual([]);
-  expect(await listCachedNames(phone, sharedFolder.id)).toBeNull();
+  it('deletes its copies', async () => {
+    await updateCopies();
+
+    expect(listStoredUris()).toEqual([]);
+  });
+
+  it('deletes its cached listing', async () => {
+    await updateCopies();
+
+    expect(await listCachedNames(phone, sharedFolder.id)).toBeNull();
+  });
+
+  it('deletes its copies even when the listing of another offline folder fails', async () => {
+    phone.proxy.setFaults((request) => isListingRequest(request) && SERVER_ERROR);
+
+    await makeAvailableOffline(phone, folderA);
+
+    expect(listStoredUris()).toEqual([]);
+  });
 });
 
 describe('on mobile data', () => {
@@ -254,17 +296,26 @@ describe('on mobile data', () => {
 
     await updateCopies();
 
-    expect(phone.proxy.requests.filter(({ path }) => path.startsWith('/folders/'))).toEqual([]);
+    expect(phone.proxy.requests.filter(isListingRequest)).toEqual([]);
   });
 
-  it('applies Download now to the first download, and not to later versions', async () => {
-    await makeAvailableOffline(phone, file);
-    phone.session.offlineFiles.downloader.allowMobileDataOnce([file.id]);
-    await updateCopies();
+  describe('after Download now', () => {
+    beforeEach(async () => {
+      await makeAvailableOffline(phone, file);
+      phone.session.offlineFiles.downloader.allowMobileDataOnce([file.id]);
+      await updateCopies();
+    });
 
-    await user.replaceContent(file, 'second');
-    await updateCopies();
+    it('downloads the file', async () => {
+      expect(await readOfflineText(phone, file)).toBe('first');
+    });
 
-    expect(await readOfflineText(phone, file)).toBe('first');
+    it('waits for Wi-Fi with a later version', async () => {
+      await user.replaceContent(file, 'second');
+
+      await updateCopies();
+
+      expect(getState(file)).toBe('waitingForWifi');
+    });
   });
 });

@@ -19,22 +19,24 @@ beforeEach(async () => {
 
 describe('after the server is restored from a backup', () => {
   it.each([
-    ['the file', () => `id = '${file.id}'`],
-    ['the whole folder', () => `id in ('${file.id}', '${folder.id}')`],
-  ])('keeps the copy when the backup lacks %s', async (_description, getCondition) => {
-    await makeAvailableOffline(phone, folder);
-    await pool.query(
-      `delete from versions where entry_id = '${file.id}'; delete from entries where ${getCondition()}`,
-    );
-    await pool.query(
-      `update entries set tree_version = gen_random_uuid() where id = '${folder.id}'`,
-    );
+    ['the file', () => [file.id]],
+    ['the whole folder', () => [file.id, folder.id]],
+  ])(
+    'keeps the copy, as unknown to the server, when the backup lacks %s',
+    async (_description, listLostIds) => {
+      await makeAvailableOffline(phone, folder);
+      await pool.query('delete from versions where entry_id = $1', [file.id]);
+      await pool.query('delete from entries where id = any($1)', [listLostIds()]);
+      await pool.query('update entries set tree_version = gen_random_uuid() where id = $1', [
+        folder.id,
+      ]);
 
-    await phone.session.offlineFiles.updateCopies();
+      await phone.session.offlineFiles.updateCopies();
 
-    expect(await readOfflineText(phone, file)).toBe('first');
-    expect(phone.session.offlineIndex.getRecord(file.id).isUnknownToServer).toBe(true);
-  });
+      expect(await readOfflineText(phone, file)).toBe('first');
+      expect(phone.session.offlineIndex.getRecord(file.id).isUnknownToServer).toBe(true);
+    },
+  );
 
   describe('that has an older version of the file', () => {
     beforeEach(async () => {

@@ -1,4 +1,5 @@
 import type { FileEntry } from '@hayloft/contract/entries';
+import type { RevisionStatus } from '@hayloft/contract/sync';
 import pLimit from 'p-limit';
 import { fetchEntries } from '@/api/entries';
 import { fetchRevisionStatuses } from '@/api/sync';
@@ -40,10 +41,13 @@ export class OfflineRefresh {
 
     await this.cacheNewVersions(pinnedEntries);
     await this.recordEntries(pinnedEntries);
-    await this.refreshFolders(pinnedEntries.filter((entry) => this.canListFolder(entry.id)));
+    const isFullyListed = await this.refreshFolders(
+      pinnedEntries.filter((entry) => this.canListFolder(entry.id)),
+    );
     if (!this.canContinue()) return;
     await this.removeUnreachableRecords(
       new Set(pinnedIds.filter((entryId) => !remoteEntriesById.has(entryId))),
+      isFullyListed,
     );
     await cacheAncestorListings(this.session, pinnedEntries, remoteEntriesById);
   }
@@ -64,7 +68,7 @@ export class OfflineRefresh {
   private async recordEntries(entries: FileEntry[]): Promise<void> {
     const { offlineIndex } = this.session;
     const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-    const isCopyUnknown = await this.checkCopies(
+    const getCopyStatus = await this.fetchCopyStatuses(
       offlineIndex
         .listRecords(entriesById.keys())
         .filter(({ entry }) => entry.revision !== entriesById.get(entry.id)?.revision),
@@ -73,7 +77,9 @@ export class OfflineRefresh {
     await offlineIndex.updateRecords(entriesById.keys(), (record, entryId) => {
       const entry = entriesById.get(entryId) as FileEntry;
       if (!record) return offlineIndex.getRecord(entry.parentId ?? '') && createRecord(entry);
-      return isCopyUnknown(record) ? markUnknownToServer(record) : mergeRemoteEntry(record, entry);
+      return getCopyStatus(record) === 'unknown'
+        ? markUnknownToServer(record)
+        : mergeRemoteEntry(record, entry);
     });
   }
 
@@ -118,29 +124,41 @@ export class OfflineRefresh {
   }
 
   /** Removes what was deleted, moved out of the offline folders, or is no longer shared. */
-  private async removeUnreachableRecords(missingPinnedIds: Set<string>): Promise<void> {
+  private async removeUnreachableRecords(
+    missingPinnedIds: Set<string>,
+    isFullyListed: boolean,
+  ): Promise<void> {
     const { offlineIndex, metadataCache } = this.session;
     const { tree } = offlineIndex;
     const reachableIds = tree.listSubtreeIds(
       [...tree.pinnedIds].filter((entryId) => !missingPinnedIds.has(entryId)),
     );
     const records = offlineIndex.listRecords().filter(({ entry }) => !reachableIds.has(entry.id));
-    const isCopyUnknown = await this.checkCopies(records);
+    const getCopyStatus = await this.fetchCopyStatuses(records);
 
     await offlineIndex.updateRecords(
       records.map(({ entry }) => entry.id),
-      (record) => (record && isCopyUnknown(record) ? markUnknownToServer(record) : undefined),
+      (record) => {
+        if (!record) return undefined;
+        const status = getCopyStatus(record);
+        if (status === 'unknown') return markUnknownToServer(record);
+        // A file that still exists can have moved into the folder whose listing failed.
+        const isOnServer = status === 'current' || status === 'superseded';
+        return isOnServer && !isFullyListed ? record : undefined;
+      },
     );
     for (const { entry } of records) {
       if (entry.isFolder) await metadataCache.removeListing(getFolderListKey(entry.id));
     }
   }
 
-  /** Returns a predicate that is true for those of `records` whose copy the server has no record of. */
-  private async checkCopies(records: OfflineRecord[]): Promise<(record: OfflineRecord) => boolean> {
+  /** Returns a function that gives the server's status of the copy of each of `records`. */
+  private async fetchCopyStatuses(
+    records: OfflineRecord[],
+  ): Promise<(record: OfflineRecord) => RevisionStatus | undefined> {
     const revisions = records.flatMap((record) => record.copy?.revision ?? []);
     const statuses = await fetchRevisionStatuses(this.session.api, revisions);
-    return ({ copy }) => copy !== null && statuses.get(copy.revision) === 'unknown';
+    return ({ copy }) => (copy ? statuses.get(copy.revision) : undefined);
   }
 
   /** Listings use mobile data too. Only the first one, which shows the size, does not wait for Wi-Fi. */

@@ -1,4 +1,3 @@
-import { readFixture } from '@hayloft/dev/testing/fixtures';
 import { makeAvailableOffline, readOfflineText } from '@hayloft/dev/testing/offlineCopies';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
@@ -22,14 +21,12 @@ async function readPreview(file) {
   return previewPath && phone.platform.fileSystem.readText(previewPath);
 }
 
-it('stores the rendered preview with an office file', async () => {
-  const file = await user.createFile('budget.xlsx', {
-    content: readFixture('formats/sample.xlsx'),
-  });
+it('stores the rendered preview with a spreadsheet', async () => {
+  const file = await user.createFile('prices.csv', { content: 'Item,Price\nTea,2' });
 
   await makeAvailableOffline(phone, file);
 
-  expect(await readPreview(file)).toContain('<table');
+  expect(await readPreview(file)).toContain('<td>Tea</td>');
 });
 
 it('stores a damaged document without a preview', async () => {
