@@ -34,6 +34,5 @@ it('matches a name to its own words in reverse order and in another normalizatio
     fc.property(fc.array(fc.string({ unit: 'grapheme' })), (words) =>
       matchesName(words.toReversed().join(' ').normalize('NFD'), words.join(' ')),
     ),
-    { seed: 1 },
   );
 });

@@ -1,3 +1,5 @@
+import { MAX_PASSWORD_ATTEMPTS } from '@hayloft/contract/limits';
+import { SERVER_VERSION } from '@hayloft/contract/version';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
 import { expect, it } from 'vitest';
@@ -17,7 +19,13 @@ it('accepts a username in any letter case, with surrounding spaces', async () =>
 
   const response = await sendLogin(user, { username: ` ${user.username.toUpperCase()} ` });
 
-  expect(response.data).toMatchObject({ serverVersion: '3.5.0', account: { id: user.id } });
+  expect(response.data).toMatchObject({ account: { id: user.id } });
+});
+
+it('returns the server version with the token', async () => {
+  const response = await sendLogin(await createTestUser(server));
+
+  expect(response.data).toMatchObject({ token: expect.any(String), serverVersion: SERVER_VERSION });
 });
 
 it.each([{ password: 'wrong' }, { username: 'unknown' }])(
@@ -39,12 +47,15 @@ it('checks at most 10 of many parallel wrong passwords', async () => {
     Array.from({ length: 14 }, () => sendLogin(user, { password: 'wrong' })),
   );
 
-  expect(responses.filter(({ status }) => status === 429)).toHaveLength(4);
+  expect(responses.map(({ status }) => status).sort()).toEqual([
+    ...Array(10).fill(401),
+    ...Array(4).fill(429),
+  ]);
 });
 
 it('does not count successful sign-ins against the limit', async () => {
   const user = await createTestUser(server);
-  for (let index = 0; index < 10; index += 1) await sendLogin(user);
+  for (let index = 0; index < MAX_PASSWORD_ATTEMPTS; index += 1) await sendLogin(user);
 
   expect((await sendLogin(user)).status).toBe(200);
 });

@@ -144,7 +144,7 @@ it.each([
   ['an unclosed quotation mark', 'a,b\n"x,2\n3,4', 'row 2 has a misplaced or missing quotation'],
   ['binary data', readFixture('invalid/random.xlsx'), 'This file is damaged'],
   ['too many columns', 'x,'.repeat(16_384), '16,384 columns'],
-])('refuses %s', async (_, content, expectedMessage) => {
+])('refuses %s', async (_description, content, expectedMessage) => {
   await expect(convertCsv(content)).rejects.toThrow(expectedMessage);
 });
 
@@ -156,7 +156,7 @@ it('keeps any text, whatever the delimiter', async () => {
       const table = [['Name', 'Note'], ...dataRows];
       expect(await convertCsv(Papa.unparse(table, { delimiter, quotes: true }))).toEqual(table);
     }),
-    { seed: 1, numRuns: 50 },
+    { numRuns: 50 },
   );
 });
 
@@ -172,6 +172,6 @@ it('keeps any amount in any locale', async () => {
         expect(await convertColumn(amounts.map(format))).toEqual(amounts);
       },
     ),
-    { seed: 1, numRuns: 50 },
+    { numRuns: 50 },
   );
 });

@@ -13,12 +13,19 @@ async function listAllPages(user, params) {
     : data.entries;
 }
 
-it('lists folders first, and names in natural order', async () => {
+it('lists folders before files', async () => {
   const user = await createTestUser(server);
-  for (const name of ['page10.txt', 'Page2.txt', 'Äpfel.txt']) await user.createFile(name);
+  await user.createFile('Ant.txt');
   await user.createFolder('Zoo');
 
-  expect(await user.listNames()).toEqual(['Zoo', 'Äpfel.txt', 'Page2.txt', 'page10.txt']);
+  expect(await user.listNames()).toEqual(['Zoo', 'Ant.txt']);
+});
+
+it('lists names in natural order', async () => {
+  const user = await createTestUser(server);
+  for (const name of ['page10.txt', 'Page2.txt', 'Äpfel.txt']) await user.createFile(name);
+
+  expect(await user.listNames()).toEqual(['Äpfel.txt', 'Page2.txt', 'page10.txt']);
 });
 
 it('returns every entry once and in the order of the app, for any sort order and page size', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
 let user;
@@ -51,11 +51,15 @@ it('updates the MIME type when a rename changes the extension', async () => {
 
   const { data } = await user.http.patch(`/files/${file.id}`, { name: 'data.json' });
 
-  expect(data).toMatchObject({
-    name: 'data.json',
-    mime: 'application/json',
-    revision: file.revision,
-  });
+  expect(data).toMatchObject({ name: 'data.json', mime: 'application/json' });
+});
+
+it('keeps the revision of a renamed file', async () => {
+  const file = await user.createFile('data.txt');
+
+  const { data } = await user.http.patch(`/files/${file.id}`, { name: 'data.json' });
+
+  expect(data.revision).toBe(file.revision);
 });
 
 it('allows a rename that changes only the letter case', async () => {
@@ -80,14 +84,27 @@ it('refuses an Idempotency-Key that was used for another request', async () => {
   expect((await postFolder({ name: 'Second' }, 'key')).status).toBe(400);
 });
 
-it('changes the treeVersion of the ancestors of a write, and of no other folder', async () => {
-  const sibling = await user.createFolder('Sibling');
-  const parent = await user.createFolder('Parent');
-  const root = await user.getEntry(user.rootFolderId);
+describe('an upload', () => {
+  let folders;
 
-  await user.createFile('new.txt', { parentId: parent.id });
+  beforeEach(async () => {
+    folders = {
+      parent: await user.createFolder('Parent'),
+      unrelated: await user.createFolder('Unrelated'),
+      root: await user.getEntry(user.rootFolderId),
+    };
+    await user.createFile('new.txt', { parentId: folders.parent.id });
+  });
 
-  expect((await user.getEntry(parent.id)).treeVersion).not.toBe(parent.treeVersion);
-  expect((await user.getEntry(root.id)).treeVersion).not.toBe(root.treeVersion);
-  expect((await user.getEntry(sibling.id)).treeVersion).toBe(sibling.treeVersion);
+  it.each(['parent', 'root'])('changes the treeVersion of its %s', async (key) => {
+    const { id, treeVersion } = folders[key];
+
+    expect((await user.getEntry(id)).treeVersion).not.toBe(treeVersion);
+  });
+
+  it('keeps the treeVersion of an unrelated folder', async () => {
+    const { id, treeVersion } = folders.unrelated;
+
+    expect((await user.getEntry(id)).treeVersion).toBe(treeVersion);
+  });
 });

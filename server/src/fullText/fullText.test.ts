@@ -175,6 +175,6 @@ it('takes any query as text', async () => {
     fc.asyncProperty(fc.string({ unit }), async (query) => {
       expect(await searchNames(query)).toEqual([]);
     }),
-    { seed: 1, numRuns: 50 },
+    { numRuns: 50 },
   );
 });

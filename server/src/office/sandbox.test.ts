@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { pathToFileURL } from 'node:url';
 import { runWithoutSandbox } from '@hayloft/dev/server/runWithoutSandbox';
@@ -8,7 +9,6 @@ import { listenOnLoopback } from '@hayloft/dev/testing/loopback';
 import { editPackageContent, readSheetRows } from '@hayloft/dev/testing/openDocument';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { convertOfficeFile } from './convertOfficeFile';
 
@@ -79,7 +79,8 @@ describe.skipIf(context.sandbox === runWithoutSandbox && !process.env.CI)('with 
   });
 });
 
-it('does not run a macro', async () => {
+// This does not test DisableMacrosExecution: `--convert-to` runs no macro under any profile setting.
+it('converts a sheet that has a macro, and keeps the cell that the macro would edit', async () => {
   const file = await uploadEditedSheet((xml) => xml.replace('<office:scripts/>', MACRO_XML));
 
   const job = await convertFile(user, file.id);

@@ -53,6 +53,6 @@ it('selects the same entries in SQL as listAccessible does', async () => {
       const accesses = await listAccessible(database, user.id, entryIds);
       expect(rows).toEqual(accesses.map(({ entry }) => ({ id: entry.id })));
     }),
-    { seed: 1, numRuns: 30 },
+    { numRuns: 30 },
   );
 });

@@ -34,6 +34,7 @@ it("withholds the server's settings from the program", async () => {
 });
 
 it('reports the exit code and the standard error of a failure', async () => {
+  // The message also quotes the command, so the output must differ from the command's text.
   const result = runProgram(createContext(), ['sh', '-c', 'echo $((6 * 7)) >&2; exit 3'], OPTIONS);
 
   await expect(result).rejects.toMatchObject({
@@ -51,6 +52,7 @@ it('kills the program after its timeout', async () => {
 it('kills the program and its children when the server stops', async () => {
   const context = createContext();
 
+  // A surviving `sleep` would keep the output pipe open, and `result` pending.
   const result = runProgram(context, ['sh', '-c', 'sleep 600 & echo started; wait'], {
     timeoutMs: 600_000,
     onOutputLine: async () => context.shutdown.abort(new Error('Stopping')),

@@ -81,7 +81,7 @@ describe('matching', () => {
         const expectedNames = files.filter(createEntryMatcher(criteria)).map((file) => file.name);
         expect(await searchNames(user, criteria)).toEqual(expectedNames);
       }),
-      { seed: 1, numRuns: 50 },
+      { numRuns: 50 },
     );
   });
 

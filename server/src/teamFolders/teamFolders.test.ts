@@ -22,7 +22,7 @@ beforeEach(async () => {
   file = await owner.createFile('plan.bin', { parentId: folderId });
 });
 
-it('creates a team folder and adds a member on the command line', async () => {
+it('lists the members that the command line has added', async () => {
   await runAdminCommand(server, ['team-folder', 'add', 'Choir', '--owner', owner.username]);
   await runAdminCommand(server, ['team-folder', 'set-member', 'choir', member.username, 'viewer']);
 

@@ -6,7 +6,7 @@ import { createTestBackup, type TestBackup } from '@hayloft/dev/testing/TestBack
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import fc from 'fast-check';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 const STORAGE_FULL = { status: 507, body: { code: 'storage_full', message: 'The server is full' } };
 
@@ -58,12 +58,13 @@ describe('selection', () => {
     expect(getState()).toMatchObject({ missingAlbumCount: 1, counts: { uploaded: 1 } });
   });
 
-  it('finds a photo that is taken during a long run', async () => {
+  it('finds a photo that is taken during a run of more than 5 minutes', async () => {
     library.addAsset();
-    phone.proxy.setFaults(({ path }) => {
-      if (path !== '/hashes/lookup' || library.assets.size > 1) return;
+    const exportFiles = library.exportFiles.bind(library);
+    vi.spyOn(library, 'exportFiles').mockImplementationOnce((...exportArguments) => {
       library.addAsset();
       phone.platform.clock.setTime(Date.now() + 6 * 60_000);
+      return exportFiles(...exportArguments);
     });
 
     await backup.runBackup();
@@ -85,12 +86,13 @@ describe('selection', () => {
   });
 });
 
-it('stages one more batch, and no further one, while a batch uploads', async () => {
+it('stages only the next batch while a batch of 24 uploads', async () => {
   backup.addAssets(100);
 
   await backup.startStalledBackup();
+  await waitUntil(() => library.exportCount >= 2 * 24);
 
-  await expect.poll(() => library.exportCount).toBe(48);
+  expect(library.exportCount).toBe(2 * 24);
 });
 
 describe('redundant work', () => {
@@ -124,9 +126,11 @@ describe('redundant work', () => {
 
   it('resumes a video from the offset that it reached before a relaunch', async () => {
     library.addAsset({ isVideo: true, content: randomBytes(MIB + 1000) });
-    phone.proxy.setFaults(({ method, bodyBytes }) =>
-      bodyBytes > MIB ? { status: 413, body: 'Too large' } : method === 'PATCH' && 'hang',
-    );
+    // Forces chunks of 1 MiB, and stalls the second one.
+    phone.proxy.setFaults(({ method, bodyBytes }) => {
+      if (bodyBytes > MIB) return { status: 413, body: 'Too large' };
+      return method === 'PATCH' && 'hang';
+    });
     backup.startBackup();
     await waitUntil(() => phone.proxy.requests.some(({ method }) => method === 'PATCH'));
     const earlierBytes = backup.countUploadedBytes();
@@ -150,7 +154,7 @@ describe('failures', () => {
     expect(getState().counts).toEqual({ uploaded: 2, failed: 1, pending: 0 });
   });
 
-  it('orders an asset whose export never finishes last', async () => {
+  it('uploads the other assets first after an export that did not finish', async () => {
     const [, stalledAsset] = backup.addAssets(2);
     const exportFiles = library.exportFiles.bind(library);
     let stallCount = 0;

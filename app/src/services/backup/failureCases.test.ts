@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createTestBackup, type TestBackup } from '@hayloft/dev/testing/TestBackup';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { POLL_OPTIONS } from '@hayloft/dev/testing/waitUntil';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -13,8 +14,6 @@ beforeEach(async () => {
   backup = await createTestBackup(await createTestUser(server));
   ({ library, user, phone } = backup);
 });
-
-afterEach(() => vi.unstubAllEnvs());
 
 describe('two different photos with one name', () => {
   beforeEach(async () => {
@@ -34,19 +33,22 @@ describe('two different photos with one name', () => {
   });
 });
 
-it('uploads a photo that is imported with a date before lastAssetDate', async () => {
-  library.addAsset({ name: 'new.jpg', capturedAtMs: Date.UTC(2024, 5, 1) });
-  await backup.runBackup();
-  library.addAsset({
-    name: 'old.jpg',
-    capturedAtMs: Date.UTC(2019, 5, 1),
-    modifiedAtMs: Date.UTC(2019, 5, 1),
+describe('a 2019 photo that is imported after a 2024 photo was backed up', () => {
+  beforeEach(async () => {
+    library.addAsset({ name: 'new.jpg', capturedAtMs: Date.UTC(2024, 5, 1) });
+    await backup.runBackup();
+    const timeMs = Date.UTC(2019, 5, 1);
+    library.addAsset({ name: 'old.jpg', capturedAtMs: timeMs, modifiedAtMs: timeMs });
+    await backup.runBackup();
   });
 
-  await backup.runBackup();
+  it('is uploaded into its year folder', async () => {
+    expect(await backup.listPaths()).toEqual(['2019/old.jpg', '2024/new.jpg']);
+  });
 
-  expect(await backup.listPaths()).toEqual(['2019/old.jpg', '2024/new.jpg']);
-  expect(backup.service.configStore.getState().lastAssetDate).toBe('2024-06-01T00:00:00.000Z');
+  it('does not lower lastAssetDate', () => {
+    expect(backup.service.configStore.getState().lastAssetDate).toBe('2024-06-01T00:00:00.000Z');
+  });
 });
 
 it('sends no bytes after a reinstall that gives the same photos new ids', async () => {
@@ -247,19 +249,27 @@ describe('when the system never runs the background task', () => {
     backup.addAssets(2);
   });
 
-  it('reports the pending count and the last success on opening', async () => {
+  it('reports the pending count on opening offline', async () => {
     phone.disconnectNetwork();
 
     await phone.relaunchApp();
 
-    await expect.poll(() => backup.service.getPendingCount(), { timeout: 20_000 }).toBe(2);
-    expect(backup.service.configStore.getState().lastSuccessAtMs).toBe(lastSuccessAtMs);
+    await expect.poll(() => backup.service.getPendingCount(), POLL_OPTIONS).toBe(2);
+  });
+
+  it('keeps the time of the last success through an offline run', async () => {
+    phone.disconnectNetwork();
+    await phone.relaunchApp();
+
+    await backup.service.runNow();
+
     expect(lastSuccessAtMs).not.toBeNull();
+    expect(backup.service.configStore.getState().lastSuccessAtMs).toBe(lastSuccessAtMs);
   });
 
   it('catches up on opening', async () => {
     await phone.relaunchApp();
 
-    await expect.poll(() => backup.listPaths(), { timeout: 20_000 }).toHaveLength(3);
+    await expect.poll(() => backup.listPaths(), POLL_OPTIONS).toHaveLength(3);
   });
 });

@@ -3,12 +3,10 @@ import { createTestBackup, type TestBackup } from '@hayloft/dev/testing/TestBack
 import { createTestPhone } from '@hayloft/dev/testing/TestPhone';
 import { TestSyncTask } from '@hayloft/dev/testing/TestSyncTask';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { waitUntil } from '@hayloft/dev/testing/waitUntil';
+import { POLL_OPTIONS, waitUntil } from '@hayloft/dev/testing/waitUntil';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createDependencies } from '../createDependencies';
 import { runBackgroundWork } from '../runBackgroundWork';
-
-const POLL_OPTIONS = { timeout: 20_000 };
 
 const server = await setUpTestServer();
 let backup: TestBackup, phone, platform;

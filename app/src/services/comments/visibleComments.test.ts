@@ -26,7 +26,7 @@ it('shows the same comments before, while and after the server confirms a write'
     expect(listVisibleIds(confirmedComments, writes)).toEqual(expectedIds);
     expect(listVisibleIds(confirmedComments, writes.slice(1))).toEqual(expectedIds);
   });
-  fc.assert(property, { seed: 1 });
+  fc.assert(property);
 });
 
 it('keeps a refused comment, so that its text can be copied', () => {

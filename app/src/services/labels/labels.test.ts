@@ -1,9 +1,9 @@
+import { DEFAULT_SORT_ORDER } from '@hayloft/contract/sorting';
 import { createTestLabel, listTestLabels } from '@hayloft/dev/testing/organization';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
-import { DEFAULT_SORT_ORDER } from '@hayloft/contract/sorting';
 import { beforeEach, expect, it } from 'vitest';
 import { createFolderSource } from '../entries/listSources';
 import { getVisibleEntries } from '../entries/visibleEntries';

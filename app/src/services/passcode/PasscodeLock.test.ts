@@ -16,7 +16,7 @@ async function launchApp(account = ACCOUNT) {
   await lock.start(lifetime);
 }
 
-function reopenAfter(durationMs) {
+function reopenAppAfter(durationMs) {
   platform.lifecycle.setState('background');
   platform.clock.advanceTime(durationMs);
   platform.lifecycle.setState('active');
@@ -43,6 +43,7 @@ afterEach(() => lifetime.dispose());
 describe('setting a passcode', () => {
   it.each(['0123', '01234', '012345'])('accepts %s', async (passcode) => {
     await lock.setPasscode(passcode);
+
     expect(await lock.unlockWithPasscode(passcode)).toBe(true);
   });
 
@@ -50,31 +51,36 @@ describe('setting a passcode', () => {
     await expect(lock.setPasscode(passcode)).rejects.toThrow('4 to 6 digits');
   });
 
-  it('does not store the passcode itself', () => {
-    expect([...platform.secureStorage.items.values()]).toEqual([
-      expect.not.stringContaining('"2580"'),
-    ]);
+  it('does not store the passcode itself', async () => {
+    await lock.setPasscode('739184');
+
+    const storedValues = [...platform.secureStorage.items.values()];
+    expect(storedValues).toEqual([expect.not.stringContaining('739184')]);
   });
 
   it('hashes the same passcode differently each time', async () => {
     const previousHash = lock.store.getState().prefs.passcodeHash;
     await lock.setPasscode('2580');
+
     expect(lock.store.getState().prefs.passcodeHash).not.toBe(previousHash);
   });
 
   it('refuses the previous passcode after a change', async () => {
     await lock.setPasscode('1357');
+
     expect(await lock.unlockWithPasscode('2580')).toBe(false);
   });
 
   it('keeps the re-authentication time across a change', async () => {
     await lock.updateSettings({ reauthMinutes: 15 });
     await lock.setPasscode('1357');
+
     expect(lock.store.getState().prefs.reauthMinutes).toBe(15);
   });
 
   it('keeps the previous passcode when the new one cannot be stored', async () => {
     vi.spyOn(platform.secureStorage, 'setItem').mockRejectedValueOnce(new Error('Keystore failed'));
+
     await expect(lock.setPasscode('1357')).rejects.toThrow('Keystore failed');
     expect(await lock.unlockWithPasscode('2580')).toBe(true);
   });
@@ -83,11 +89,13 @@ describe('setting a passcode', () => {
     await lock.removePasscode();
     platform.clock.advanceTime(120 * MINUTE_MS);
     await launchApp();
+
     expect(isLocked()).toBe(false);
   });
 
   it('does not apply to another account', async () => {
     await launchApp({ ...ACCOUNT, id: 'other-user' });
+
     expect(lock.store.getState().prefs).toBeNull();
   });
 });
@@ -95,13 +103,15 @@ describe('setting a passcode', () => {
 describe('the re-authentication time', () => {
   it.each([1, 5, 15, 60])('of %i minutes keeps the app open until it ends', async (minutes) => {
     await lock.updateSettings({ reauthMinutes: minutes });
-    reopenAfter(minutes * MINUTE_MS - 10_000);
+    reopenAppAfter(minutes * MINUTE_MS - 10_000);
+
     expect(isLocked()).toBe(false);
   });
 
   it.each([0, 1, 5, 15, 60])('of %i minutes locks the app when it has ended', async (minutes) => {
     await lock.updateSettings({ reauthMinutes: minutes });
-    reopenAfter(minutes * MINUTE_MS + 1);
+    reopenAppAfter(minutes * MINUTE_MS + 1);
+
     expect(isLocked()).toBe(true);
   });
 
@@ -109,17 +119,22 @@ describe('the re-authentication time', () => {
     [0, 0, true],
     [5, 4, false],
     [5, 6, true],
-  ])('of %i minutes and a relaunch after %i: locked is %s', async (minutes, elapsed, expected) => {
-    await lock.updateSettings({ reauthMinutes: minutes });
-    platform.clock.advanceTime(elapsed * MINUTE_MS);
-    await launchApp();
-    expect(isLocked()).toBe(expected);
-  });
+  ])(
+    'of %i minutes, with a relaunch after %i, sets isLocked to %s',
+    async (minutes, elapsedMinutes, expectedIsLocked) => {
+      await lock.updateSettings({ reauthMinutes: minutes });
+      platform.clock.advanceTime(elapsedMinutes * MINUTE_MS);
+      await launchApp();
+
+      expect(isLocked()).toBe(expectedIsLocked);
+    },
+  );
 
   it('does not lock an app in use after a system dialog', () => {
     platform.clock.advanceTime(2 * MINUTE_MS);
     platform.lifecycle.setState('inactive');
     platform.lifecycle.setState('active');
+
     expect(isLocked()).toBe(false);
   });
 
@@ -128,19 +143,22 @@ describe('the re-authentication time', () => {
     await launchApp();
     platform.clock.advanceTime(2 * MINUTE_MS);
     platform.lifecycle.setState('active');
+
     expect(isLocked()).toBe(true);
   });
 
   it('applies when a link opens the app in split screen', () => {
     platform.clock.advanceTime(2 * MINUTE_MS);
     platform.deepLinks.emitEvent('hayloft://unlock');
+
     expect(isLocked()).toBe(true);
   });
 
   it('locks before the app counts as active', () => {
     const states = [];
     lock.store.subscribe((state) => states.push(state));
-    reopenAfter(2 * MINUTE_MS);
+    reopenAppAfter(2 * MINUTE_MS);
+
     expect(states.filter((state) => state.isAppActive)).toMatchObject([{ isLocked: true }]);
   });
 
@@ -153,7 +171,6 @@ describe('the re-authentication time', () => {
       fc.property(timing, fc.integer({ min: 0, max: 130 * MINUTE_MS }), (prefs, timeMs) => {
         expect(isInInterval(timeMs, getUnlockInterval(prefs))).toBe(!isLockDue(prefs, timeMs));
       }),
-      { seed: 11 },
     );
   });
 });
@@ -161,14 +178,16 @@ describe('the re-authentication time', () => {
 describe('a changed clock', () => {
   it('locks when it is set before the last unlock', () => {
     shiftWallClock(-60 * MINUTE_MS);
-    reopenAfter(0);
+    reopenAppAfter(0);
+
     expect(isLocked()).toBe(true);
   });
 
   it('does not undo a lock that was due', async () => {
-    reopenAfter(10 * MINUTE_MS);
+    reopenAppAfter(10 * MINUTE_MS);
     shiftWallClock(-10 * MINUTE_MS);
     await launchApp();
+
     expect(isLocked()).toBe(true);
   });
 });
@@ -176,17 +195,20 @@ describe('a changed clock', () => {
 describe('wrong attempts', () => {
   it('allow the right passcode after four', async () => {
     await failAttempts(4);
+
     expect(await lock.unlockWithPasscode('2580')).toBe(true);
   });
 
   it('block the right passcode after five', async () => {
     await failAttempts(5);
+
     expect(await lock.unlockWithPasscode('2580')).toBe(false);
   });
 
   it('block for no longer than 60 s', async () => {
     await failAttempts(5);
     platform.clock.advanceTime(MINUTE_MS);
+
     expect(await lock.unlockWithPasscode('2580')).toBe(true);
   });
 
@@ -194,12 +216,14 @@ describe('wrong attempts', () => {
     await failAttempts(3);
     await launchApp();
     await failAttempts(2);
+
     expect(await lock.unlockWithPasscode('2580')).toBe(false);
   });
 
   it('are all counted when they overlap', async () => {
     const passcodes = ['0001', '0002', '0003', '0004', '0005', '2580'];
     const results = await Promise.all(passcodes.map((digits) => lock.unlockWithPasscode(digits)));
+
     expect(results).not.toContain(true);
   });
 
@@ -207,23 +231,34 @@ describe('wrong attempts', () => {
     await failAttempts(4);
     await lock.unlockWithPasscode('2580');
     await failAttempts(4);
+
     expect(await lock.unlockWithPasscode('2580')).toBe(true);
   });
 
-  it.each([
-    [30_000, false],
-    [40_000, true],
-  ])('and a relaunch after 20 s: %i ms later, accepted is %s', async (delayMs, expected) => {
-    await failAttempts(5);
-    platform.clock.advanceTime(20_000);
-    await launchApp();
-    platform.clock.advanceTime(delayMs);
-    expect(await lock.unlockWithPasscode('2580')).toBe(expected);
+  describe('that precede a relaunch by 20 s', () => {
+    beforeEach(async () => {
+      await failAttempts(5);
+      platform.clock.advanceTime(20_000);
+      await launchApp();
+    });
+
+    it('still block 30 s after it', async () => {
+      platform.clock.advanceTime(30_000);
+
+      expect(await lock.unlockWithPasscode('2580')).toBe(false);
+    });
+
+    it('no longer block 40 s after it', async () => {
+      platform.clock.advanceTime(40_000);
+
+      expect(await lock.unlockWithPasscode('2580')).toBe(true);
+    });
   });
 
   it('still block when the clock is set forward', async () => {
     await failAttempts(5);
     shiftWallClock(60 * MINUTE_MS);
+
     expect(await lock.unlockWithPasscode('2580')).toBe(false);
   });
 
@@ -232,6 +267,7 @@ describe('wrong attempts', () => {
     shiftWallClock(-60 * MINUTE_MS);
     await launchApp();
     platform.clock.advanceTime(MINUTE_MS);
+
     expect(await lock.unlockWithPasscode('2580')).toBe(true);
   });
 });
@@ -239,11 +275,12 @@ describe('wrong attempts', () => {
 describe('biometrics', () => {
   beforeEach(async () => {
     await lock.updateSettings({ usesBiometrics: true });
-    reopenAfter(2 * MINUTE_MS);
+    reopenAppAfter(2 * MINUTE_MS);
   });
 
   it('unlock for a recognized user', async () => {
     await lock.unlockWithBiometrics();
+
     expect(isLocked()).toBe(false);
   });
 
@@ -251,9 +288,10 @@ describe('biometrics', () => {
     ['for an unrecognized user', () => (platform.biometrics.recognizesUser = false)],
     ['when they are turned off', () => lock.updateSettings({ usesBiometrics: false })],
     ['while input is blocked', () => failAttempts(5)],
-  ])('do not unlock %s', async (_title, arrangeCase) => {
+  ])('do not unlock %s', async (_description, arrangeCase) => {
     await arrangeCase();
     await lock.unlockWithBiometrics();
+
     expect(isLocked()).toBe(true);
   });
 });

@@ -19,6 +19,7 @@ beforeEach(async () => {
 
 it("removes the passcode for the account's password", async () => {
   await resetPasscode(phone.session, TEST_PASSWORD);
+
   expect(getLockState()).toMatchObject({ prefs: null, isLocked: false });
 });
 
@@ -29,18 +30,21 @@ it('stays locked and signed in after a wrong password', async () => {
 
 it('stays locked without a connection', async () => {
   phone.disconnectNetwork();
+
   await expect(resetPasscode(phone.session, TEST_PASSWORD)).rejects.toThrow('Server unreachable');
   expect(getLockState().isLocked).toBe(true);
 });
 
 it('unlocks, and keeps the passcode, when the same account signs in again', async () => {
   await phone.signIn(user);
+
   expect(getLockState()).toMatchObject({ prefs: { reauthMinutes: 0 }, isLocked: false });
 });
 
 it('removes the passcode on sign-out', async () => {
   await phone.dependencies.auth.signOut();
   await phone.signIn(user);
+
   expect(getLockState().prefs).toBeNull();
 });
 
@@ -48,5 +52,6 @@ it('keeps uploading while locked', async () => {
   const file = phone.platform.documentPicker.addFile('scan.bin', 'page');
   await phone.session.userTransfers.addUpload(file, { parentId: user.rootFolderId });
   await phone.session.userTransfers.waitUntilIdle();
+
   expect(await user.listNames()).toEqual(['scan.bin']);
 });

@@ -43,8 +43,9 @@ export class ShareService {
 
   /** Null `settings` turn the link off. */
   async setLink(entryId: string, settings: LinkSettings | null): Promise<Link | null> {
-    const link = settings && (await saveLink(this.session.api, entryId, settings));
-    if (!settings) await deleteLink(this.session.api, entryId);
+    let link: Link | null = null;
+    if (settings) link = await saveLink(this.session.api, entryId, settings);
+    else await deleteLink(this.session.api, entryId);
     this.refreshSharedMarks([entryId]);
     return link;
   }

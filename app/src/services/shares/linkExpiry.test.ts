@@ -2,10 +2,8 @@ import { hasLinkExpired } from '@hayloft/contract/links';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import fc from 'fast-check';
-import { afterEach, expect, it, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { getExpiryDay, toExpiresAt } from './linkExpiry';
-
-afterEach(() => vi.unstubAllEnvs());
 
 const timeZones = fc.constantFrom(
   'Europe/Berlin',
@@ -26,6 +24,7 @@ it.each([
   ['Etc/GMT+8', '2027-08-16T23:59:59.999-08:00'],
 ])('ends 16 August in %s at %s', (timeZone, expectedExpiresAt) => {
   vi.stubEnv('TZ', timeZone);
+
   expect(toExpiresAt(new Date(2027, 7, 16))).toBe(expectedExpiresAt);
 });
 
@@ -33,11 +32,12 @@ it('keeps a link valid exactly until the next local day starts', () => {
   const property = fc.property(dates, timeZones, (date, timeZone) => {
     vi.stubEnv('TZ', timeZone);
     const nextDayMs = startOfDay(addDays(date, 1)).getTime();
+
     expect(hasLinkExpired(toExpiresAt(date), nextDayMs - 1)).toBe(false);
     expect(hasLinkExpired(toExpiresAt(date), nextDayMs)).toBe(true);
   });
   // In Santiago, the last hour of 3 April 2027 occurs twice.
-  fc.assert(property, { seed: 1, examples: [[new Date('2027-04-03T15:00Z'), 'America/Santiago']] });
+  fc.assert(property, { examples: [[new Date('2027-04-03T15:00Z'), 'America/Santiago']] });
 });
 
 it('shows the picked date in every other time zone', () => {
@@ -45,7 +45,8 @@ it('shows the picked date in every other time zone', () => {
     vi.stubEnv('TZ', pickingZone);
     const [expiresAt, expectedDay] = [toExpiresAt(date), date.toDateString()];
     vi.stubEnv('TZ', viewingZone);
+
     expect(getExpiryDay(expiresAt).toDateString()).toBe(expectedDay);
   });
-  fc.assert(property, { seed: 1 });
+  fc.assert(property);
 });

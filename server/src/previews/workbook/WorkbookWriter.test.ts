@@ -1,7 +1,5 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { addTestCleanup } from '@hayloft/dev/testing/cleanup';
+import { createTestDirectory } from '@hayloft/dev/testing/directoryTree';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { Workbook } from './Workbook';
@@ -9,9 +7,7 @@ import { WorkbookWriter } from './WorkbookWriter';
 
 /** `runs` holds pairs of cells and a repeat count. */
 async function writeSheet(runs) {
-  const parentDirectory = await mkdtemp(path.join(tmpdir(), 'hayloft-test-'));
-  addTestCleanup(() => rm(parentDirectory, { recursive: true }));
-  const directory = path.join(parentDirectory, 'workbook');
+  const directory = path.join(await createTestDirectory(), 'workbook');
   const writer = new WorkbookWriter(directory);
   const sheet = writer.addSheet('Sheet 1');
   for (const [cells, count] of runs) sheet.addRows(cells, count);
