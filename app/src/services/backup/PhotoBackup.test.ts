@@ -183,6 +183,20 @@ describe('failures', () => {
     expect(getState().counts.uploaded).toBe(2);
   });
 
+  it('retries an export that failed while the previous batch of 24 was staged', async () => {
+    const [oldestAsset] = backup.addAssets(24 + 1);
+    const failingIds = new Set([oldestAsset.id]);
+    const exportFiles = library.exportFiles.bind(library);
+    library.exportFiles = async (assetId, directoryUri) => {
+      if (failingIds.delete(assetId)) throw new Error('No space left on device');
+      return exportFiles(assetId, directoryUri);
+    };
+
+    await backup.runBackup();
+
+    expect(getState().counts).toEqual({ uploaded: 25, failed: 0, pending: 0 });
+  });
+
   it('records no success while an asset has failed', async () => {
     library.addAsset();
     phone.proxy.setFaults(({ path }) => path.startsWith('/uploads') && STORAGE_FULL);
