@@ -124,7 +124,7 @@ export async function createSessionCore(
     writeQueue,
     remoteChanges: new Emitter(),
     backgroundWork,
-    listLoader: new ListLoader(api, catalog),
+    listLoader: new ListLoader(api, catalog, writeQueue),
     folderPrefsStore: await persistStore(createFolderPrefsStore(), storage, 'folderPrefs'),
     entryCommands: new EntryCommands(platform, catalog, writeQueue),
     transferQueue: new TransferQueue({

@@ -77,6 +77,18 @@ it('keeps a write that is confirmed while an older listing is in flight', async 
   expect(getLoadedNames(rootSource)).toEqual(['b.txt']);
 });
 
+it('lists a new folder as empty while its creation has not reached the server', async () => {
+  const { entryCommands, listLoader } = phone.session;
+  phone.proxy.setFaults(({ path }) => path === '/folders' && 'hang');
+  const folder = await entryCommands.createFolder(await user.getEntry(user.rootFolderId), 'New');
+
+  const listing = await listLoader.revalidateList(
+    createFolderSource(folder.id, DEFAULT_SORT_ORDER),
+  );
+
+  expect(listing).toMatchObject({ folder: { name: 'New' }, entries: [] });
+});
+
 it('applies a confirmed move to a cached folder that is not in memory', async () => {
   const archive = await user.createFolder('Archive');
   const archiveSource = createFolderSource(archive.id, DEFAULT_SORT_ORDER);

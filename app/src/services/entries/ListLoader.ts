@@ -4,9 +4,10 @@ import type { ApiClient } from '@/api/ApiClient';
 import type { Listing } from '@/database/MetadataCache';
 import type { EntryChange } from '@/stores/entryChanges';
 import { hasErrorCode } from '@/utils/errors';
+import type { WriteQueue } from '../writes/WriteQueue';
 import { appendPage } from './appendPage';
 import type { EntryCatalog } from './EntryCatalog';
-import { isSameOrder, type ListSource } from './listSources';
+import { isSameOrder, parseFolderListKey, type ListSource } from './listSources';
 
 const FIRST_PAGE_SIZE = 100;
 const NEXT_PAGE_SIZE = 500;
@@ -25,6 +26,7 @@ export class ListLoader {
   constructor(
     private readonly api: ApiClient,
     private readonly catalog: EntryCatalog,
+    private readonly writeQueue: Pick<WriteQueue, 'isCreationPending'>,
   ) {}
 
   /** Shows the cached listing, then fetches as many entries as it has. Returns null on failure. */
@@ -65,6 +67,13 @@ export class ListLoader {
     return listing && isSameOrder(listing.order, source.order) ? listing : null;
   }
 
+  /** Returns the loaded listing of a folder that the server lacks until a queued write is sent. */
+  private getUnsentFolderListing(listKey: string): Listing | null {
+    const folderId = parseFolderListKey(listKey);
+    const isUnsent = folderId !== null && this.writeQueue.isCreationPending(folderId);
+    return isUnsent ? this.catalog.getListing(listKey) : null;
+  }
+
   private async fetchRemainingPages(
     source: ListSource,
     listing: Listing,
@@ -90,7 +99,11 @@ export class ListLoader {
     // The response can predate a write that is confirmed meanwhile, so such writes are replayed.
     const concurrentChanges: EntryChange[] = [];
     const unsubscribe = this.catalog.onChange((change) => concurrentChanges.push(change));
-    const request = fetchListing();
+    const unsentFolderListing = this.getUnsentFolderListing(key);
+    const request = fetchListing().catch((error: unknown) => {
+      if (unsentFolderListing && hasErrorCode(error, 'not_found')) return unsentFolderListing;
+      throw error;
+    });
     this.latestRequests.set(key, request);
     this.statusStore.setState({ [key]: { isLoading: true, error: null } });
 
