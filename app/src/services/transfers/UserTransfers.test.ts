@@ -157,6 +157,30 @@ it('leaves the picked file at its URI when the transfer cannot be saved', async 
   expect(await phone.platform.fileSystem.readText(file.uri)).toBe('a');
 });
 
+describe('after a relaunch', () => {
+  const listStagedFiles = () =>
+    phone.platform.fileSystem.listNames(phone.session.directories.uploads);
+
+  it('deletes a staged file whose transfer was never saved', async () => {
+    phone.session.database.runStatement = () => new Promise(() => {});
+    void addUpload('a.txt', 'a');
+    await waitUntil(async () => (await listStagedFiles()).length === 1);
+
+    await phone.relaunchApp();
+
+    expect(await listStagedFiles()).toEqual([]);
+  });
+
+  it('keeps the staged file of a failed upload', async () => {
+    await addUpload('invalid?.txt', 'a');
+    const [transfer] = await finishTransfers();
+
+    await phone.relaunchApp();
+
+    expect(await listStagedFiles()).toEqual([transfer.id]);
+  });
+});
+
 it('uploads a file whose modification time is out of range', async () => {
   const file = { ...phone.platform.documentPicker.addFile('a.txt', 'a'), modifiedAtMs: 1.7e15 };
 
@@ -180,7 +204,7 @@ it('resumes a download after a relaunch without repeating its first range', asyn
   expect(listRangeRequests()).toHaveLength(3);
 });
 
-it('discards downloaded bytes that do not match the hash', async () => {
+it('downloads a file again when its bytes do not match the hash', async () => {
   const file = await user.createFile('a.txt', { content: 'original' });
   const faults = [{ status: 200, body: '<html>Accept our terms</html>' }];
   phone.proxy.setFaults(({ path }) => path.includes('/content') && faults.pop());

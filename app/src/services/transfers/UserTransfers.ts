@@ -7,6 +7,7 @@ import { raceWithAbort } from '@/api/raceWithAbort';
 import { terminateUpload } from '@/api/uploads';
 import {
   deleteTransfer,
+  isUnsentUpload,
   listTransfers,
   saveTransfer,
   type RemoteContent,
@@ -47,6 +48,7 @@ export class UserTransfers {
     const transfers = await listTransfers(this.session.database);
     for (const transfer of transfers) this.transfersById.set(transfer.id, transfer);
     this.updateStore();
+    await this.deleteOrphanedFiles().catch(logError);
     this.session.lifetime.addCleanup(() => {
       for (const { controller } of this.activeRuns.values()) controller.abort();
       return this.waitUntilIdle();
@@ -138,6 +140,16 @@ export class UserTransfers {
   async removeFinishedTransfers(): Promise<void> {
     for (const transfer of this.getTransfers()) {
       if (transfer.status === 'done') await this.removeTransfer(transfer);
+    }
+  }
+
+  /** The app can end between a change to an upload's file and the change to its row. */
+  private async deleteOrphanedFiles(): Promise<void> {
+    const { directories, platform } = this.session;
+    for (const transferId of await platform.fileSystem.listNames(directories.uploads)) {
+      const transfer = this.transfersById.get(transferId);
+      if (!transfer || !isUnsentUpload(transfer))
+        await platform.fileSystem.deleteFile(this.getUploadUri(transferId));
     }
   }
 
