@@ -39,6 +39,12 @@ export class TestPhone {
     await this.dependencies.restoreState();
   }
 
+  /** Sends the app to the background, and returns to it. */
+  reopenApp(): void {
+    this.platform.lifecycle.setState('background');
+    this.platform.lifecycle.setState('active');
+  }
+
   /** Returns the keys, database names, file URIs and notification ids, except the UI state. */
   async listStoredItems(): Promise<string[]> {
     const { keyValueStorage, secureStorage, sqlite, fileSystem, systemNotifications } =

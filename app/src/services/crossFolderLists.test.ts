@@ -42,18 +42,23 @@ describe('search', () => {
     expect(getListedNames(laterSource)).toEqual(['receipt.bin']);
   });
 
-  it('evicts the results of an old query, except those that another list shows', async () => {
-    const { catalog, listLoader } = phone.session;
-    await listLoader.revalidateList(createSource('re'));
-    await listLoader.revalidateList(createSource('return'));
-    expect(catalog.getEntry(file.id)).toBeDefined();
+  describe('after ten later queries', () => {
+    beforeEach(async () => {
+      const laterQueries = ['return', ...Array.from({ length: 9 }, (_, index) => `absent${index}`)];
+      for (const query of ['re', ...laterQueries])
+        await phone.session.listLoader.revalidateList(createSource(query));
+    });
 
-    for (let index = 0; index < 9; index++)
-      await listLoader.revalidateList(createSource(`absent${index}`));
+    it('evicts the results of the first query from memory', () => {
+      const { catalog } = phone.session;
 
-    expect(catalog.getListing(createSource('re').key)).toBeNull();
-    expect(catalog.getEntry(file.id)).toBeUndefined();
-    expect(getListedNames(createSource('return'))).toEqual(['return.bin']);
+      expect(catalog.getListing(createSource('re').key)).toBeNull();
+      expect(catalog.getEntry(file.id)).toBeUndefined();
+    });
+
+    it('keeps a result that a later query also has', () => {
+      expect(getListedNames(createSource('return'))).toEqual(['return.bin']);
+    });
   });
 
   it.each(['receipt', 'taxes'])(

@@ -14,8 +14,6 @@ beforeEach(async () => {
   phone = await createSignedInPhone(user);
 });
 
-const getAuthState = () => phone.dependencies.auth.store.getState();
-
 function listAccountKeys() {
   return [...phone.platform.keyValueStorage.items.keys()].filter((key) => key.includes(user.id));
 }
@@ -97,7 +95,7 @@ it('returns to sign-in when a new server address cannot be stored', async () => 
 
   await expect(auth.changeServerAddress(currentServer, TEST_PASSWORD)).rejects.toThrow('failed');
 
-  expect(getAuthState()).toMatchObject({ session: null, expiry: { account: { id: user.id } } });
+  expect(phone.authState).toMatchObject({ session: null, expiry: { account: { id: user.id } } });
 });
 
 it('withdraws the drive from the file browser when a launch finds no token', async () => {

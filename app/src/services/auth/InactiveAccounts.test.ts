@@ -138,15 +138,13 @@ describe('an inactive account with unsent work', () => {
   describe('whose owner has removed the device', () => {
     beforeEach(() => removePhone(user));
 
-    function reopenApp() {
-      phone.platform.lifecycle.setState('background');
-      phone.platform.lifecycle.setState('active');
-    }
-
     it.each([
       ['launches', () => phone.relaunchApp()],
-      ['is reopened', reopenApp],
-      ['is reopened signed out', () => phone.dependencies.auth.signOut().then(reopenApp)],
+      ['is reopened', () => phone.reopenApp()],
+      [
+        'is reopened signed out',
+        () => phone.dependencies.auth.signOut().then(() => phone.reopenApp()),
+      ],
     ])('is erased when the app %s', async (_description, openApp) => {
       await openApp();
 

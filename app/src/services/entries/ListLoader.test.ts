@@ -19,16 +19,13 @@ function getLoadedNames(source) {
   return phone.session.catalog.getListing(source.key).entries.map((entry) => entry.name);
 }
 
-it('appends the next page to the first one', async () => {
-  await Promise.all(
-    Array.from({ length: 120 }, (_, index) => user.createFolder(`Folder ${index}`)),
-  );
+it('loads only the first 100 entries when a folder is opened', async () => {
+  await user.sendBatch(Array.from({ length: 50 }, (_, index) => ({ name: `b${index}.bin` })));
+  await user.sendBatch(Array.from({ length: 50 }, (_, index) => ({ name: `c${index}.bin` })));
+
   await phone.session.listLoader.revalidateList(rootSource);
+
   expect(getLoadedNames(rootSource)).toHaveLength(100);
-
-  await phone.session.listLoader.loadNextPage(rootSource);
-
-  expect(getLoadedNames(rootSource)).toEqual(await user.listNames());
 });
 
 describe('with a first page that holds a part of the folder', () => {
@@ -41,6 +38,14 @@ describe('with a first page that holds a part of the folder', () => {
       ...rootSource,
       fetchPage: (api, page) => rootSource.fetchPage(api, { ...page, limit: 1 }),
     };
+  });
+
+  it('appends the next page', async () => {
+    await phone.session.listLoader.revalidateList(pagedSource);
+
+    await phone.session.listLoader.loadNextPage(pagedSource);
+
+    expect(getLoadedNames(rootSource)).toEqual(['a.txt', 'b.txt', 'c.txt']);
   });
 
   it('sorts an entry that was added beyond the cursor after the next page', async () => {

@@ -6,6 +6,7 @@ import { createSharedSheet, listNotifications, postComment } from '@hayloft/dev/
 import { createTestPhone } from '@hayloft/dev/testing/TestPhone';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { getBackoffDelayMs } from '@/utils/async';
 import { getFolderListKey } from '../entries/listSources';
 
 const server = await setUpTestServer();
@@ -46,12 +47,14 @@ async function waitForAlerts(lastBody) {
 describe('when registered', () => {
   beforeEach(() => phone.session.pushRegistration.updateRegistration());
 
-  it('catches up after an outage, and shows each event once', async () => {
+  it('shows each event once across an outage', async () => {
     await postComment(invitee, sheet.id, 'Before');
     await waitForAlerts('Before');
     phone.disconnectNetwork();
     await postComment(invitee, sheet.id, 'During');
+
     phone.reconnectNetwork();
+
     expect(await waitForAlerts('During')).toEqual(['Before', 'During']);
   });
 
@@ -60,16 +63,23 @@ describe('when registered', () => {
     await waitForAlerts('Before');
     await phone.terminateApp();
     await postComment(invitee, sheet.id, 'During');
+
     await phone.relaunchApp();
+
     expect(await waitForAlerts('During')).toEqual(['Before', 'During']);
   });
 
-  it('retries the catch-up after a server error', async () => {
+  it.each([
+    ['server', { status: 500, body: { code: 'internal_error', message: 'Failed' } }],
+    ['proxy', { status: 502, body: '<h1>Bad Gateway</h1>' }],
+  ])('requests the backlog again after an error of the %s', async (_source, fault) => {
     await phone.terminateApp();
     await postComment(invitee, sheet.id, 'During');
-    const faults = [{ status: 500, body: { code: 'internal_error', message: 'Failed' } }];
+    const faults = [fault];
     phone.proxy.setFaults(({ path }) => path === '/push/backlog' && faults.pop());
+
     await phone.relaunchApp();
+
     expect(await waitForAlerts('During')).toEqual(['During']);
   });
 
@@ -77,14 +87,19 @@ describe('when registered', () => {
     setSocketFault('hang');
     await postComment(invitee, sheet.id, 'Lost');
     phone.proxy.clearFaults();
+
     phone.platform.clock.advanceTime(3 * HEARTBEAT_INTERVAL_MS);
+    phone.platform.clock.advanceTime(getBackoffDelayMs(1));
+
     expect(await waitForAlerts('Lost')).toEqual(['Lost']);
   });
 
   it('shows an event from the background task, without a socket', async () => {
     setSocketFault('reset');
     await postComment(invitee, sheet.id, 'Hi');
+
     await phone.session.backgroundWork.runJobs(new AbortController().signal);
+
     expect(systemNotifications.history).toMatchObject([
       { title: 'Budget', body: 'Ivan commented: Hi' },
     ]);
@@ -92,7 +107,9 @@ describe('when registered', () => {
 
   it('names no file, person or comment while a passcode is set', async () => {
     await phone.session.passcodeLock.setPasscode('1234');
+
     await postComment(invitee, sheet.id, 'Salary');
+
     const notification = await waitUntil(() => systemNotifications.history[0]);
     expect(JSON.stringify(notification)).not.toMatch(/Budget|Ivan|Salary/);
   });
@@ -100,7 +117,9 @@ describe('when registered', () => {
   it('removes the system notification once it is read on another device', async () => {
     await postComment(invitee, sheet.id, 'Hi');
     await waitForAlerts('Hi');
+
     await owner.http.post('/notifications/read', {});
+
     await expect.poll(() => systemNotifications.listShownIds(), { timeout: 20_000 }).toEqual([]);
   });
 });
@@ -111,7 +130,9 @@ it('does not alert about events from before the registration', async () => {
   await phone.session.pushRegistration.updateRegistration();
   await postComment(invitee, sheet.id, 'New');
   phone.proxy.clearFaults();
+
   await reopenSocket();
+
   expect(await waitForAlerts('New')).toEqual(['New']);
 });
 
@@ -134,6 +155,7 @@ it('doubles the delay between connection attempts', () => {
     elapsedSeconds += 1;
     platform.clock.advanceTime(1000);
   }
+
   expect(attemptSeconds).toEqual([0, 1, 3, 7]);
 });
 
@@ -141,7 +163,9 @@ it('reports a folder that another device has changed', async () => {
   const folder = await owner.createFolder('Trip');
   const changedIds = [];
   phone.session.remoteChanges.subscribe((folderIds) => changedIds.push(...folderIds));
+
   await owner.createFolder('Tickets', folder.id);
+
   await expect.poll(() => changedIds, { timeout: 20_000 }).toContain(folder.id);
 });
 
@@ -163,8 +187,10 @@ it('returns to sign-in as soon as the server ends the session', async () => {
   // A request that is still running would get the 401 without the socket.
   await phone.session.backgroundWork.runJobs(new AbortController().signal);
   await phone.session.notificationInbox.refreshInbox();
+
   await owner.http.post('/auth/logout', {}, { headers: phone.session.api.getAuthHeaders() });
-  const expiry = await waitUntil(() => phone.dependencies.auth.store.getState().expiry);
+
+  const expiry = await waitUntil(() => phone.authState.expiry);
   expect(expiry.message).toBe('Your session has ended. Sign in again.');
 });
 
@@ -174,7 +200,9 @@ it('sends a read mark that was set offline, after a relaunch', async () => {
   phone.disconnectNetwork();
   await phone.session.notificationInbox.markRead([notification.id]);
   await phone.relaunchApp();
+
   phone.reconnectNetwork();
+
   await expect
     .poll(() => listNotifications(owner), { timeout: 20_000 })
     .toMatchObject([{ read: true }]);

@@ -3,7 +3,7 @@ import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { postComment } from '@hayloft/dev/testing/sharing';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { cacheFolderListing } from '../offline/ancestorListings';
 import { getRemoteContent } from '../transfers/remoteContent';
 import { clearCache, getCacheBytes } from './cacheStorage';
@@ -25,35 +25,51 @@ it('removes the listing of a folder that leads to no offline file', async () => 
   expect(await listCachedNames(phone, folder.id)).toBeNull();
 });
 
-it('keeps comments for offline reading until the cache is cleared', async () => {
-  const file = await user.createFile('a.hdoc');
-  await postComment(user, file.id, 'Signed');
-  await phone.session.commentCatalog.revalidateComments(file.id);
-  phone.disconnectNetwork();
+describe('with loaded comments', () => {
+  let file;
+
+  beforeEach(async () => {
+    file = await user.createFile('a.hdoc');
+    await postComment(user, file.id, 'Signed');
+    await phone.session.commentCatalog.revalidateComments(file.id);
+    phone.disconnectNetwork();
+  });
+
   async function readCommentsAfterRelaunch() {
     await phone.relaunchApp();
     const { commentCatalog } = phone.session;
     await Promise.allSettled([commentCatalog.revalidateComments(file.id)]);
     return commentCatalog.store.getState()[file.id]?.comments;
   }
-  expect(await readCommentsAfterRelaunch()).toMatchObject([{ body: 'Signed' }]);
 
-  await clearCache(phone.session);
+  it('keeps them for offline reading', async () => {
+    expect(await readCommentsAfterRelaunch()).toMatchObject([{ body: 'Signed' }]);
+  });
 
-  expect(await readCommentsAfterRelaunch()).toBeUndefined();
+  it('removes them when the cache is cleared', async () => {
+    await clearCache(phone.session);
+
+    expect(await readCommentsAfterRelaunch()).toBeUndefined();
+  });
 });
 
-it('frees the space of a finished download', async () => {
-  const { userTransfers, directories } = phone.session;
-  await userTransfers.addDownload(
-    getRemoteContent(await user.createFile('a.bin', { content: '12345' })),
-  );
-  await userTransfers.waitUntilIdle();
-  expect(await getCacheBytes(phone.session)).toBe(5);
+describe('with a finished download', () => {
+  beforeEach(async () => {
+    const file = await user.createFile('a.bin', { content: '12345' });
+    await phone.session.userTransfers.addDownload(getRemoteContent(file));
+    await phone.session.userTransfers.waitUntilIdle();
+  });
 
-  await clearCache(phone.session);
+  it('counts it in the size of the cache', async () => {
+    expect(await getCacheBytes(phone.session)).toBe(5);
+  });
 
-  expect(await phone.platform.fileSystem.getDirectorySize(directories.downloads)).toBe(0);
+  it('frees its space when the cache is cleared', async () => {
+    await clearCache(phone.session);
+
+    const { downloads } = phone.session.directories;
+    expect(await phone.platform.fileSystem.getDirectorySize(downloads)).toBe(0);
+  });
 });
 
 it('deletes what the system file browser has downloaded', async () => {

@@ -75,13 +75,13 @@ describe('tasks', () => {
 describe('triggers', () => {
   it.each([
     ['a relaunch', (phone) => phone.relaunchApp()],
-    [
-      'a return to the app',
-      ({ platform }) => ['background', 'active'].map((state) => platform.lifecycle.setState(state)),
-    ],
+    ['a return to the app', (phone) => phone.reopenApp()],
     [
       'reconnecting',
-      ({ platform }) => ['none', 'wifi'].map((type) => platform.network.setType(type)),
+      (phone) => {
+        phone.disconnectNetwork();
+        phone.reconnectNetwork();
+      },
     ],
     ['a change event', ({ session }) => session.remoteChanges.emitEvent([])],
   ])('runs after %s', async (_name, triggerRun) => {
@@ -138,7 +138,7 @@ describe('interruptions', () => {
     return pair;
   }
 
-  it('stops when Wi-Fi drops, and keeps pendingCount across a relaunch', async () => {
+  it('keeps the pendingCount of a run that lost Wi-Fi across a relaunch', async () => {
     const { phone, local } = await interruptUploadByLeavingWifi();
 
     await phone.relaunchApp();
@@ -168,14 +168,23 @@ describe('interruptions', () => {
     });
   });
 
-  it('keeps the old file and names the cause when the disk is full', async () => {
+  async function syncEditWithFullDisk() {
     const { phone, local, remote } = await createSyncedPair(user, { localFiles: NOTES });
     await remote.writeFiles({ 'notes.txt': 'edited' });
     phone.platform.fileSystem.isFull = true;
-
     await local.runSync();
+    return local;
+  }
+
+  it('keeps the old file when the disk is full', async () => {
+    const local = await syncEditWithFullDisk();
 
     expect(local.readFiles()).toEqual(NOTES);
+  });
+
+  it('names the cause when the disk is full', async () => {
+    const local = await syncEditWithFullDisk();
+
     expect((await local.getIssues()).skippedFiles[0].reason).toMatch('free space');
   });
 
@@ -206,16 +215,16 @@ describe('while three tasks upload files that never finish', () => {
     const pair = await createSyncedPair(user);
     const { phone, local } = pair;
     phone.proxy.setFaults(({ bodyBytes }) => bodyBytes > MIB && 'hang');
-    const hugeTasks = await addTasks(phone, 3, { 'video.bin': 'x'.repeat(2 * MIB) });
+    const blockedTasks = await addTasks(phone, 3, { 'video.bin': 'x'.repeat(2 * MIB) });
     await waitUntil(() => phone.proxy.requests.filter(isTransferRequest).length === 3);
     local.writeFiles(NOTES);
-    return { ...pair, hugeTasks, completion: local.runSync() };
+    return { ...pair, blockedTasks, completion: local.runSync() };
   }
 
   it('keeps a fourth task idle', async () => {
-    const { local, hugeTasks } = await queueFourthTask();
+    const { local, blockedTasks } = await queueFourthTask();
 
-    expect([...hugeTasks, local].map((task) => task.state.status)).toEqual([
+    expect([...blockedTasks, local].map((task) => task.state.status)).toEqual([
       'running',
       'running',
       'running',
@@ -223,13 +232,21 @@ describe('while three tasks upload files that never finish', () => {
     ]);
   });
 
-  it('runs the fourth task after one time slice, and the others keep pendingCount', async () => {
-    const { phone, remote, hugeTasks, completion } = await queueFourthTask();
+  it('runs the fourth task after one time slice', async () => {
+    const { phone, remote, completion } = await queueFourthTask();
 
     phone.platform.clock.advanceTime(TIME_SLICE_MS);
     await completion;
 
     expect(await remote.readFiles()).toEqual(NOTES);
-    expect(hugeTasks.map((task) => task.state.pendingCount)).toEqual([1, 1, 1]);
+  });
+
+  it('keeps the pendingCount of the tasks whose time slice has ended', async () => {
+    const { phone, blockedTasks, completion } = await queueFourthTask();
+
+    phone.platform.clock.advanceTime(TIME_SLICE_MS);
+    await completion;
+
+    expect(blockedTasks.map((task) => task.state.pendingCount)).toEqual([1, 1, 1]);
   });
 });

@@ -1,25 +1,31 @@
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSyncedPair } from '@hayloft/dev/testing/TestSyncTask';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 const NOTES = { 'notes.txt': 'original' };
 
 const server = await setUpTestServer();
 const user = await createTestUser(server);
 
-it('matches a composed name on the server with a decomposed one on the phone', async () => {
+describe('a name that is composed on the server and decomposed on the phone', () => {
   const path = 'Café/Crème.txt';
-  const { phone, local, remote } = await createSyncedPair(user, {
-    localFiles: { [path.normalize('NFD')]: 'recipe' },
-    remoteFiles: { [path]: 'recipe' },
+  const localFiles = { [path.normalize('NFD')]: 'recipe' };
+  const remoteFiles = { [path.normalize('NFC')]: 'recipe' };
+
+  it('stays one file on each side', async () => {
+    const { local, remote } = await createSyncedPair(user, { localFiles, remoteFiles });
+
+    expect([local.readFiles(), await remote.readFiles()]).toEqual([localFiles, remoteFiles]);
   });
 
-  await phone.session.folderSync.triggers.runAllTasks();
+  it('leaves no work for a second run', async () => {
+    const { phone } = await createSyncedPair(user, { localFiles, remoteFiles });
 
-  expect(local.readFiles()).toEqual({ [path.normalize('NFD')]: 'recipe' });
-  expect(await remote.readFiles()).toEqual({ [path]: 'recipe' });
-  expect(phone.proxy.requests.map((request) => request.path)).toEqual(['/files/lookup']);
+    await phone.session.folderSync.triggers.runAllTasks();
+
+    expect(phone.proxy.requests.map((request) => request.path)).toEqual(['/files/lookup']);
+  });
 });
 
 it.each(['local', 'remote'])(

@@ -21,14 +21,24 @@ describe('two_way', () => {
     expect(await remote.readFiles()).toEqual(local.readFiles());
   });
 
-  it('sends a deleted directory to the trash, from which it is restored with its contents', async () => {
-    const { local, remote } = await createSyncedPair(user, { localFiles: TRIP });
-    const { id } = await remote.getEntry('trip');
-    local.deleteEntry('trip');
-    await local.runSync();
-    expect(await remote.listPaths()).toEqual([]);
+  async function syncDirectoryDeletion() {
+    const pair = await createSyncedPair(user, { localFiles: TRIP });
+    const folder = await pair.remote.getEntry('trip');
+    pair.local.deleteEntry('trip');
+    await pair.local.runSync();
+    return { ...pair, folder };
+  }
 
-    await user.http.post('/files/restore', { fileIds: [id] });
+  it('removes a deleted directory from the remote folder', async () => {
+    const { remote } = await syncDirectoryDeletion();
+
+    expect(await remote.listPaths()).toEqual([]);
+  });
+
+  it('downloads a deleted directory with its contents when it is restored from the trash', async () => {
+    const { local, folder } = await syncDirectoryDeletion();
+    await user.http.post('/files/restore', { fileIds: [folder.id] });
+
     await local.runSync();
 
     expect(local.readFiles()).toEqual(TRIP);
@@ -51,18 +61,34 @@ describe('two_way', () => {
     expect(pair.phone.proxy.requests.filter(isTransferRequest)).toEqual([]);
   });
 
-  it('lists a conflict until its copy is deleted', async () => {
-    const { local } = await createSyncedPair(user, {
-      localFiles: NOTES,
-      remoteFiles: { 'notes.txt': 'server' },
-    });
-    const [conflictPath] = (await local.getIssues()).conflictPaths;
-    expect(conflictPath).toMatch(CONFLICT_NAME);
+  const conflictingFiles = { localFiles: NOTES, remoteFiles: { 'notes.txt': 'server' } };
 
+  it('lists a conflict by the path of its copy', async () => {
+    const { local } = await createSyncedPair(user, conflictingFiles);
+
+    expect((await local.getIssues()).conflictPaths).toEqual([expect.stringMatching(CONFLICT_NAME)]);
+  });
+
+  it('ends a conflict when its copy is deleted', async () => {
+    const { local } = await createSyncedPair(user, conflictingFiles);
+    const [conflictPath] = (await local.getIssues()).conflictPaths;
     local.deleteEntry(conflictPath);
+
     await local.runSync();
 
     expect(local.state.conflictCount).toBe(0);
+  });
+
+  it.each(['local', 'remote'])('repeats a %s swap of two names', async (side) => {
+    const pair = await createSyncedPair(user, { localFiles: { 'a.txt': 'one', 'b.txt': 'three' } });
+    await pair[side].moveEntry('a.txt', 'temporary.txt');
+    await pair[side].moveEntry('b.txt', 'a.txt');
+    await pair[side].moveEntry('temporary.txt', 'b.txt');
+
+    await pair.local.runSync();
+
+    expect(pair.local.readFiles()).toEqual({ 'a.txt': 'three', 'b.txt': 'one' });
+    expect(await pair.remote.readFiles()).toEqual(pair.local.readFiles());
   });
 });
 

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import {
@@ -155,7 +156,7 @@ describe('change detection', () => {
     expect(phone.proxy.requests.filter(isTransferRequest)).toEqual([]);
   });
 
-  it('uploads a file that grows during its upload once it is stable', async () => {
+  it('stores only the final content of a file that grows during its upload', async () => {
     const { phone, local, remote } = await createSyncedPair(user);
     const { directoryAccess, clock } = phone.platform;
     local.writeFiles({ 'video.bin': 'start' });
@@ -164,12 +165,25 @@ describe('change detection', () => {
       directoryAccess.storage.writeFile('Notes/video.bin', 'start and end');
     });
     await local.runSync();
-    expect(await remote.readFiles()).toEqual({});
 
     clock.advanceTime(5000);
     await waitUntil(() => local.state.syncedTreeVersion);
 
-    expect(await remote.readFiles()).toEqual({ 'video.bin': 'start and end' });
+    const { id } = await remote.getEntry('video.bin');
+    const { data } = await user.http.get(`/files/${id}/versions`);
+    expect(data.versions).toMatchObject([{ sha256: hash('sha256', 'start and end') }]);
+  });
+
+  it('does not upload a file that was modified within the stability window', async () => {
+    const { phone, local, remote } = await createSyncedPair(user);
+    const { directoryAccess, clock } = phone.platform;
+    const nowMs = clock.getTime();
+    clock.getTime = () => nowMs;
+    directoryAccess.storage.writeFile('Notes/video.bin', 'start', nowMs - 1000);
+
+    await local.runSync();
+
+    expect(await remote.readFiles()).toEqual({});
   });
 
   it('ignores temporary files', async () => {

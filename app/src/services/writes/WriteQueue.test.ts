@@ -2,7 +2,7 @@ import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
 let user, file, phone;
@@ -42,17 +42,27 @@ it('completes a write whose reply was lost', async () => {
   expect(getWrites()).toEqual([]);
 });
 
-it('continues after a refusal, and keeps its message', async () => {
-  await user.createFile('taken.txt');
+describe('when the server refuses a write', () => {
+  beforeEach(async () => {
+    await user.createFile('taken.txt');
+    await phone.session.entryCommands.renameEntry(file, 'taken.txt');
+  });
 
-  await phone.session.entryCommands.renameEntry(file, 'taken.txt');
-  await phone.session.entryCommands.renameEntry(file, 'b.txt');
-  await phone.session.writeQueue.sendWrites();
+  it("keeps the server's message", async () => {
+    await phone.session.writeQueue.sendWrites();
 
-  expect(getWrites()).toMatchObject([
-    { status: 'refused', error: '“taken.txt” already exists in this folder' },
-  ]);
-  expect(await user.listNames()).toEqual(['b.txt', 'taken.txt']);
+    expect(getWrites()).toMatchObject([
+      { status: 'refused', error: '“taken.txt” already exists in this folder' },
+    ]);
+  });
+
+  it('sends the next write', async () => {
+    await phone.session.entryCommands.renameEntry(file, 'b.txt');
+
+    await phone.session.writeQueue.sendWrites();
+
+    expect(await user.listNames()).toEqual(['b.txt', 'taken.txt']);
+  });
 });
 
 it('keeps a write through a 401 until the account signs in again', async () => {
@@ -69,31 +79,19 @@ it('keeps a write through a 401 until the account signs in again', async () => {
   expect(await user.listNames()).toEqual(['b.txt']);
 });
 
-it('marks a write as failed when a proxy blocks only that request', async () => {
-  phone.proxy.setFaults(
-    ({ method }) => method === 'PATCH' && { status: 405, body: '<h1>405</h1>' },
-  );
-
+it.each([
+  ['server errors', { status: 500, body: { code: 'internal_error', message: 'Broken' } }],
+  ['rejections by a proxy that blocks only its request', { status: 405, body: '<h1>405</h1>' }],
+])('marks a write as failed after three %s', async (_description, fault) => {
+  const isRename = ({ method }) => method === 'PATCH';
+  phone.proxy.setFaults((request) => isRename(request) && fault);
   await phone.session.entryCommands.renameEntry(file, 'b.txt');
-  for (let attemptIndex = 0; attemptIndex < 3; attemptIndex++) {
+
+  for (let roundIndex = 0; roundIndex < 5; roundIndex++) {
     await phone.session.writeQueue.sendWrites();
     phone.platform.clock.advanceTime(2000);
   }
 
   expect(getWrites()).toMatchObject([{ status: 'failed' }]);
-});
-
-it('marks a write as failed after three server errors', async () => {
-  phone.proxy.setFaults(() => ({
-    status: 500,
-    body: { code: 'internal_error', message: 'Broken' },
-  }));
-
-  await phone.session.entryCommands.renameEntry(file, 'b.txt');
-  await waitUntil(() => {
-    phone.platform.clock.advanceTime(100);
-    return getWrites()[0].status === 'failed';
-  });
-
-  expect(phone.proxy.requests.filter(({ method }) => method === 'PATCH')).toHaveLength(3);
+  expect(phone.proxy.requests.filter(isRename)).toHaveLength(3);
 });

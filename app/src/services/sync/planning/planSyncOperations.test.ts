@@ -66,7 +66,7 @@ describe('for any three trees', () => {
         for (const operation of planSyncOperations(createInput(values)))
           checkOperation(operation, values);
       }),
-      { seed: 7, numRuns: 1000 },
+      { numRuns: 1000 },
     );
   }
 
@@ -108,7 +108,6 @@ describe('for any three trees', () => {
           describePlan(createInput({ local, remote: local, baseline: local, direction })),
         ).toEqual([]);
       }),
-      { seed: 7 },
     );
   });
 });
