@@ -48,7 +48,10 @@ export interface SessionCore extends AccountStorage {
   writeQueue: WriteQueue;
   entryCommands: EntryCommands;
   transferQueue: TransferQueue;
-  /** Emits the ids of folders whose listing the server reports as changed. Events can be missed. */
+  /**
+   * Emits when the server reports a change, with the ids of the folders to reload now, if any.
+   * Events can be missed.
+   */
   remoteChanges: Emitter<string[]>;
   backgroundWork: BackgroundWork;
 }
