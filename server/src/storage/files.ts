@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { open, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MIB } from '@hayloft/contract/limits';
+
+const HASH_BUFFER_BYTES = MIB / 4;
 
 /** Calls fsync on a file or a directory. */
 export async function syncPath(targetPath: string): Promise<void> {
@@ -14,10 +15,20 @@ export async function syncPath(targetPath: string): Promise<void> {
   }
 }
 
+/** Reuses one buffer. A read stream allocates one per read, which dominates on small files. */
 export async function computeSha256(filePath: string): Promise<string> {
   const hash = createHash('sha256');
-  for await (const chunk of createReadStream(filePath, { highWaterMark: MIB })) hash.update(chunk);
-  return hash.digest('hex');
+  const buffer = Buffer.allocUnsafe(HASH_BUFFER_BYTES);
+  const handle = await open(filePath, 'r');
+  try {
+    for (;;) {
+      const { bytesRead } = await handle.read(buffer);
+      if (bytesRead === 0) return hash.digest('hex');
+      hash.update(buffer.subarray(0, bytesRead));
+    }
+  } finally {
+    await handle.close();
+  }
 }
 
 /** Returns the paths in `directory` that were last modified at least `minAgeMs` ago. */
