@@ -84,9 +84,13 @@ export async function requireFolderRole(
   requiredRole: Role,
 ): Promise<Access> {
   const access = await requireRole(database, userId, folderId, requiredRole);
-  if (!access.entry.is_folder)
-    throw new RequestError('invalid_request', `“${access.entry.name}” is not a folder`);
+  requireFolder(access);
   return access;
+}
+
+export function requireFolder({ entry }: Access): void {
+  if (!entry.is_folder)
+    throw new RequestError('invalid_request', `“${entry.name}” is not a folder`);
 }
 
 /** Returns the rows from the root down to `entryId`, or an empty array for an unknown id. */

@@ -4,6 +4,7 @@ import { getNameKey } from '@hayloft/contract/names';
 import type { Role } from '@hayloft/contract/roles';
 import { foldText } from '@hayloft/contract/search';
 import { sql, type Insertable, type Updateable } from 'kysely';
+import { buildBulkInsert } from '../database/buildBulkInsert';
 import { matchAnyId, type Database } from '../database/connection';
 import { RequestError } from '../errors';
 import type { EntryRow, EntryTables } from './tables';
@@ -25,9 +26,8 @@ export type NewEntry = Omit<Insertable<EntryTables['entries']>, keyof NameColumn
 
 /** Insert-only: an id that is taken is refused, so a client cannot overwrite an entry. */
 export async function insertEntries(database: Database, entries: NewEntry[]): Promise<EntryRow[]> {
-  const rows = await database
-    .insertInto('entries')
-    .values(entries.map((entry) => ({ ...entry, ...deriveNameColumns(entry.name) })))
+  const values = entries.map((entry) => ({ ...entry, ...deriveNameColumns(entry.name) }));
+  const rows = await buildBulkInsert(database, 'entries', values)
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
     .execute();
@@ -38,24 +38,31 @@ export async function insertEntries(database: Database, entries: NewEntry[]): Pr
   return rows;
 }
 
-async function insertEntry(database: Database, entry: NewEntry): Promise<EntryRow> {
-  const [row] = await insertEntries(database, [entry]);
-  return row as EntryRow;
+interface NewFolder {
+  id: string;
+  parentId: string | null;
+  name: string;
+  ownerId?: string;
 }
 
-export function insertFolder(
-  database: Database,
-  folder: { id: string; parentId: string | null; name: string; ownerId?: string },
-): Promise<EntryRow> {
-  return insertEntry(database, {
-    id: folder.id,
-    parent_id: folder.parentId,
-    owner_id: folder.ownerId,
-    name: folder.name,
-    is_folder: true,
-    mime: FOLDER_MIME_TYPE,
-    tree_version: randomUUID(),
-  });
+export function insertFolders(database: Database, folders: NewFolder[]): Promise<EntryRow[]> {
+  return insertEntries(
+    database,
+    folders.map((folder) => ({
+      id: folder.id,
+      parent_id: folder.parentId,
+      owner_id: folder.ownerId,
+      name: folder.name,
+      is_folder: true,
+      mime: FOLDER_MIME_TYPE,
+      tree_version: randomUUID(),
+    })),
+  );
+}
+
+export async function insertFolder(database: Database, folder: NewFolder): Promise<EntryRow> {
+  const [row] = await insertFolders(database, [folder]);
+  return row as EntryRow;
 }
 
 export function updateEntries(

@@ -3,24 +3,37 @@ import { getMimeType } from '@hayloft/contract/fileTypes';
 import type { Transaction } from '../database/connection';
 import { requireFolderRole, requireRole } from './access';
 import { recordTreeChange } from './changes';
-import { insertFolder, updateEntries } from './repository';
+import { insertFolders, updateEntries } from './repository';
 import { getFileEntry } from './serialization';
 import { lockRoots } from './treeRepository';
 import { requireAvailableNames, requireDepthWithinLimit, requireParentId } from './treeRules';
+
+/** Creates `folders` in `parentId`, all or nothing. */
+export async function createFolders(
+  transaction: Transaction,
+  userId: string,
+  parentId: string,
+  folders: { id: string; name: string }[],
+): Promise<void> {
+  await lockRoots(transaction, [parentId]);
+  const parent = await requireFolderRole(transaction, userId, parentId, 'editor');
+  requireDepthWithinLimit(parent, 1);
+  await requireAvailableNames(transaction, parentId, folders);
+
+  const entries = await insertFolders(
+    transaction,
+    folders.map(({ id, name }) => ({ id, name, parentId })),
+  );
+  await recordTreeChange(transaction, { type: 'created', userId, entries });
+}
 
 export async function createFolder(
   transaction: Transaction,
   userId: string,
   request: CreateFolderRequest,
 ): Promise<FileEntry> {
-  await lockRoots(transaction, [request.parentId]);
-  const parent = await requireFolderRole(transaction, userId, request.parentId, 'editor');
-  requireDepthWithinLimit(parent, 1);
-  await requireAvailableNames(transaction, request.parentId, [request]);
-
-  const folder = await insertFolder(transaction, request);
-  await recordTreeChange(transaction, { type: 'created', userId, entries: [folder] });
-  return getFileEntry(transaction, userId, folder.id);
+  await createFolders(transaction, userId, request.parentId, [request]);
+  return getFileEntry(transaction, userId, request.id);
 }
 
 export async function renameEntry(

@@ -9,16 +9,16 @@ export interface LineageRow extends EntryRow {
 }
 
 /**
- * The CTE `lineage`: the rows of `entryIds` and of all their ancestors. The lateral subquery with
+ * The CTE `lineage`: the ids of `entryIds` and of all their ancestors. The lateral subquery with
  * `limit` forces one primary key lookup per step, whatever the table statistics say.
  */
 function defineLineage(entryIds: readonly string[]): RawBuilder<unknown> {
   return sql`
     with recursive lineage as (
-      select * from entries where id = any(${entryIds}::uuid[])
+      select id, parent_id from entries where id = any(${[...new Set(entryIds)]}::uuid[])
       union
       select parent.* from lineage,
-        lateral (select * from entries where id = lineage.parent_id limit 1) parent
+        lateral (select id, parent_id from entries where id = lineage.parent_id limit 1) parent
     )`;
 }
 
@@ -41,9 +41,9 @@ export async function listLineage(
 ): Promise<LineageRow[]> {
   const { rows } = await sql<LineageRow>`
     ${defineLineage(entryIds)}
-    select lineage.*,
-      (select role from shares where entry_id = lineage.id and invitee_id = ${userId}) as shared_role
-    from lineage
+    select entries.*,
+      (select role from shares where entry_id = entries.id and invitee_id = ${userId}) as shared_role
+    from entries where id = any(array(select id from lineage))
   `.execute(database);
   return rows;
 }

@@ -92,8 +92,9 @@ export class ContentStore {
     { markerPath, files }: PendingContent,
     referencedKeys: string[],
   ): Promise<void> {
+    const keptKeys = new Set(referencedKeys);
     for (const { storageKey } of files) {
-      if (!referencedKeys.includes(storageKey)) await this.removeFile(storageKey);
+      if (!keptKeys.has(storageKey)) await this.removeFile(storageKey);
     }
     await rm(markerPath, { force: true });
   }

@@ -1,4 +1,5 @@
 import type { Database } from '../database/connection';
+import type { EntryRow } from '../entries/tables';
 import { RequestError } from '../errors';
 import { commitUploads, type StoredUpload } from './commitService';
 
@@ -7,7 +8,7 @@ const MAX_GROUP_SIZE = 8;
 
 interface CommitRequest {
   uploads: StoredUpload[];
-  resolve(referencedKeys: string[]): void;
+  resolve(entries: EntryRow[]): void;
   reject(error: unknown): void;
 }
 
@@ -17,8 +18,8 @@ export class CommitQueue {
 
   constructor(private readonly database: Database) {}
 
-  /** Has the outcome of `commitUploads`, but the result can include the keys of other requests. */
-  commitUploads(userId: string, uploads: StoredUpload[]): Promise<string[]> {
+  /** Has the outcome of `commitUploads`, but the result can include entries of other requests. */
+  commitUploads(userId: string, uploads: StoredUpload[]): Promise<EntryRow[]> {
     return new Promise((resolve, reject) => {
       const request = { uploads, resolve, reject };
       const requests = this.requestsByUserId.get(userId);
@@ -36,10 +37,10 @@ export class CommitQueue {
   private async commitGroup(userId: string, group: CommitRequest[]): Promise<void> {
     const uploads = group.flatMap((request) => request.uploads);
     try {
-      const referencedKeys = await this.database
+      const entries = await this.database
         .transaction()
         .execute((transaction) => commitUploads(transaction, userId, uploads));
-      for (const request of group) request.resolve(referencedKeys);
+      for (const request of group) request.resolve(entries);
     } catch (error) {
       // A refusal has rolled the group back, and must fail only the request that caused it.
       const isRetriedSeparately = error instanceof RequestError && group.length > 1;

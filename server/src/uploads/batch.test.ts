@@ -21,7 +21,7 @@ async function countStoredFiles() {
   return items.filter((item) => item.isFile()).length;
 }
 
-it('stores every file under a name of its own, whatever names clash', async () => {
+it('stores the content of every file, also when names clash', async () => {
   const file = fc.record({
     name: fc.constantFrom('a.bin', 'A.BIN', 'a (1).bin', 'b.bin'),
     content: fc.uint8Array().map((bytes) => Buffer.from(bytes)),
@@ -38,6 +38,38 @@ it('stores every file under a name of its own, whatever names clash', async () =
     { seed: 7, numRuns: 15 },
   );
 });
+
+it('keeps the content of a new version and of a new file in one batch', async () => {
+  const { id: fileId, revision: baseRevision } = await user.createFile('a.bin');
+
+  const { data } = await user.sendBatch([
+    { fileId, baseRevision, content: 'replaced' },
+    { content: 'created' },
+  ]);
+
+  const contents = await Promise.all(
+    data.receipts.map(({ entry }) => user.downloadContent(entry.id)),
+  );
+  expect(contents.map(String)).toEqual(['replaced', 'created']);
+});
+
+it.each(["it's [a], {b}.bin", '写真 😀.bin', 'null'])(
+  'stores the name %s unchanged',
+  async (name) => {
+    await user.sendBatch([{ name }]);
+
+    expect(await user.listNames()).toEqual([name]);
+  },
+);
+
+it.each(['1001-01-01T00:00:00.001Z', '9998-12-31T23:59:59.999Z'])(
+  'stores the modification time %s unchanged',
+  async (modifiedAt) => {
+    await user.sendBatch([{ modifiedAt }]);
+
+    expect(await user.listEntries()).toMatchObject([{ modifiedAt }]);
+  },
+);
 
 it('stores nothing more when a batch is repeated', async () => {
   const files = ['a.bin', 'b.bin'].map((name) => ({

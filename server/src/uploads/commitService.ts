@@ -3,7 +3,7 @@ import type { UploadMetadata } from '@hayloft/contract/uploads';
 import type { Transaction } from '../database/connection';
 import { recordTreeChange } from '../entries/changes';
 import { insertEntries, updateEntries, type NewEntry } from '../entries/repository';
-import type { VersionRow } from '../entries/tables';
+import type { EntryRow, VersionRow } from '../entries/tables';
 import { lockRoots } from '../entries/treeRepository';
 import { assignAvailableNames } from '../entries/treeRules';
 import { RequestError } from '../errors';
@@ -19,13 +19,13 @@ export interface StoredUpload extends StoredContent {
 /**
  * Publishes durably stored content as new files or new versions, all or nothing. Every path that
  * adds content ends here. An upload whose `revision` is already committed is skipped.
- * Returns the storage keys that the drive now refers to.
+ * Returns the entries that it created or changed.
  */
 export async function commitUploads(
   transaction: Transaction,
   userId: string,
   uploads: StoredUpload[],
-): Promise<string[]> {
+): Promise<EntryRow[]> {
   for (const { metadata, sha256 } of uploads) {
     if (metadata.sha256 && metadata.sha256 !== sha256) {
       throw new RequestError(
@@ -43,7 +43,7 @@ export async function commitUploads(
   const newUploads = uploads.filter(({ metadata }) => !committedRevisions.has(metadata.revision));
   if (newUploads.length === 0) return [];
 
-  await createFiles(
+  const writtenEntries = await createFiles(
     transaction,
     userId,
     newUploads.filter(({ metadata }) => !metadata.baseRevision),
@@ -54,6 +54,7 @@ export async function commitUploads(
     await supersedeVersion(transaction, baseRevision);
     const entries = await updateEntries(transaction, [fileId], getContentColumns(upload));
     await recordTreeChange(transaction, { type: 'content_replaced', userId, entries });
+    writtenEntries.push(...entries);
   }
   await insertVersions(
     transaction,
@@ -63,15 +64,15 @@ export async function commitUploads(
       ...getContentColumns(upload),
     })),
   );
-  return newUploads.map((upload) => upload.storageKey);
+  return writtenEntries;
 }
 
 async function createFiles(
   transaction: Transaction,
   userId: string,
   uploads: StoredUpload[],
-): Promise<void> {
-  if (uploads.length === 0) return;
+): Promise<EntryRow[]> {
+  if (uploads.length === 0) return [];
   const files = uploads.map((upload) => ({
     ...upload.metadata,
     isFolder: false,
@@ -97,6 +98,7 @@ async function createFiles(
   }
   const entries = await insertEntries(transaction, rows);
   await recordTreeChange(transaction, { type: 'created', userId, entries });
+  return entries;
 }
 
 function getContentColumns({

@@ -55,12 +55,10 @@ it.each([
 ])(
   'resumes after the received bytes when a connection %s in mid-chunk',
   async (_description, interruptRequest) => {
-    const [content, revision, body, controller] = [
-      randomBytes(1000),
-      randomUUID(),
-      new PassThrough(),
-      new AbortController(),
-    ];
+    const content = randomBytes(1000);
+    const revision = randomUUID();
+    const body = new PassThrough();
+    const controller = new AbortController();
     const headers = { 'Tus-Resumable': TUS_VERSION, 'Content-Type': TUS_CONTENT_TYPE };
     const url = `/uploads/${revision}`;
     await user.sendUpload({ revision, content: '', sizeBytes: content.length });
@@ -69,10 +67,8 @@ it.each([
       .catch(() => {});
     onTestFinished(() => controller.abort());
     body.write(content.subarray(0, 400));
-    await waitUntil(
-      async () =>
-        (await stat(`${server.context.contentStore.uploadDirectory}/${user.id}_${revision}`)).size,
-    );
+    const uploadPath = `${server.context.contentStore.uploadDirectory}/${user.id}_${revision}`;
+    await waitUntil(async () => (await stat(uploadPath)).size === 400);
 
     interruptRequest(controller);
     const response = await user.http.patch(url, content.subarray(400), {

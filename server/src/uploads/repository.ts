@@ -1,4 +1,5 @@
 import type { Insertable } from 'kysely';
+import { buildBulkInsert } from '../database/buildBulkInsert';
 import { matchAnyId, type Database } from '../database/connection';
 import type { EntryTables, VersionRow } from '../entries/tables';
 
@@ -17,5 +18,5 @@ export async function insertVersions(
   database: Database,
   versions: Insertable<EntryTables['versions']>[],
 ): Promise<void> {
-  await database.insertInto('versions').values(versions).execute();
+  await buildBulkInsert(database, 'versions', versions).execute();
 }

@@ -3,6 +3,7 @@ import type { UploadMetadata, UploadReceipt } from '@hayloft/contract/uploads';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { getFileEntries } from '../entries/serialization';
+import type { EntryRow } from '../entries/tables';
 import { RequestError } from '../errors';
 import { findVersion } from '../versions/repository';
 import { checkUploadTargets } from './uploadTargets';
@@ -37,14 +38,17 @@ export async function validateUpload(
   }
 }
 
-/** Stores and commits `uploads`, all or nothing. The content is durable before the transaction. */
+/**
+ * Stores and commits `uploads`, all or nothing. The content is durable before the transaction.
+ * Returns the result of `CommitQueue.commitUploads`.
+ */
 export async function commitStagedUploads(
   { commitQueue, contentStore }: ServerContext,
   userId: string,
   uploads: StagedUpload[],
-): Promise<void> {
+): Promise<EntryRow[]> {
   const pendingContent = await contentStore.addFiles(uploads);
-  const referencedKeys = await commitQueue
+  const entries = await commitQueue
     .commitUploads(userId, pendingContent.files)
     .catch(async (error: unknown) => {
       // After any other error the transaction may have committed, so the cleanup job decides.
@@ -52,7 +56,9 @@ export async function commitStagedUploads(
         await contentStore.resolvePendingContent(pendingContent, []);
       throw error;
     });
+  const referencedKeys = entries.flatMap((entry) => entry.storage_key ?? []);
   await contentStore.resolvePendingContent(pendingContent, referencedKeys);
+  return entries;
 }
 
 /** `commitStagedUploads` for one file. */

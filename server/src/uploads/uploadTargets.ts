@@ -1,6 +1,6 @@
 import type { UploadMetadata } from '@hayloft/contract/uploads';
 import type { Database } from '../database/connection';
-import { requireFolderRole, requireRole } from '../entries/access';
+import { requireFolder, requireRole, requireRoleOnAll } from '../entries/access';
 import { RequestError } from '../errors';
 import { listVersionsByRevision } from './repository';
 
@@ -46,6 +46,7 @@ export async function checkUploadTargets(
       parentIds.add(parentId);
     }
   }
-  for (const parentId of parentIds) await requireFolderRole(database, userId, parentId, 'editor');
+  for (const parent of await requireRoleOnAll(database, userId, [...parentIds], 'editor'))
+    requireFolder(parent);
   return new Set(versionsByRevision.keys());
 }

@@ -21,13 +21,20 @@ function sendChunk(sender, offset, content) {
   });
 }
 
-it('assembles the chunks and confirms the revision and the hash', async () => {
+it('stores the chunks in order', async () => {
+  await user.sendUpload({ revision, content: 'abc', sizeBytes: 6 });
+
+  const { data } = await sendChunk(user, 3, 'def');
+
+  expect(String(await user.downloadContent(data.entry.id))).toBe('abcdef');
+});
+
+it('answers the last chunk with a receipt for the whole content', async () => {
   await user.sendUpload({ revision, content: 'abc', sizeBytes: 6 });
 
   const { data } = await sendChunk(user, 3, 'def');
 
   expect(data).toMatchObject({ revision, sha256: hash('sha256', 'abcdef') });
-  expect(String(await user.downloadContent(data.entry.id))).toBe('abcdef');
 });
 
 it('does not list an incomplete upload', async () => {
