@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { rm, stat, symlink, utimes, writeFile } from 'node:fs/promises';
+import { MAX_FOLDER_DEPTH, MIB } from '@hayloft/contract/limits';
 import { createTestDirectory, readDirectoryTree } from '@hayloft/dev/testing/directoryTree';
 import { runAdminCommand } from '@hayloft/dev/testing/runAdminCommand';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
@@ -21,24 +22,84 @@ function runExport(outputDirectory) {
   return runAdminCommand(server, ['export', outputDirectory, '--user', user.username]);
 }
 
-it('exports an imported tree with the same content and times, and leaves the source', async () => {
-  const tree = { 'a.bin': 'a', 'empty.bin': '', 'Fotos/Größe/b.bin': 'b' };
-  const [sourceDirectory, outputDirectory] = [
-    await createTestDirectory(tree),
-    await createTestDirectory(),
-  ];
+it('exports the content of an imported tree', async () => {
+  const tree = {
+    'a.bin': 'a',
+    'empty.bin': '',
+    'large.bin': 'abc'.repeat(MIB),
+    'Fotos/Größe/b.bin': 'b',
+  };
+  const outputDirectory = await createTestDirectory();
+  await runImport(await createTestDirectory(tree));
+
+  const { exitCode } = await runExport(outputDirectory);
+
+  expect(exitCode).toBe(0);
+  expect(await readDirectoryTree(outputDirectory)).toEqual(tree);
+});
+
+it('exports the modification time of an imported file', async () => {
+  const sourceDirectory = await createTestDirectory({ 'a.bin': 'a' });
+  const outputDirectory = await createTestDirectory();
   const modifiedAt = new Date('2012-03-04T05:06:07Z');
   await utimes(`${sourceDirectory}/a.bin`, modifiedAt, modifiedAt);
-
   await runImport(sourceDirectory);
+
   await runExport(outputDirectory);
 
-  expect(await readDirectoryTree(outputDirectory)).toEqual(tree);
-  expect(await readDirectoryTree(sourceDirectory)).toEqual(tree);
   expect((await stat(`${outputDirectory}/a.bin`)).mtime).toEqual(modifiedAt);
 });
 
 describe('import', () => {
+  it('leaves the source unchanged', async () => {
+    const tree = { 'a.bin': 'a', 'Photos/b.bin': 'b' };
+    const sourceDirectory = await createTestDirectory(tree);
+
+    await runImport(sourceDirectory);
+
+    expect(await readDirectoryTree(sourceDirectory)).toEqual(tree);
+  });
+
+  it('adds each file once when the files fill several batches', async () => {
+    const names = Array.from({ length: 800 }, (_, index) => `${index}.bin`);
+    const tree = Object.fromEntries(names.map((name) => [name, name]));
+
+    await runImport(await createTestDirectory(tree));
+
+    const { data } = await user.http.get(`/folders/${user.rootFolderId}/entries?limit=1000`);
+    expect(data.entries).toMatchObject(
+      names.map((name) => ({ name, sha256: hash('sha256', name) })),
+    );
+  });
+
+  it('merges a directory into the folder of its name, beside new folders', async () => {
+    const folder = await user.createFolder('photos');
+
+    await runImport(await createTestDirectory({ 'Music/a.bin': 'a', 'Photos/b.bin': 'b' }));
+
+    expect(await user.listNames()).toEqual(['Music', 'photos']);
+    expect(await user.listNames(folder.id)).toEqual(['b.bin']);
+  });
+
+  it('renames a directory whose name a file has', async () => {
+    await user.createFile('Photos');
+
+    await runImport(await createTestDirectory({ 'Photos/a.bin': 'a' }));
+
+    expect(await user.listNames()).toEqual(['Photos (1)', 'Photos']);
+  });
+
+  it('adds the other files when a directory is nested too deeply', async () => {
+    const tree = { 'a.bin': 'a', [`${'x/'.repeat(MAX_FOLDER_DEPTH + 1)}b.bin`]: 'b' };
+
+    const result = await runImport(await createTestDirectory(tree));
+
+    expect(result).toMatchObject({
+      exitCode: 1,
+      stdout: expect.stringContaining('Imported 1 files'),
+    });
+  });
+
   it('adds only the missing files on a second run', async () => {
     const sourceDirectory = await createTestDirectory({ 'a.bin': 'a' });
     await runImport(sourceDirectory);
@@ -59,15 +120,18 @@ describe('import', () => {
     expect(stdout).toContain('a.bin": imported earlier, but no longer in the drive');
   });
 
-  it('changes nothing in a dry run', async () => {
-    const { stdout } = await runImport(
-      await createTestDirectory({ 'x/a.bin': 'abc' }),
-      '--dry-run',
-      '--into',
-      'NAS',
-    );
+  it('reports the file count and the size in a dry run', async () => {
+    const { stdout } = await runImport(await createTestDirectory({ 'a.bin': 'abc' }), '--dry-run');
 
     expect(stdout).toBe('1 files to import (3 B), 0 imported earlier');
+  });
+
+  it('changes nothing in a dry run', async () => {
+    const sourceDirectory = await createTestDirectory({ 'x/a.bin': 'abc' });
+
+    const { exitCode } = await runImport(sourceDirectory, '--dry-run', '--into', 'NAS');
+
+    expect(exitCode).toBe(0);
     expect(await user.listNames()).toEqual([]);
   });
 
@@ -85,14 +149,25 @@ describe('import', () => {
     expect(await user.listNames()).toEqual(['a.bin']);
   });
 
-  it('renames and reports the names that the drive cannot take', async () => {
-    const sourceDirectory = await createTestDirectory({ 'a:b.bin': '1', 'a?b.bin': '2' });
-
-    const { stdout } = await runImport(sourceDirectory);
+  it('gives invalid names distinct valid ones', async () => {
+    await runImport(await createTestDirectory({ 'a:b.bin': '1', 'a?b.bin': '2' }));
 
     expect(await user.listNames()).toEqual(['a_b (1).bin', 'a_b.bin']);
-    expect(stdout).toContain('a?b.bin": a_b (1).bin');
   });
+
+  it.each([
+    ['invalid', 'a:b.bin', 'a_b.bin'],
+    ['taken', 'a.bin', 'a (1).bin'],
+  ])(
+    'reports the new name of a file whose name is %s',
+    async (_description, name, expectedName) => {
+      await user.createFile('a.bin');
+
+      const { stdout } = await runImport(await createTestDirectory({ [name]: '1' }));
+
+      expect(stdout).toContain(`${name}": ${expectedName}`);
+    },
+  );
 
   it.runIf(process.platform === 'linux')('reads a file whose name is not valid UTF-8', async () => {
     const sourceDirectory = await createTestDirectory();
@@ -146,7 +221,7 @@ describe('verify', () => {
     const folder = await user.createFolder('Taxes');
     const file = await user.createFile('a.bin', { parentId: folder.id, content: 'original' });
     const contentPath = server.context.contentStore.getPath(file.storageKey);
-    await writeFile(contentPath, 'bit rot!');
+    await writeFile(contentPath, 'modified');
     onTestFinished(() => writeFile(contentPath, 'original'));
 
     const result = await runAdminCommand(server, ['verify']);

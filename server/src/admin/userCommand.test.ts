@@ -1,7 +1,7 @@
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { runAdminCommand } from '@hayloft/dev/testing/runAdminCommand';
 import { createTestUser, signInTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
-import { expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
 
@@ -21,17 +21,22 @@ it('exits with a message for a short password', async () => {
   expect(result).toMatchObject({ exitCode: 1, stderr: 'A password needs at least 8 characters' });
 });
 
-it.each([['disable'], ['reset-password', '--password-stdin']])(
-  'ends the sessions and the sign-in of a user on %s',
-  async (...command) => {
-    const user = await createTestUser(server);
+describe.each([['disable'], ['reset-password', '--password-stdin']])('user %s', (...command) => {
+  let user;
 
+  beforeEach(async () => {
+    user = await createTestUser(server);
     await runAdminCommand(server, ['user', ...command, user.username], 'new password');
+  });
 
+  it('ends the sessions of the user', async () => {
     expect((await user.http.get('/sessions')).status).toBe(401);
+  });
+
+  it('makes a sign-in with the previous password fail', async () => {
     await expect(signInTestUser(server.url, user.username)).rejects.toThrow('401');
-  },
-);
+  });
+});
 
 it('lists accounts', async () => {
   const user = await createTestUser(server, 'Listed User');

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { constants, copyFile, rm, stat } from 'node:fs/promises';
+import { hash, randomUUID } from 'node:crypto';
+import { readFileSync, statSync } from 'node:fs';
+import { constants, copyFile, mkdir, rm } from 'node:fs/promises';
 import { MIB } from '@hayloft/contract/limits';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../context';
-import { listAccessible } from '../../entries/access';
 import { isStorageFullError } from '../../errors';
 import { computeSha256 } from '../../storage/files';
 import { commitStagedUploads, type StagedUpload } from '../../uploads/service';
@@ -16,6 +16,10 @@ const MAX_BATCH_FILES = 250;
 /** Bounds the work that an interruption loses. */
 const MAX_BATCH_BYTES = 512 * MIB;
 const COPY_CONCURRENCY = 8;
+/** One batch is copied while a second is flushed and a third is committed. */
+const BATCH_CONCURRENCY = 3;
+/** Up to this size, a blocking read takes less time than its round trips to the thread pool. */
+const MAX_BLOCKING_READ_BYTES = MIB / 4;
 
 interface StagedImport extends StagedUpload {
   sourcePath: Buffer;
@@ -30,9 +34,10 @@ export async function importFiles(
 ): Promise<number> {
   const progress = new ProgressReporter('Importing files', files.length);
   const runLimited = pLimit(COPY_CONCURRENCY);
+  let importedCount = 0;
 
-  async function stageFile(file: PlannedFile): Promise<StagedImport[]> {
-    const path = context.contentStore.createTemporaryPath();
+  async function stageFile(file: PlannedFile, stagingDirectory: string): Promise<StagedImport[]> {
+    const path = `${stagingDirectory}/${file.revision}`;
     try {
       return [await copySourceFile(file, folderIds.get(file.parent), path)];
     } catch (error) {
@@ -43,28 +48,36 @@ export async function importFiles(
     }
   }
 
-  async function reportNameClashes(uploads: StagedImport[]): Promise<void> {
-    const accesses = await listAccessible(
-      context.database,
-      userId,
-      uploads.map(({ metadata }) => metadata.fileId),
-    );
-    const namesById = new Map(accesses.map(({ entry }) => [entry.id, entry.name]));
+  async function commitFiles(uploads: StagedImport[]): Promise<void> {
+    const entries = await commitStagedUploads(context, userId, uploads);
+    const namesById = new Map(entries.map((entry) => [entry.id, entry.name]));
     for (const { metadata, sourcePath } of uploads) {
       const name = namesById.get(metadata.fileId);
       if (name && name !== metadata.name)
         onNotice({ type: 'renamed', path: sourcePath, detail: name });
     }
+    importedCount += uploads.length;
   }
 
-  let importedCount = 0;
-  for (const batch of splitIntoBatches(files)) {
-    const uploads = (await Promise.all(batch.map((file) => runLimited(stageFile, file)))).flat();
-    await commitStagedUploads(context, userId, uploads);
-    await reportNameClashes(uploads);
-    importedCount += uploads.length;
-    progress.addCompleted(batch.length);
+  async function importBatch(batch: PlannedFile[]): Promise<void> {
+    const stagingDirectory = context.contentStore.createTemporaryPath();
+    await mkdir(stagingDirectory);
+    const copies = batch.map((file) => runLimited(stageFile, file, stagingDirectory));
+    try {
+      await commitFiles((await Promise.all(copies)).flat());
+      progress.addCompleted(batch.length);
+    } finally {
+      await Promise.allSettled(copies);
+      await rm(stagingDirectory, { recursive: true, force: true });
+    }
   }
+
+  // The workers share one generator. A failure closes it, so the others start no further batch.
+  const batches = splitIntoBatches(files);
+  const workers = Array.from({ length: BATCH_CONCURRENCY }, async () => {
+    for (const batch of batches) await importBatch(batch);
+  });
+  await Promise.all(workers).finally(() => Promise.allSettled(workers));
   return importedCount;
 }
 
@@ -76,7 +89,7 @@ async function copySourceFile(
   if (!parentId) throw new Error('its folder could not be created');
   const { name, revision, sizeBytes, modifiedAt } = file;
   await copyFile(file.path, path, constants.COPYFILE_FICLONE);
-  const stats = await stat(file.path);
+  const stats = statSync(file.path);
   if (stats.size !== sizeBytes || getModificationTime(stats).getTime() !== modifiedAt.getTime())
     throw new Error('it changed during the import');
 
@@ -87,7 +100,11 @@ async function copySourceFile(
     name,
     modifiedAt: modifiedAt.toISOString(),
   };
-  return { metadata, path, sizeBytes, sha256: await computeSha256(path), sourcePath: file.path };
+  const sha256 =
+    sizeBytes <= MAX_BLOCKING_READ_BYTES
+      ? hash('sha256', readFileSync(path))
+      : await computeSha256(path);
+  return { metadata, path, sizeBytes, sha256, sourcePath: file.path };
 }
 
 function* splitIntoBatches(files: PlannedFile[]): Generator<PlannedFile[]> {

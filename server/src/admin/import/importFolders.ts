@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { splitIntoChunks } from '@hayloft/contract/arrays';
 import { addNameSuffix } from '@hayloft/contract/names';
 import type { Database } from '../../database/connection';
+import { createFolders } from '../../entries/service';
 import { hasErrorCode, RequestError } from '../../errors';
 import { getOrCreateFolder } from '../../sync/writeService';
 import type { ImportRequest } from './planImport';
 import type { SourceItem } from './scanSource';
+
+/** Bounds how long one transaction locks the root. */
+const MAX_BATCH_FOLDERS = 500;
 
 /** The folder id of each imported directory. The key of the source directory itself is null. */
 export type FolderIds = Map<SourceItem | null, string>;
@@ -21,10 +27,21 @@ export async function importFolders(
   }
 
   const folderIds: FolderIds = new Map([[null, destinationId]]);
-  for (const directory of directories) {
-    const { path, name, parent } = directory;
-    const parentId = folderIds.get(parent);
-    if (!parentId) continue;
+
+  async function createBatch(parentId: string, batch: SourceItem[]): Promise<void> {
+    const folders = batch.map((directory) => ({
+      id: randomUUID(),
+      name: directory.name,
+      directory,
+    }));
+    await database
+      .transaction()
+      .execute((transaction) => createFolders(transaction, userId, parentId, folders));
+    for (const { id, directory } of folders) folderIds.set(directory, id);
+  }
+
+  async function mergeDirectory(parentId: string, directory: SourceItem): Promise<void> {
+    const { path, name } = directory;
     try {
       const folder = await resolveFolder(database, userId, parentId, name);
       if (folder.name !== name) onNotice({ type: 'renamed', path, detail: folder.name });
@@ -34,7 +51,32 @@ export async function importFolders(
       onNotice({ type: 'failed', path, detail: error.message });
     }
   }
+
+  for (const [parent, siblings] of groupByParent(directories)) {
+    const parentId = folderIds.get(parent);
+    if (!parentId) continue;
+    for (const batch of splitIntoChunks(siblings, MAX_BATCH_FOLDERS)) {
+      try {
+        await createBatch(parentId, batch);
+      } catch (error) {
+        // A refusal, such as that of a taken name, has rolled the whole batch back.
+        if (!(error instanceof RequestError)) throw error;
+        for (const directory of batch) await mergeDirectory(parentId, directory);
+      }
+    }
+  }
   return folderIds;
+}
+
+/** Keeps the order of `directories`, so the group of a parent precedes that of its children. */
+function groupByParent(directories: SourceItem[]): Map<SourceItem | null, SourceItem[]> {
+  const groups = new Map<SourceItem | null, SourceItem[]>();
+  for (const directory of directories) {
+    const siblings = groups.get(directory.parent) ?? [];
+    siblings.push(directory);
+    groups.set(directory.parent, siblings);
+  }
+  return groups;
 }
 
 /** Continues with "name (1)", "name (2)", … while a file has the name. */
