@@ -8,11 +8,14 @@ test('downloads the same bytes after an upload, a rename and a move', async ({ p
   await signIn(page, 'robin');
 
   await clickButton(page, 'Add');
-  const fileChooser = page.waitForEvent('filechooser');
+  const chooserEvent = page.waitForEvent('filechooser');
   await clickButton(page, 'Upload files');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'archive.bin', mimeType: 'application/octet-stream', buffer: content });
+  const fileChooser = await chooserEvent;
+  await fileChooser.setFiles({
+    name: 'archive.bin',
+    mimeType: 'application/octet-stream',
+    buffer: content,
+  });
 
   await clickButton(page, 'Actions for archive.bin');
   await clickButton(page, 'Rename');

@@ -1,20 +1,16 @@
 import { writeFile } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
-import { DEV_PASSWORD } from '@hayloft/dev/seed/logins';
 import { readFixture } from '@hayloft/dev/testing/fixtures';
 import { createLargeCsv, fetchSignedUrl } from '@hayloft/dev/testing/previews';
-import { TestUser } from '@hayloft/dev/testing/TestUser';
 import { renderPendingPage } from '@hayloft/server/previews/pages/pageLayout';
 import { expect, test } from '@playwright/test';
-import { serverUrl } from './support/preview';
+import { signInOverHttp } from './support/preview';
 
 test.use({ isMobile: true });
 
 let user;
 test.beforeAll(async ({ request }) => {
-  const data = { username: 'asha', password: DEV_PASSWORD };
-  const { token, account } = await (await request.post(`${serverUrl}/auth/login`, { data })).json();
-  user = new TestUser(serverUrl, token, account);
+  user = await signInOverHttp(request, 'asha');
 });
 
 async function openPreview(page, name, content) {
@@ -46,10 +42,9 @@ function expectLoadedImage(region) {
 
 test('requests the pages of a document as the user scrolls to them', async ({ page }) => {
   const imageUrls = new Set();
-  page.on(
-    'request',
-    (request) => request.url().includes('page-images') && imageUrls.add(request.url()),
-  );
+  page.on('request', (request) => {
+    if (request.url().includes('page-images')) imageUrls.add(request.url());
+  });
   await openPreview(page, 'long.odt', readFixture('preview/long.odt'));
   const regions = page.getByRole('region');
 
