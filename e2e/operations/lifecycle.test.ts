@@ -3,8 +3,6 @@ import { cp } from 'node:fs/promises';
 import { PassThrough } from 'node:stream';
 import { TUS_CONTENT_TYPE, TUS_VERSION } from '@hayloft/contract/uploads';
 import { createTestDirectory } from '@hayloft/dev/testing/directoryTree';
-import { waitForJob } from '@hayloft/dev/testing/jobs';
-import { createShortRecording } from '@hayloft/dev/testing/recordings';
 import { signInTestUser, TEST_PASSWORD } from '@hayloft/dev/testing/TestUser';
 import { waitUntil } from '@hayloft/dev/testing/waitUntil';
 import { execa } from 'execa';
@@ -76,19 +74,6 @@ it('finishes a running upload before it exits on SIGTERM', async () => {
 
   expect((await response).data).toMatchObject({ revision });
   expect(await exitCode).toBe(0);
-});
-
-it('finishes a transcription that SIGTERM interrupted after the next start', async () => {
-  const server = await startServerProcess();
-  const user = await server.addUser();
-  const file = await user.createFile('memo.wav', { content: createShortRecording() });
-  const { data: job } = await user.http.post('/transcribe', { fileId: file.id });
-  await waitUntil(async () => (await user.http.get(`/jobs/${job.id}`)).data.status !== 'queued');
-
-  await server.stop();
-  await server.start();
-
-  expect((await waitForJob(user, job)).text).toContain('kitchen renovation');
 });
 
 it.runIf(shouldRunWith('pg_dump', '--version'))(

@@ -49,6 +49,8 @@ it('finds a document that was uploaded while a program was missing', async () =>
 
   reinstallPrograms();
   await pool.query(`select graphile_worker.reschedule_jobs(array(${delayedJobsQuery}), now())`);
+  // A new job wakes the worker, which would otherwise wait for its next poll.
+  await user.createFile('other.txt');
   await waitUntilIndexed(file);
 
   expect(await searchNames('lease')).toEqual(['a.pdf']);

@@ -79,7 +79,7 @@ describe.skipIf(context.sandbox === runWithoutSandbox && !process.env.CI)('with 
   });
 });
 
-// This does not test DisableMacrosExecution: `--convert-to` runs no macro under any profile setting.
+// This does not test DisableMacrosExecution: `--convert-to` skips macros even where they are enabled.
 it('converts a sheet that has a macro, and keeps the cell that the macro would edit', async () => {
   const file = await uploadEditedSheet((xml) => xml.replace('<office:scripts/>', MACRO_XML));
 
