@@ -97,6 +97,23 @@ describe('with two files', () => {
     expect(screen.getByText('notes.txt')).toBeOnTheScreen();
   });
 
+  it('keeps the selection when its action is cancelled', async () => {
+    await selectEntries('notes.txt', 'other.txt');
+    await pressButton('Move');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('2 selected')).toBeOnTheScreen();
+  });
+
+  it('ends the selection when its action completes', async () => {
+    await selectEntries('notes.txt', 'other.txt');
+
+    await pressButton('Make available offline');
+
+    await waitFor(() => expect(screen.queryByText('2 selected')).toBeNull());
+  });
+
   it('restores a deleted file with Undo', async () => {
     await chooseEntryAction('notes.txt', 'Delete');
     await waitFor(async () => expect(await user.listNames()).toEqual(['other.txt']));
@@ -110,7 +127,7 @@ describe('with two files', () => {
   it.each([
     ['Download', 'save'],
     ['Open in', 'open'],
-  ])('hands the content to the system with %s', async (actionLabel, intent) => {
+  ])('exports the content with %s', async (actionLabel, intent) => {
     await chooseEntryAction('notes.txt', actionLabel);
 
     const { exportedFiles } = phone.platform.fileExporter;

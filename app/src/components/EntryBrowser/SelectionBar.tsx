@@ -30,13 +30,7 @@ export function SelectionBar({ selection, getActions }: SelectionBarProps): Reac
     return () => tabNavigation?.setOptions({ tabBarStyle: undefined });
   }, [navigation]);
 
-  const actions = getActions(selection.selectedEntries).map((action) => ({
-    ...action,
-    onPress() {
-      selection.clearSelection();
-      action.onPress();
-    },
-  }));
+  const actions = getActions(selection.selectedEntries, selection.clearSelection);
   const barActions = actions.filter(
     (action, index) =>
       actions.length <= MAX_BAR_ITEMS || index < LEADING_ACTION_COUNT || action.isDestructive,

@@ -16,7 +16,12 @@ import { SectionCard } from '../SectionCard';
 import { Sheet } from '../Sheet';
 import { LabelCheckbox } from './LabelCheckbox';
 
-export function LabelPickerSheet({ entries }: { entries: FileEntry[] }): ReactElement {
+interface LabelPickerSheetProps {
+  entries: FileEntry[];
+  onSaved?(): void;
+}
+
+export function LabelPickerSheet({ entries, onSaved }: LabelPickerSheetProps): ReactElement {
   const { labelCommands } = useSession();
   const { showToast } = useToast();
   const openOverlay = useOpenOverlay();
@@ -32,6 +37,7 @@ export function LabelPickerSheet({ entries }: { entries: FileEntry[] }): ReactEl
       if (isLabelled !== undefined) await labelCommands.setLabel(label, entries, isLabelled);
     }
     showToast('Labels saved');
+    onSaved?.();
   });
 
   function getCheckedState({ id }: Label): boolean | 'mixed' {

@@ -10,11 +10,21 @@ import { AccessList } from './AccessList';
 import { InviteForm } from './InviteForm';
 import { LinkCard } from './LinkCard';
 
-export function ShareSheet({ entries }: { entries: FileEntry[] }): ReactElement {
+interface ShareSheetProps {
+  entries: FileEntry[];
+  onShared?(): void;
+}
+
+export function ShareSheet({ entries, onShared }: ShareSheetProps): ReactElement {
   const isOnline = useIsOnline();
   const access = useAccessSummaries(entries);
   const [invitees, setInvitees] = useState<Person[]>([]);
   const entry = getSingleEntry(entries);
+
+  function handleShared(): void {
+    access.reloadData();
+    onShared?.();
+  }
 
   return (
     <Sheet title="Share" subtitle={getSheetSubtitle(entries)} hasUnsavedInput={invitees.length > 0}>
@@ -25,7 +35,7 @@ export function ShareSheet({ entries }: { entries: FileEntry[] }): ReactElement 
         entries={entries}
         invitees={invitees}
         onChangeInvitees={setInvitees}
-        onShared={access.reloadData}
+        onShared={handleShared}
       />
       <AccessList access={access} entryCount={entries.length} />
       {entry && <LinkCard entry={entry} />}

@@ -16,8 +16,11 @@ export interface EntryAction {
   onPress(): void;
 }
 
-/** Returns the actions that apply to `entries`, which is never empty. */
-export type GetEntryActions = (entries: FileEntry[]) => EntryAction[];
+/**
+ * Returns the actions that apply to `entries`, which is never empty. An action calls `onComplete`
+ * once its change is submitted, and not when it is cancelled or only reads.
+ */
+export type GetEntryActions = (entries: FileEntry[], onComplete?: () => void) => EntryAction[];
 
 export function getSingleEntry(entries: FileEntry[]): FileEntry | undefined {
   return entries.length === 1 ? entries[0] : undefined;

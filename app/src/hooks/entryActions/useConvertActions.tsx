@@ -11,7 +11,7 @@ export function useConvertActions(): GetEntryActions {
   const openOverlay = useOpenOverlay();
   const canAddSibling = useSiblingPermission();
 
-  return (entries) => {
+  return (entries, onComplete) => {
     const sources = entries.filter(
       (entry) => !entry.isFolder && findConversionFormat(entry.name) && canAddSibling(entry),
     );
@@ -19,6 +19,11 @@ export function useConvertActions(): GetEntryActions {
 
     function openDialog(): void {
       const batch = new ConversionBatch(session, sources);
+      // The batch first changes when the user confirms the dialog.
+      const unsubscribe = batch.store.subscribe(() => {
+        unsubscribe();
+        onComplete?.();
+      });
       openOverlay(<ConvertDialog batch={batch} skippedCount={entries.length - sources.length} />);
     }
     return [

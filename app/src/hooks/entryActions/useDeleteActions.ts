@@ -16,14 +16,14 @@ export function useDeleteActions(): GetEntryActions {
     });
   }
 
-  return (entries) => {
+  return (entries, onComplete) => {
     if (!entries.every(canOrganizeEntry)) return [];
     return [
       {
         label: 'Delete',
         icon: 'trash-outline',
         isDestructive: true,
-        onPress: () => deleteEntries(entries).catch(showError),
+        onPress: () => deleteEntries(entries).then(onComplete).catch(showError),
       },
     ];
   };

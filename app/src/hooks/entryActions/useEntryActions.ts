@@ -24,5 +24,6 @@ export function useEntryActions(): GetEntryActions {
     useDetailActions(),
     useDeleteActions(),
   ];
-  return (entries) => actionGetters.flatMap((getActions) => getActions(entries));
+  return (entries, onComplete) =>
+    actionGetters.flatMap((getActions) => getActions(entries, onComplete));
 }

@@ -4,11 +4,11 @@ import type { GetEntryActions } from './EntryAction';
 
 export function useLabelActions(): GetEntryActions {
   const openOverlay = useOpenOverlay();
-  return (entries) => [
+  return (entries, onComplete) => [
     {
       label: 'Label',
       icon: 'pricetag-outline',
-      onPress: () => openOverlay(<LabelPickerSheet entries={entries} />),
+      onPress: () => openOverlay(<LabelPickerSheet entries={entries} onSaved={onComplete} />),
     },
   ];
 }

@@ -25,19 +25,25 @@ export function useMoveActions(): GetEntryActions {
     });
   }
 
-  function openMovePicker(entries: FileEntry[]): void {
+  function openMovePicker(entries: FileEntry[], onMoved?: () => void): void {
     openOverlay(
       <FolderPickerSheet
         title="Move"
         subtitle={getSheetSubtitle(entries)}
         submitLabel="Move here"
-        onSubmit={(destination) => moveEntries(entries, destination)}
+        onSubmit={(destination) => moveEntries(entries, destination).then(onMoved)}
       />,
     );
   }
 
-  return (entries) => {
+  return (entries, onComplete) => {
     if (!entries.every(canOrganizeEntry)) return [];
-    return [{ label: 'Move', icon: 'arrow-redo-outline', onPress: () => openMovePicker(entries) }];
+    return [
+      {
+        label: 'Move',
+        icon: 'arrow-redo-outline',
+        onPress: () => openMovePicker(entries, onComplete),
+      },
+    ];
   };
 }

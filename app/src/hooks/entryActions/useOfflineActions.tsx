@@ -34,34 +34,34 @@ export function useOfflineActions(): GetEntryActions {
     showToast(`Removed ${describeRecords(pins)} from this phone`);
   }
 
-  function requestRemoval(entries: FileEntry[]): void {
+  function requestRemoval(entries: FileEntry[], onRemoved?: () => void): void {
     const pins = offlineFiles.listIncludingPins(entries.map((entry) => entry.id));
     const warning = getRemovalWarning(entries, pins);
-    if (!warning) removePins(pins).catch(showError);
+    if (!warning) removePins(pins).then(onRemoved).catch(showError);
     else
       openOverlay(
         <ConfirmDialog
           isDestructive
           {...warning}
           confirmLabel="Remove"
-          onConfirm={() => removePins(pins)}
+          onConfirm={() => removePins(pins).then(onRemoved)}
         />,
       );
   }
 
-  return (entries) => [
+  return (entries, onComplete) => [
     entries.every((entry) => offlineIndex.getRecord(entry.id))
       ? {
           label: entries.length === 1 ? 'Remove offline copy' : 'Remove offline copies',
           shortLabel: 'Online only',
           icon: 'cloud-outline',
-          onPress: () => requestRemoval(entries),
+          onPress: () => requestRemoval(entries, onComplete),
         }
       : {
           label: 'Make available offline',
           shortLabel: 'Offline',
           icon: 'download-outline',
-          onPress: () => pinEntries(entries).catch(showError),
+          onPress: () => pinEntries(entries).then(onComplete).catch(showError),
         },
   ];
 }

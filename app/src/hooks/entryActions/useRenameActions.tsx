@@ -11,7 +11,7 @@ export function useRenameActions(): GetEntryActions {
   const { showToast } = useToast();
   const openOverlay = useOpenOverlay();
 
-  function openRenameDialog(entry: FileEntry): void {
+  function openRenameDialog(entry: FileEntry, onRenamed?: () => void): void {
     const displayName = getDisplayName(entry);
     const hiddenExtension = entry.name.slice(displayName.length);
 
@@ -19,6 +19,7 @@ export function useRenameActions(): GetEntryActions {
       if (name === displayName) return;
       await entryCommands.renameEntry(entry, name && name + hiddenExtension);
       showToast(`Renamed to “${name}”`);
+      onRenamed?.();
     }
 
     openOverlay(
@@ -31,9 +32,15 @@ export function useRenameActions(): GetEntryActions {
     );
   }
 
-  return (entries) => {
+  return (entries, onComplete) => {
     const entry = getSingleEntry(entries);
     if (!entry || !canOrganizeEntry(entry)) return [];
-    return [{ label: 'Rename', icon: 'create-outline', onPress: () => openRenameDialog(entry) }];
+    return [
+      {
+        label: 'Rename',
+        icon: 'create-outline',
+        onPress: () => openRenameDialog(entry, onComplete),
+      },
+    ];
   };
 }

@@ -9,14 +9,14 @@ function canShareEntry(entry: FileEntry): boolean {
 
 export function useShareActions(): GetEntryActions {
   const openOverlay = useOpenOverlay();
-  return (entries) => {
+  return (entries, onComplete) => {
     if (!entries.every(canShareEntry)) return [];
     return [
       {
         label: 'Share',
         icon: 'person-add-outline',
         requiresConnection: true,
-        onPress: () => openOverlay(<ShareSheet entries={entries} />),
+        onPress: () => openOverlay(<ShareSheet entries={entries} onShared={onComplete} />),
       },
     ];
   };

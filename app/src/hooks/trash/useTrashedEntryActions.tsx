@@ -33,30 +33,30 @@ export function useTrashedEntryActions(): GetEntryActions {
     showToast(`Deleted ${describeEntries(entries)} forever`);
   }
 
-  function confirmPurge(entries: FileEntry[]): void {
+  function confirmPurge(entries: FileEntry[], onPurged?: () => void): void {
     openOverlay(
       <ConfirmDialog
         isDestructive
         title="Delete forever?"
         message={`You won't be able to restore ${describeEntries(entries)}.`}
         confirmLabel="Delete"
-        onConfirm={() => purgeEntries(entries)}
+        onConfirm={() => purgeEntries(entries).then(onPurged)}
       />,
     );
   }
 
-  return (entries) => [
+  return (entries, onComplete) => [
     {
       label: 'Restore',
       icon: 'arrow-undo-outline',
-      onPress: () => restoreEntries(entries).catch(showError),
+      onPress: () => restoreEntries(entries).then(onComplete).catch(showError),
     },
     {
       label: 'Delete forever',
       icon: 'trash-outline',
       isDestructive: true,
       requiresConnection: true,
-      onPress: () => confirmPurge(entries),
+      onPress: () => confirmPurge(entries, onComplete),
     },
   ];
 }
