@@ -78,7 +78,7 @@ describe('labels', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home');
   });
 
-  it('renames and recolors a label', async () => {
+  it('saves an edited label', async () => {
     await createTestLabel(user, 'Urgent');
     await launchApp(user);
     await pressControl('tab', 'Labels');
@@ -151,15 +151,15 @@ describe('search', () => {
     await waitForNames(['Old.bin']);
   });
 
-  it('searches only cached entries offline, below a banner', async () => {
+  it('searches only cached entries offline', async () => {
     const phone = await launchApp(user);
     await waitForNames(['Taxes']);
     act(() => phone.disconnectNetwork());
 
     await searchFor('e');
+    await screen.findByText(/Searching only the files/);
 
     await waitForNames(['Taxes']);
-    expect(screen.getByText(/Searching only the files/)).toBeOnTheScreen();
   });
 });
 

@@ -18,6 +18,10 @@ beforeEach(async () => {
   secondFile = await owner.createFile('b.txt');
 });
 
+async function fetchLink() {
+  return (await owner.http.get(`/files/${firstFile.id}/link`)).data.link;
+}
+
 it('lists the last invitee first under Recent invitees (acceptance check 9)', async () => {
   await shareEntry(owner, firstFile.id, await createUser('Earlier'));
   await launchApp(owner);
@@ -50,7 +54,7 @@ it("changes a person's role on a whole selection", async () => {
     expect((await uma.getEntry(id)).permission).toBe('editor');
 });
 
-it('drops a file from Shared by me when its last person is removed', async () => {
+it('removes a file from Shared by me when its last person is removed', async () => {
   await shareEntry(owner, firstFile.id, uma);
   await launchApp(owner);
   await pressControl('tab', 'Shared');
@@ -80,26 +84,40 @@ it('copies the URL of a link that was turned on', async () => {
   });
   fireEvent(screen.getByLabelText('Link'), 'valueChange', true);
   await pressButton('Copy link');
-  const { link } = (await owner.http.get(`/files/${firstFile.id}/link`)).data;
-  expect(phone.platform.clipboard.text).toBe(link.url);
+  const { url } = await fetchLink();
+  expect(phone.platform.clipboard.text).toBe(url);
 });
 
-it('gives a link an expiry date and a password, and keeps its URL', async () => {
-  const url = await putLink(owner, firstFile.id);
-  const phone = await launchApp(owner);
-  await chooseEntryAction('a.txt', 'Share');
-  await pressButton('Expires');
-  await fillField('Date', '2099-08-16');
-  await pressButton('Set date');
-  await screen.findByText('August 16, 2099');
-  await pressButton('Password');
-  await fillField('New password', 'barn owl');
-  await pressButton('Save');
-  await pressButton('Send link');
+describe('with a link', () => {
+  let url, phone;
 
-  expect(phone.platform.shareDialog.sharedUrls).toEqual([url]);
-  expect((await owner.http.get(`/files/${firstFile.id}/link`)).data.link).toMatchObject({
-    expiresAt: expect.stringContaining('2099-08-16T23:59:59.999'),
-    hasPassword: true,
+  beforeEach(async () => {
+    url = await putLink(owner, firstFile.id);
+    phone = await launchApp(owner);
+    await chooseEntryAction('a.txt', 'Share');
+  });
+
+  it('sets the expiry to the end of the picked day', async () => {
+    await pressButton('Expires');
+    await fillField('Date', '2099-08-16');
+    await pressButton('Set date');
+
+    await screen.findByText('August 16, 2099');
+    expect((await fetchLink()).expiresAt).toContain('2099-08-16T23:59:59.999');
+  });
+
+  it('sets a password', async () => {
+    await pressButton('Password');
+    await fillField('New password', 'barn owl');
+    await pressButton('Save');
+
+    await screen.findByText('Anyone with the link and password can view');
+    expect((await fetchLink()).hasPassword).toBe(true);
+  });
+
+  it('passes the URL to the system share dialog', async () => {
+    await pressButton('Send link');
+
+    expect(phone.platform.shareDialog.sharedUrls).toEqual([url]);
   });
 });
