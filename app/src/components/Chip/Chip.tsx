@@ -16,6 +16,7 @@ interface ChipProps {
   isRemovable?: boolean;
   /** Takes a share of the free width in its row. */
   isStretched?: boolean;
+  maxFontSizeMultiplier?: number;
   onPress(): void;
 }
 
@@ -26,6 +27,7 @@ export function Chip({
   hasChevron,
   isRemovable,
   isStretched,
+  maxFontSizeMultiplier,
   onPress,
 }: ChipProps): ReactElement {
   const styles = useThemedStyles(createStyles);
@@ -40,8 +42,20 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.touchTarget, isStretched && styles.stretchedTarget]}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        <AppText variant="label" color={color} style={styles.label} numberOfLines={1}>
+      <View
+        style={[
+          styles.chip,
+          isStretched && styles.stretchedChip,
+          isSelected && styles.selectedChip,
+        ]}
+      >
+        <AppText
+          variant="label"
+          color={color}
+          style={styles.label}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {label}
         </AppText>
         {hasChevron && <Icon name="chevron-down" size={14} color={color} />}

@@ -3,7 +3,12 @@ import { MIN_TOUCH_TARGET, RADII, SPACING, type Theme } from '@/constants/themes
 
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    touchTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+    touchTarget: {
+      minHeight: MIN_TOUCH_TARGET,
+      maxWidth: '100%',
+      justifyContent: 'center',
+      paddingVertical: SPACING.xs,
+    },
     stretchedTarget: { flexGrow: 1 },
     chip: {
       flexDirection: 'row',
@@ -17,6 +22,7 @@ export const createStyles = ({ colors }: Theme) =>
       borderColor: colors.surfaceVariant,
       backgroundColor: colors.surfaceVariant,
     },
+    stretchedChip: { paddingHorizontal: SPACING.sm },
     label: { flexShrink: 1 },
     selectedChip: { borderColor: colors.accent, backgroundColor: colors.accentContainer },
   });

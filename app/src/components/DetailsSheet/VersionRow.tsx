@@ -24,15 +24,16 @@ export function VersionRow({
     <View style={styles.version}>
       <View accessible style={styles.fill}>
         <AppText variant="label">{timestamp}</AppText>
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+        <AppText variant="caption" color="onSurfaceVariant">
           {version.authorName} · {formatSize(version.sizeBytes)}
         </AppText>
+        {version.isCurrent && (
+          <AppText variant="captionStrong" color="success">
+            Current
+          </AppText>
+        )}
       </View>
-      {version.isCurrent ? (
-        <AppText variant="bodySmall" color="success" style={styles.currentMark}>
-          Current
-        </AppText>
-      ) : (
+      {!version.isCurrent && (
         <Button
           variant="text"
           label="Restore"

@@ -4,9 +4,15 @@ import { SPACING } from '@/constants/themes';
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },
-  property: { flexDirection: 'row', gap: SPACING.md, paddingVertical: 6 },
-  propertyValue: { flex: 1, textAlign: 'right' },
-  currentMark: { paddingHorizontal: SPACING.sm },
+  // A value that does not fit beside its name moves to the next line.
+  property: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingVertical: 6,
+  },
+  propertyValue: { maxWidth: '100%' },
   version: {
     flexDirection: 'row',
     alignItems: 'center',

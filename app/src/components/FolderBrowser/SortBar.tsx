@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { SORT_FIELD_TEXTS } from '@/constants/sorting';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import type { EntryListState } from '@/hooks/entries/useEntryList';
 import { useFolderPrefs } from '@/hooks/entries/useFolderPrefs';
 import { useOpenOverlay } from '@/hooks/useOverlays';
@@ -29,7 +30,11 @@ export function SortBar({
       onPress={() => openOverlay(<SortSheet folderId={folderId} />)}
       style={styles.sortBar}
     >
-      <AppText variant="label" color="onSurfaceVariant">
+      <AppText
+        variant="label"
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+      >
         {texts.title}
       </AppText>
       <Icon
@@ -40,6 +45,7 @@ export function SortBar({
       <AppText
         variant="bodySmall"
         color="onSurfaceVariant"
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         style={styles.entryCount}
       >{`${list.hasMore ? 'Over ' : ''}${formatCount(list.entries.length, 'item')}`}</AppText>
       <Icon name="options-outline" size={20} color="onSurfaceVariant" />

@@ -1,6 +1,7 @@
 import type { PathSegment } from '@hayloft/contract/entries';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -25,14 +26,25 @@ export function FolderPath({ ancestors, name, onSelectAncestor }: FolderPathProp
             onPress={() => onSelectAncestor(ancestor)}
             style={styles.ancestor}
           >
-            <AppText variant="label" color="accentText" numberOfLines={1}>
+            <AppText
+              variant="label"
+              color="accentText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            >
               {ancestor.name}
             </AppText>
           </Touchable>
           <Icon name="chevron-forward" size={12} color="onSurfaceVariant" />
         </Fragment>
       ))}
-      <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="bodySmall"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        style={styles.name}
+      >
         {name}
       </AppText>
     </View>

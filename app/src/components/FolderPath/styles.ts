@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   },
   ancestor: {
     minWidth: MIN_TOUCH_TARGET,
-    maxWidth: '33%',
+    maxWidth: '30%',
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
   },

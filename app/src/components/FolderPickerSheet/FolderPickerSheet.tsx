@@ -1,6 +1,8 @@
 import type { FileEntry, PathSegment } from '@hayloft/contract/entries';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { useSession } from '@/hooks/useSession';
 import type { ListSource } from '@/services/entries/listSources';
 import { SHARED_WITH_ME_SOURCE } from '@/services/shares/sharedSources';
@@ -59,7 +61,14 @@ export function FolderPickerSheet({
   return (
     <Sheet isTall title={title} subtitle={subtitle}>
       <View>
-        <View role="radiogroup" aria-label="Location" style={styles.locations}>
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label="Location"
+          showsHorizontalScrollIndicator={false}
+          style={styles.locationBar}
+          contentContainerStyle={styles.locations}
+        >
           {LOCATIONS.map(({ label, source }) => (
             <Chip
               key={label}
@@ -67,10 +76,11 @@ export function FolderPickerSheet({
               label={label}
               isSelected={source === rootSource}
               isStretched
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
               onPress={() => selectLocation(source)}
             />
           ))}
-        </View>
+        </ScrollView>
         {currentFolder && (
           <FolderPath
             ancestors={path.slice(0, -1)}

@@ -6,9 +6,8 @@ import { canAddToFolder } from '@/hooks/entryActions/EntryAction';
 import { useOpenOverlay } from '@/hooks/useOverlays';
 import { useOverlaySubmit } from '@/hooks/useOverlaySubmit';
 import { useSession } from '@/hooks/useSession';
-import { AppText } from '../AppText';
+import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { ErrorText } from '../ErrorText';
 import { NameDialog } from '../NameDialog';
 import { styles } from './styles';
 import { SubFolderList } from './SubFolderList';
@@ -46,22 +45,20 @@ export function PickerFolder({
   return (
     <>
       <View style={styles.list}>
-        <SubFolderList list={list} onOpen={onOpen} />
+        <SubFolderList
+          list={list}
+          onOpen={onOpen}
+          onCreate={
+            folder && canAddToFolder(folder) ? () => openNewFolderDialog(folder) : undefined
+          }
+        />
       </View>
       <View style={styles.footer}>
-        <ErrorText message={submission.errorMessage} />
-        {isReadOnly && (
-          <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.note}>
-            You can view this folder, but not add to it.
-          </AppText>
+        {submission.errorMessage !== null && (
+          <Banner isError icon="alert-circle-outline" message={submission.errorMessage} />
         )}
-        {folder && canAddToFolder(folder) && (
-          <Button
-            variant="text"
-            icon="add"
-            label="New folder"
-            onPress={() => openNewFolderDialog(folder)}
-          />
+        {isReadOnly && (
+          <Banner icon="eye-outline" message="You can view this folder, but not add to it." />
         )}
         <Button
           label={submitLabel}

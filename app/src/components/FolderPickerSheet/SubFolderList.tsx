@@ -3,6 +3,7 @@ import type { FileEntry } from '@hayloft/contract/entries';
 import type { ReactElement } from 'react';
 import type { EntryListState } from '@/hooks/entries/useEntryList';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { CardRow } from '../CardRow';
 import { NextPageFooter } from '../EntryList';
 import { EntryThumbnail } from '../EntryThumbnail';
@@ -12,9 +13,11 @@ import { styles } from './styles';
 interface SubFolderListProps {
   list: EntryListState;
   onOpen(folder: FileEntry): void;
+  /** Adds a New folder button above the rows. */
+  onCreate?(): void;
 }
 
-export function SubFolderList({ list, onOpen }: SubFolderListProps): ReactElement {
+export function SubFolderList({ list, onOpen, onCreate }: SubFolderListProps): ReactElement {
   // A folder lists its sub-folders first, so all of them are loaded once a file appears.
   const mayHaveMoreFolders = !list.folder || list.entries?.at(-1)?.isFolder === true;
 
@@ -39,6 +42,9 @@ export function SubFolderList({ list, onOpen }: SubFolderListProps): ReactElemen
         />
       )}
       onEndReached={mayHaveMoreFolders && !list.error ? list.loadNextPage : undefined}
+      ListHeaderComponent={
+        onCreate && <Button variant="text" icon="add" label="New folder" onPress={onCreate} />
+      }
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={mayHaveMoreFolders ? <NextPageFooter list={list} /> : null}
       contentContainerStyle={styles.listContent}

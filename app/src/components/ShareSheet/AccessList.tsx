@@ -1,6 +1,7 @@
 import type { ShareRole } from '@hayloft/contract/shares';
 import type { ReactElement } from 'react';
 import { ROLE_LABELS } from '@/constants/roleLabels';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import type { EntryAction } from '@/hooks/entryActions/EntryAction';
 import { useOpenOverlay } from '@/hooks/useOverlays';
 import type { RequestState } from '@/hooks/useRequest';
@@ -65,7 +66,11 @@ export function AccessList({ access, entryCount }: AccessListProps): ReactElemen
         detail={getDetail(summary)}
         pressProps={isDirect ? pressProps : undefined}
       >
-        <AppText variant="bodySmall" color="onSurfaceVariant">
+        <AppText
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        >
           {roleLabel}
         </AppText>
         {isDirect && <Icon name="chevron-down" size={16} color="onSurfaceVariant" />}

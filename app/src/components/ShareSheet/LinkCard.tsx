@@ -29,7 +29,11 @@ export function LinkCard({ entry }: { entry: FileEntry }): ReactElement {
       <SwitchRow
         icon="link-outline"
         label="Link"
-        description={`Anyone with the link ${link?.hasPassword ? 'and password ' : ''}can view`}
+        description={
+          link
+            ? `Anyone with the link ${link.hasPassword ? 'and password ' : ''}can view`
+            : 'Turn on to share with anyone'
+        }
         value={toggle.isPending ? !link : Boolean(link)}
         isDisabled={!status || !isOnline}
         onChange={toggle.runAction}

@@ -26,7 +26,7 @@ export function PersonRow({
     <View style={styles.personRow}>
       <Avatar name={person.displayName} />
       <View style={styles.personTexts}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {person.displayName}
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>

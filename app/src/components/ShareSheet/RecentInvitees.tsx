@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 // React Native's own ScrollView loses horizontal drags to the sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { CheckMark } from '../CheckMark';
@@ -42,7 +43,12 @@ export function RecentInvitees({
               style={styles.recentInvitee}
             >
               <Avatar name={person.displayName} size={44} />
-              <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+              <AppText
+                variant="caption"
+                color="onSurfaceVariant"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+              >
                 {person.displayName.split(' ')[0]}
               </AppText>
               {isSelected && (

@@ -6,7 +6,7 @@ import BottomSheet, {
 import { useEffect, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '@/constants/themes';
+import { MAX_FIXED_TEXT_SCALE, SPACING } from '@/constants/themes';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useCloseOverlay, useOpenOverlay } from '@/hooks/useOverlays';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -65,11 +65,22 @@ export function Sheet({
     <IsInsideSheetContext value>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          >
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+            <AppText
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            >
               {subtitle}
             </AppText>
           )}

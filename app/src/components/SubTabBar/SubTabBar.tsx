@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { Chip } from '../Chip';
 import type { ChoiceProps } from '../ChoiceChips';
 import { styles } from './styles';
@@ -23,6 +24,7 @@ export function SubTabBar<Value extends string>({
           role="tab"
           label={option.label}
           isSelected={option.value === value}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { FILE_KIND_APPEARANCES } from '@/constants/fileKinds';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { useLabels } from '@/hooks/labels/useLabels';
 import { useOpenOverlay } from '@/hooks/useOverlays';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -53,6 +54,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
         role="button"
         label={filters.period?.title ?? 'Modified'}
         isSelected={filters.period !== undefined}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         onPress={() =>
           openOverlay(
             <PeriodSheet period={filters.period} onChange={(period) => onChange({ period })} />,

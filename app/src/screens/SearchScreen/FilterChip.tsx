@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/Chip';
 import { ChoiceChips, type ChoiceProps } from '@/components/ChoiceChips';
 import { Sheet } from '@/components/Sheet';
+import { MAX_FIXED_TEXT_SCALE } from '@/constants/themes';
 import { useCloseOverlay, useOpenOverlay } from '@/hooks/useOverlays';
 
 /** A `value` of undefined means that the filter is off. */
@@ -18,6 +19,7 @@ export function FilterChip<Value>(props: FilterProps<Value>): ReactElement {
       role="button"
       label={options.find((option) => option.value === value)?.label ?? title}
       isSelected={value !== undefined}
+      maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
       onPress={() => openOverlay(<FilterSheet {...props} />)}
     />
   );
