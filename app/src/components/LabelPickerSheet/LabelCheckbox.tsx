@@ -24,9 +24,7 @@ export function LabelCheckbox({ label, checkedState, onChange }: LabelCheckboxPr
     >
       <LabelIcon color={label.color} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {label.name}
-        </AppText>
+        <AppText variant="bodyStrong">{label.name}</AppText>
         {checkedState === 'mixed' && (
           <AppText variant="caption" color="onSurfaceVariant">
             On some of these items

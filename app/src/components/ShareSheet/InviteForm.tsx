@@ -36,6 +36,7 @@ export function InviteForm({
   const recentInvitees = useRecentInvitees();
   const [query, setQuery] = useState('');
   const [role, setRole] = useState<ShareRole>('viewer');
+  const hasQuery = query.trim() !== '';
   const inviteeIds = invitees.map(({ userId }) => userId);
   const recipients = invitees.length > 1 ? `${invitees.length} people` : invitees[0]?.displayName;
 
@@ -57,11 +58,14 @@ export function InviteForm({
 
   return (
     <>
-      <RecentInvitees
-        people={recentInvitees.data ?? []}
-        selectedIds={inviteeIds}
-        onToggle={toggleInvitee}
-      />
+      {/* Hidden during a search, so that the matches fit above the keyboard. */}
+      {!hasQuery && (
+        <RecentInvitees
+          people={recentInvitees.data ?? []}
+          selectedIds={inviteeIds}
+          onToggle={toggleInvitee}
+        />
+      )}
       <View style={styles.section}>
         <TextField
           label="Search people"
@@ -72,7 +76,7 @@ export function InviteForm({
           autoCorrect={false}
           onChangeText={setQuery}
         />
-        {query.trim() !== '' && (
+        {hasQuery && (
           <PeopleResults query={query.trim()} selectedIds={inviteeIds} onToggle={toggleInvitee} />
         )}
         <View style={styles.chips}>

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useStore } from 'zustand';
-import { DARK_THEME } from '@/constants/themes';
+import { MAX_FIXED_TEXT_SCALE, DARK_THEME } from '@/constants/themes';
 import { useDependencies } from '@/hooks/useDependencies';
 import { AppThemeContext } from '@/providers/contexts';
 import { AppText } from '../AppText';
@@ -35,7 +35,12 @@ export function ToastHost(): ReactElement | null {
   return (
     <AppThemeContext value={DARK_THEME}>
       <View style={[styles.toast, position]}>
-        <AppText variant="bodySmall" numberOfLines={4} style={styles.message}>
+        <AppText
+          variant="bodySmall"
+          numberOfLines={4}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          style={styles.message}
+        >
           {toast.message}
         </AppText>
         {toast.action && <Button variant="text" label={toast.action.label} onPress={runAction} />}
