@@ -37,14 +37,15 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useAppTheme();
   const styles = useThemedStyles(createStyles);
-  const color = TEXT_COLORS[variant];
+  const isDisabledPrimary = isDisabled && variant === 'primary';
+  const color = isDisabledPrimary ? 'onSurfaceVariant' : TEXT_COLORS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : () => onPress()}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, styles[variant], isDisabledPrimary && styles.disabledPrimary]}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />

@@ -14,6 +14,7 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: RADII.md,
     },
     primary: { backgroundColor: colors.accent },
+    disabledPrimary: { backgroundColor: colors.surfaceVariant, opacity: 1 },
     secondary: { backgroundColor: colors.surfaceVariant },
     destructive: { backgroundColor: colors.surfaceVariant },
     text: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useOverlaySubmit } from '@/hooks/useOverlaySubmit';
 import { AppText } from '../AppText';
 import { Dialog } from '../Dialog';
@@ -7,6 +7,8 @@ import { ErrorText } from '../ErrorText';
 interface ConfirmDialogProps {
   title: string;
   message: string;
+  /** Shown above `message`. */
+  children?: ReactNode;
   confirmLabel: string;
   isDestructive?: boolean;
   onConfirm(): Promise<unknown>;
@@ -15,6 +17,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({
   title,
   message,
+  children,
   confirmLabel,
   isDestructive,
   onConfirm,
@@ -30,6 +33,7 @@ export function ConfirmDialog({
         onPress: runAction,
       }}
     >
+      {children}
       <AppText color="onSurfaceVariant">{message}</AppText>
       <ErrorText message={errorMessage} />
     </Dialog>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_FIXED_TEXT_SCALE, SPACING } from '@/constants/themes';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useCloseOverlay } from '@/hooks/useOverlays';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -25,7 +26,7 @@ export function Dialog({
   action,
 }: DialogProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const closeOverlay = useCloseOverlay();
   useAndroidBack(closeOverlay);
 
@@ -34,10 +35,15 @@ export function Dialog({
       <ScrollView
         keyboardShouldPersistTaps="always"
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.scrollContent}
+        contentContainerStyle={[styles.scrollContent, { paddingBottom: bottom + SPACING.md }]}
       >
         <View role="dialog" style={styles.dialog}>
-          <AppText role="heading" variant="title" numberOfLines={3}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          >
             {title}
           </AppText>
           {children}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from '../AppText';
 
 export function ErrorText({
@@ -6,9 +7,10 @@ export function ErrorText({
 }: {
   message: string | null | undefined;
 }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText variant="bodySmall" color="danger" role="alert" aria-live="polite">
+    <AppText variant="bodySmall" color="danger" role="alert">
       {message}
     </AppText>
   );

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '@/constants/themes';
+import { MAX_FIXED_TEXT_SCALE, SPACING } from '@/constants/themes';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from '../AppText';
 import { Keypad, type KeypadAction } from './Keypad';
@@ -46,10 +47,10 @@ export function PasscodePad({
   const { width, height } = useWindowDimensions();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
   const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  // Larger text would push the keypad out of the window.
+  const textProps = { maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE, style: styles.centeredText };
 
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <ScrollView
@@ -62,7 +63,7 @@ export function PasscodePad({
     >
       <View style={styles.prompt}>
         {!isCompact && illustration}
-        <AppText role="heading" variant="title" style={styles.centeredText}>
+        <AppText role="heading" variant="title" {...textProps}>
           {title}
         </AppText>
         <PasscodeDots
@@ -72,12 +73,12 @@ export function PasscodePad({
         />
         <View style={styles.messages}>
           {Boolean(errorMessage) && (
-            <AppText variant="label" color="danger" style={styles.centeredText}>
+            <AppText variant="label" color="danger" {...textProps}>
               {errorMessage}
             </AppText>
           )}
           {message !== undefined && (
-            <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.centeredText}>
+            <AppText variant="bodySmall" color="onSurfaceVariant" {...textProps}>
               {message}
             </AppText>
           )}

@@ -7,7 +7,7 @@ export const createStyles = ({ colors }: Theme) =>
       height: 8,
       overflow: 'hidden',
       borderRadius: RADII.pill,
-      backgroundColor: colors.surfaceVariant,
+      backgroundColor: colors.outline,
     },
-    fill: { height: '100%', backgroundColor: colors.accent },
+    fill: { height: '100%', borderRadius: RADII.pill, backgroundColor: colors.accent },
   });

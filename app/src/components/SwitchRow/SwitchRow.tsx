@@ -3,9 +3,12 @@ import { Switch } from 'react-native';
 import { useAppTheme } from '@/hooks/useThemedStyles';
 import { OptionRow, type OptionRowProps } from '../OptionRow';
 
+/** Has a contrast of 3:1 with the white thumb, and with the cards of both themes. */
+const OFF_TRACK_COLOR = '#8A8577';
+
 interface SwitchRowProps extends Pick<
   OptionRowProps,
-  'icon' | 'label' | 'description' | 'isDisabled'
+  'icon' | 'label' | 'description' | 'truncatesDescription' | 'isDisabled'
 > {
   value: boolean;
   onChange(value: boolean): void;
@@ -29,8 +32,8 @@ export function SwitchRow({
           onValueChange={onChange}
           hitSlop={12}
           thumbColor="#FFFFFF"
-          trackColor={{ true: colors.accent, false: colors.onSurfaceVariant }}
-          ios_backgroundColor={colors.onSurfaceVariant}
+          trackColor={{ true: colors.accent, false: OFF_TRACK_COLOR }}
+          ios_backgroundColor={OFF_TRACK_COLOR}
         />
       }
     />

@@ -11,7 +11,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && { opacity: 0.6 }, disabled && { opacity: 0.4 }]}
+      style={({ pressed }) => [disabled && { opacity: 0.4 }, style, pressed && { opacity: 0.6 }]}
       {...pressableProps}
     />
   );
