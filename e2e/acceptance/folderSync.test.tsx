@@ -43,21 +43,37 @@ it('lists conflicts and skipped files with their reasons', async () => {
   expect(screen.getByText(/^A name can't contain/)).toBeOnTheScreen();
 });
 
-it('restores the files of a mass deletion on request', async () => {
+describe('a mass deletion', () => {
   const localFiles = Object.fromEntries(
     [1, 2, 3, 4, 5, 6].map((index) => [`old/${index}.txt`, `${index}`]),
   );
-  const { phone, local } = await createSyncedPair(await createUser(), { localFiles });
-  local.deleteEntry('old');
-  await local.runSync();
-  await openBackupTab(phone);
-  await pressButton('Notes');
-  await screen.findByText('6 of 6 files are gone');
+  let pair;
 
-  await pressButton('Restore');
+  beforeEach(async () => {
+    pair = await createSyncedPair(await createUser(), { localFiles });
+    pair.local.deleteEntry('old');
+    await pair.local.runSync();
+    await openBackupTab(pair.phone);
+    await pressButton('View stopped task');
+    await screen.findByText('6 of 6 files are gone');
+  });
 
-  await screen.findByText('Up to date');
-  expect(local.readFiles()).toEqual(localFiles);
+  it('is reverted by Restore', async () => {
+    await pressButton('Restore');
+
+    await screen.findByText('Up to date');
+    expect(pair.local.readFiles()).toEqual(localFiles);
+  });
+
+  it('reaches the server after a confirmation', async () => {
+    await pressButton('Delete');
+    await screen.findByText("6 files will go to your server's trash.");
+
+    await pressButton('Delete files');
+
+    await screen.findByText('Up to date');
+    expect(await pair.remote.readFiles()).toEqual({});
+  });
 });
 
 it('pauses a task from its menu', async () => {
@@ -76,7 +92,7 @@ it('returns to the list when a task is deleted from its screen', async () => {
   await pressButton('Notes');
 
   await pressButton('Delete task');
-  await pressButton('Delete');
+  await pressButton('Stop syncing');
 
   expect(await screen.findByText('No sync tasks')).toBeOnTheScreen();
 });

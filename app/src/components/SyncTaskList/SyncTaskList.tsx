@@ -1,35 +1,46 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSyncTask, useSyncTaskIds } from '@/hooks/sync/useSyncTasks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { formatCount } from '@/utils/formatting';
+import { ActionHeading } from '../ActionHeading';
+import { Banner } from '../Banner';
 import { CardList } from '../CardList';
 import { OptionRow } from '../OptionRow';
 import { SectionCard } from '../SectionCard';
 import { styles } from './styles';
 import { SyncTaskRow } from './SyncTaskRow';
 
-/** The scrolling body of the Backup tab: `header`, followed by the sync tasks. */
+/** The scrolling body of the Backup tab: `header`, followed by the sync tasks, stopped ones first. */
 export function SyncTaskList({ header }: { header: ReactElement }): ReactElement {
-  const taskIds = useSyncTaskIds();
+  const { stoppedIds, otherIds } = useSyncTaskIds();
+  const [firstStoppedId] = stoppedIds;
   const { pushScreen } = useAppNavigation();
 
   return (
     <CardList
-      data={taskIds}
+      data={[...stoppedIds, ...otherIds]}
       keyExtractor={(taskId) => taskId}
       renderItem={({ item }) => <SyncTaskItem taskId={item} />}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <>
+          {firstStoppedId !== undefined && (
+            <Banner
+              isError
+              icon="alert-circle-outline"
+              message={`${formatCount(stoppedIds.length, 'sync task')} stopped`}
+              action={{
+                label: 'View',
+                accessibilityLabel: 'View stopped task',
+                onPress: () => pushScreen('SyncTask', { taskId: firstStoppedId }),
+              }}
+            />
+          )}
           {header}
-          <View style={styles.heading}>
-            <AppText role="heading" variant="label" color="onSurfaceVariant">
-              Sync tasks
-            </AppText>
-            <Button variant="text" label="Add task" onPress={() => pushScreen('AddSyncTask')} />
-          </View>
+          <ActionHeading
+            title="Sync tasks"
+            action={{ label: 'Add task', onPress: () => pushScreen('AddSyncTask') }}
+          />
         </>
       }
       ListEmptyComponent={

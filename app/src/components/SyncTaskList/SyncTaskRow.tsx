@@ -3,6 +3,7 @@ import { SYNC_DIRECTIONS } from '@/constants/syncDirections';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useSyncTaskActions } from '@/hooks/sync/useSyncTaskActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useOpenOverlay } from '@/hooks/useOverlays';
 import { useSession } from '@/hooks/useSession';
 import type { SyncTask } from '@/services/sync/SyncTaskRegistry';
@@ -17,8 +18,10 @@ export function SyncTaskRow({ task }: { task: SyncTask }): ReactElement {
   const { clock } = useSession().platform;
   const { pushScreen } = useAppNavigation();
   const openOverlay = useOpenOverlay();
-  const actions = useSyncTaskActions(task);
+  const { runActions, deleteAction } = useSyncTaskActions(task);
+  const actions = [...runActions, deleteAction];
   const status = useSyncStatus(task);
+  const isTextLarge = useIsTextLarge();
   const direction = SYNC_DIRECTIONS[task.direction];
   const scopeText = `${direction.label} · ${task.remotePath.join(' › ')}`;
   const statusText =
@@ -43,10 +46,18 @@ export function SyncTaskRow({ task }: { task: SyncTask }): ReactElement {
         />
       }
     >
-      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1} ellipsizeMode="middle">
+      <AppText
+        variant="caption"
+        color="onSurfaceVariant"
+        numberOfLines={isTextLarge ? 3 : 1}
+        ellipsizeMode={isTextLarge ? 'tail' : 'middle'}
+      >
         {scopeText}
       </AppText>
-      <AppText variant="caption" color={status.color === 'danger' ? 'danger' : 'onSurfaceVariant'}>
+      <AppText
+        variant="caption"
+        color={status.color === 'success' ? 'onSurfaceVariant' : status.color}
+      >
         {statusText}
       </AppText>
     </CardRow>

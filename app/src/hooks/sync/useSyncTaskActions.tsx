@@ -5,7 +5,13 @@ import { useOpenOverlay } from '../useOverlays';
 import { useSession } from '../useSession';
 import { useToast } from '../useToast';
 
-export function useSyncTaskActions({ id, localName, isPaused }: SyncTask): EntryAction[] {
+interface SyncTaskActions {
+  /** Resume, or Sync now and Pause. The first one starts a run. */
+  runActions: EntryAction[];
+  deleteAction: EntryAction;
+}
+
+export function useSyncTaskActions({ id, localName, isPaused }: SyncTask): SyncTaskActions {
   const { folderSync, connection } = useSession();
   const { showToast, showError } = useToast();
   const openOverlay = useOpenOverlay();
@@ -22,31 +28,40 @@ export function useSyncTaskActions({ id, localName, isPaused }: SyncTask): Entry
       <ConfirmDialog
         title={`Stop syncing “${localName}”?`}
         message="The files stay on this phone and on your server."
-        confirmLabel="Delete"
+        confirmLabel="Stop syncing"
         isDestructive
         onConfirm={() => folderSync.deleteTask(id)}
       />,
     );
   }
 
-  const runActions: EntryAction[] = isPaused
-    ? [
+  function listRunActions(): EntryAction[] {
+    if (isPaused) {
+      return [
         {
           label: 'Resume',
           icon: 'play-outline',
           onPress: () => folderSync.resumeTask(id).catch(showError),
         },
-      ]
-    : [
-        { label: 'Sync now', icon: 'refresh', onPress: startSync },
-        {
-          label: 'Pause',
-          icon: 'pause-outline',
-          onPress: () => folderSync.pauseTask(id).catch(showError),
-        },
       ];
-  return [
-    ...runActions,
-    { label: 'Delete task', icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
-  ];
+    }
+    return [
+      { label: 'Sync now', icon: 'refresh', onPress: startSync },
+      {
+        label: 'Pause',
+        icon: 'pause-outline',
+        onPress: () => folderSync.pauseTask(id).catch(showError),
+      },
+    ];
+  }
+
+  return {
+    runActions: listRunActions(),
+    deleteAction: {
+      label: 'Delete task',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
+  };
 }

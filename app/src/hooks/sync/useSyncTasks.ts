@@ -6,8 +6,26 @@ import type { SyncTask } from '@/services/sync/SyncTaskRegistry';
 import { logError } from '@/utils/errors';
 import { useSession } from '../useSession';
 
-export function useSyncTaskIds(): string[] {
-  return useStore(useSession().folderSync.store, useShallow(Object.keys));
+/** True when `task` has stopped on an error or a question, and not at the user's request. */
+function isStopped({ deletionRequest, error, isPaused }: SyncTask): boolean {
+  return deletionRequest !== null || (error !== null && !isPaused);
+}
+
+function useFilteredTaskIds(predicate: (task: SyncTask) => boolean): string[] {
+  return useStore(
+    useSession().folderSync.store,
+    useShallow((tasks) =>
+      Object.values(tasks)
+        .filter(predicate)
+        .map((task) => task.id),
+    ),
+  );
+}
+
+export function useSyncTaskIds(): { stoppedIds: string[]; otherIds: string[] } {
+  const stoppedIds = useFilteredTaskIds(isStopped);
+  const otherIds = useFilteredTaskIds((task) => !isStopped(task));
+  return { stoppedIds, otherIds };
 }
 
 /** Returns undefined once the task is deleted. */

@@ -46,6 +46,7 @@ export function AddSyncTaskScreen(): ReactElement {
             icon="phone-portrait-outline"
             label="Folder on this phone"
             description={directory?.name ?? 'Not chosen'}
+            truncatesDescription
             hasChevron
             onPress={directoryPick.runAction}
           />
@@ -54,6 +55,7 @@ export function AddSyncTaskScreen(): ReactElement {
             icon="server-outline"
             label="Folder on your server"
             description={remoteFolder?.path.map(({ name }) => name).join(' › ') ?? 'Not chosen'}
+            truncatesDescription
             hasChevron
             onPress={openFolderPicker}
           />

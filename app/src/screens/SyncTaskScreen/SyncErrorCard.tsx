@@ -25,7 +25,7 @@ export function SyncErrorCard({
 
   return (
     <SectionCard title="Sync has stopped">
-      <View style={styles.noticeContent}>
+      <View style={styles.errorContent}>
         <ErrorText message={error.message} />
         {error.isDirectoryUnavailable && (
           <Button

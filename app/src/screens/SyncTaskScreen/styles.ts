@@ -3,5 +3,8 @@ import { SPACING } from '@/constants/themes';
 
 export const styles = StyleSheet.create({
   cards: { gap: SPACING.md, paddingTop: SPACING.sm },
-  noticeContent: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  errorContent: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  question: { paddingBottom: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });
