@@ -47,7 +47,7 @@ export function BackupNotices(): ReactElement {
       {permission === 'limited' && (
         <Banner
           icon="eye-off-outline"
-          message="Access is limited, so only the photos you selected are backed up"
+          message="Only the photos you selected are backed up"
           action={{
             label: 'Allow all',
             accessibilityLabel: 'Allow all in Settings',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TabHeader } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { StatusBanners } from '@/components/StatusBanners';
 import { SyncTaskList } from '@/components/SyncTaskList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { PhotoBackupCard } from './PhotoBackupCard';
@@ -17,6 +18,7 @@ export function BackupScreen(): ReactElement {
           onPress={() => pushScreen('Transfers')}
         />
       </TabHeader>
+      <StatusBanners offlineMessage="Backup and sync will catch up." />
       <SyncTaskList header={<PhotoBackupCard />} />
     </Screen>
   );

@@ -29,6 +29,7 @@ export function BackupSettingRows(): ReactElement {
       {isSetUp && (
         <OptionRow
           hasChevron
+          truncatesDescription
           icon="folder-outline"
           label="Destination"
           description={config.destPath.join(' › ')}
@@ -44,6 +45,7 @@ export function BackupSettingRows(): ReactElement {
         onChange={(includesVideos) => photoBackup.updateSettings({ includesVideos })}
       />
       <SwitchRow
+        truncatesDescription
         icon="calendar-outline"
         label="Sort into years"
         description={isSetUp && config.byYear ? yearFolderPath : 'One folder for each year'}

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useBackupConfig } from '@/hooks/backup/useBackupConfig';
 import { useBackupProgress } from '@/hooks/backup/useBackupProgress';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import type { BackupStatus } from '@/services/backup/backupStatus';
@@ -17,10 +18,15 @@ const STARTABLE_STATUSES: BackupStatus[] = ['checking', 'pending', 'incomplete',
 
 export function BackupSummary(): ReactElement {
   const { status, title, detail, fraction, counts } = useBackupProgress();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.section}>
       <View style={styles.summary}>
-        <BackupStatusTile size={48} />
+        {!isTextLarge && (
+          <View style={styles.statusTile}>
+            <BackupStatusTile size={48} />
+          </View>
+        )}
         <View style={styles.summaryTexts}>
           <AppText role="heading" variant="itemTitle" aria-live="polite">
             {title}
@@ -51,18 +57,20 @@ function PauseButton({ status }: { status: BackupStatus }): ReactElement | null 
   );
 }
 
-function LastSuccessRow({ status }: { status: BackupStatus }): ReactElement {
+function LastSuccessRow({ status }: { status: BackupStatus }): ReactElement | null {
   const { photoBackup, platform } = useSession();
   const { showError } = useToast();
   const { lastSuccessAtMs } = useBackupConfig();
+  const isStartable = STARTABLE_STATUSES.includes(status);
+  if (lastSuccessAtMs === null && !isStartable) return null;
   return (
     <View style={styles.lastSuccess}>
       <AppText variant="caption" color="onSurfaceVariant" style={styles.lastSuccessText}>
         {lastSuccessAtMs === null
           ? 'Not completed yet'
-          : `Last completed: ${formatRelativeDate(lastSuccessAtMs, platform.clock.getTime())}`}
+          : `Last backup: ${formatRelativeDate(lastSuccessAtMs, platform.clock.getTime())}`}
       </AppText>
-      {STARTABLE_STATUSES.includes(status) && (
+      {isStartable && (
         <Button
           variant="text"
           label="Back up now"

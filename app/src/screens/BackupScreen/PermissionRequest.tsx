@@ -12,8 +12,8 @@ export function PermissionRequest(): ReactElement {
       {permission === 'denied' ? (
         <>
           <AppText variant="bodySmall">
-            Hayloft needs access to your photos and videos to back them up. They go only to your own
-            server. Allow access in Settings.
+            Hayloft needs access to your photos and videos to back them up. Allow it in the Settings
+            app.
           </AppText>
           <Button label="Open Settings" onPress={openSettings} />
         </>

@@ -1,15 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_TARGET, SPACING } from '@/constants/themes';
+import { SPACING } from '@/constants/themes';
 
 export const styles = StyleSheet.create({
   section: { gap: 12, paddingVertical: SPACING.sm },
-  summary: { flexDirection: 'row', alignItems: 'center' },
-  summaryTexts: { flex: 1, marginLeft: 12 },
+  summary: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  statusTile: { marginRight: 12 },
+  summaryTexts: { flex: 1 },
   lastSuccess: {
-    minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    marginVertical: -SPACING.sm,
+    justifyContent: 'space-between',
+    margin: -SPACING.sm,
   },
-  lastSuccessText: { flex: 1 },
+  lastSuccessText: { flexShrink: 1, paddingVertical: SPACING.sm, paddingLeft: SPACING.sm },
 });

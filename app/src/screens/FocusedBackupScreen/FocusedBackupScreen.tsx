@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { DARK_THEME } from '@/constants/themes';
 import { useBackupProgress } from '@/hooks/backup/useBackupProgress';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useSession } from '@/hooks/useSession';
 import { AppThemeContext } from '@/providers/contexts';
 import { isInProgress } from '@/services/backup/backupStatus';
@@ -20,6 +21,7 @@ export function FocusedBackupScreen(): ReactElement {
   const { goBack } = useAppNavigation();
   const isFocused = useIsFocused();
   const { status, title, detail, fraction, currentAsset, errorMessage } = useBackupProgress();
+  const isTextLarge = useIsTextLarge();
   const isRunning = isInProgress(status);
 
   useFocusEffect(
@@ -35,7 +37,7 @@ export function FocusedBackupScreen(): ReactElement {
       <SafeAreaView style={styles.screen}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.dimmed}>
-            <BackupStatusTile size={144} />
+            <BackupStatusTile size={isTextLarge ? 72 : 144} />
           </View>
           <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
             {currentAsset?.name ?? 'Focused backup'}
@@ -55,13 +57,13 @@ export function FocusedBackupScreen(): ReactElement {
           <AppText color="onSurfaceVariant" style={styles.text}>
             {errorMessage ?? detail}
           </AppText>
-        </ScrollView>
-        <View style={styles.footer}>
           {isRunning && (
-            <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.text}>
+            <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.hint}>
               The screen stays on until backup is done. Keep Hayloft open and your phone charging.
             </AppText>
           )}
+        </ScrollView>
+        <View style={styles.footer}>
           <Button
             variant="secondary"
             label={isRunning ? 'End focused backup' : 'Done'}

@@ -14,5 +14,6 @@ export const styles = StyleSheet.create({
   dimmed: { opacity: 0.6 },
   progress: { width: '100%', maxWidth: 260 },
   text: { textAlign: 'center' },
-  footer: { gap: SPACING.md, padding: SPACING.lg },
+  hint: { maxWidth: 280, marginTop: SPACING.md, textAlign: 'center' },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
