@@ -6,8 +6,11 @@ import { getOperationHandler } from '@/services/writes/operations';
 import type { QueuedWrite } from '@/services/writes/WriteQueue';
 import { useSession } from '../useSession';
 
+export type SectionTitle =
+  'Changes' | 'Failed' | 'In progress' | 'Offline files' | 'Sync' | 'Photo backup' | 'Finished';
+
 export type QueueItem = { key: string } & (
-  | { type: 'heading' }
+  | { type: 'heading'; title: SectionTitle }
   | { type: 'write'; write: QueuedWrite; description: string }
   | { type: 'transfer'; transfer: Transfer }
   | { type: 'backgroundTransfer' }
@@ -53,6 +56,6 @@ function selectOrigins(
   return Object.fromEntries(Object.values(progressById).map(({ id, origin }) => [id, origin]));
 }
 
-function createSection(title: string, items: QueueItem[]): QueueItem[] {
-  return items.length > 0 ? [{ type: 'heading', key: title }, ...items] : [];
+function createSection(title: SectionTitle, items: QueueItem[]): QueueItem[] {
+  return items.length > 0 ? [{ type: 'heading', key: title, title }, ...items] : [];
 }

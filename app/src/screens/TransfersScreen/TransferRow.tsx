@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { CardRow } from '@/components/CardRow';
-import { ErrorText } from '@/components/ErrorText';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { TransferProgress } from '@/components/TransferProgress';
@@ -10,8 +9,9 @@ import { useFileExport } from '@/hooks/transfers/useFileExport';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { formatSize } from '@/utils/formatting';
+import { FailureCard } from './FailureCard';
 
-const STATUS_COLORS = { pending: 'accentText', done: 'success', failed: 'danger' } as const;
+const STATUS_COLORS = { pending: 'accentText', done: 'success' } as const;
 
 export const TransferRow = memo(function TransferRow({
   transfer,
@@ -29,6 +29,24 @@ export const TransferRow = memo(function TransferRow({
       ? { uri: userTransfers.getDownloadUri(transfer), mime: request.mime }
       : undefined;
 
+  const removeTransfer = (): Promise<void> =>
+    userTransfers.removeTransfer(transfer).catch(showError);
+  const retryTransfer = (): Promise<void> => userTransfers.retryTransfer(transfer).catch(showError);
+
+  if (status === 'failed') {
+    return (
+      <FailureCard
+        title={name}
+        statusText={`${isUpload ? 'Not uploaded' : 'Not downloaded'} · ${formatSize(request.sizeBytes)}`}
+        errorMessage={transfer.error}
+        actions={[
+          { label: 'Discard', accessibilityLabel: `Discard ${name}`, onPress: removeTransfer },
+          { label: 'Retry', accessibilityLabel: `Retry ${name}`, onPress: retryTransfer },
+        ]}
+      />
+    );
+  }
+
   const buttons = (
     <>
       {downloadedFile && (
@@ -39,21 +57,8 @@ export const TransferRow = memo(function TransferRow({
           onPress={() => exportFile(downloadedFile, 'save')}
         />
       )}
-      {status === 'failed' && (
-        <IconButton
-          icon="refresh"
-          iconSize={20}
-          label={`Retry ${name}`}
-          onPress={() => userTransfers.retryTransfer(transfer).catch(showError)}
-        />
-      )}
-      {status !== 'done' && (
-        <IconButton
-          icon="close"
-          iconSize={20}
-          label={`Cancel ${name}`}
-          onPress={() => userTransfers.removeTransfer(transfer).catch(showError)}
-        />
+      {status === 'pending' && (
+        <IconButton icon="close" iconSize={20} label={`Cancel ${name}`} onPress={removeTransfer} />
       )}
     </>
   );
@@ -78,7 +83,6 @@ export const TransferRow = memo(function TransferRow({
           color="onSurfaceVariant"
         >{`${isUpload ? 'Uploaded' : 'Downloaded'} · ${formatSize(request.sizeBytes)}`}</AppText>
       )}
-      <ErrorText message={transfer.error} />
     </CardRow>
   );
 });

@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { ErrorText } from '@/components/ErrorText';
 import { OptionRow } from '@/components/OptionRow';
 import { SectionCard } from '@/components/SectionCard';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import type { QueuedWrite } from '@/services/writes/WriteQueue';
+import { FailureCard } from './FailureCard';
 import { styles } from './styles';
-
-const STATUS_TEXTS = {
-  pending: 'Waiting to be sent',
-  failed: 'Not saved. Later changes wait for this one.',
-  refused: 'Refused by the server',
-};
 
 export function WriteRow({
   write,
@@ -24,34 +17,38 @@ export function WriteRow({
 }): ReactElement {
   const { writeQueue } = useSession();
   const { showError } = useToast();
-  const { status } = write;
+  const discardWrite = (): Promise<void> => writeQueue.discardWrite(write).catch(showError);
+  const retryWrite = (): Promise<void> => writeQueue.retryWrite(write).catch(showError);
 
-  return (
-    <View style={styles.writeRow}>
-      <SectionCard>
-        <OptionRow
-          icon={status === 'pending' ? 'time-outline' : 'alert-circle-outline'}
-          label={description}
-          description={STATUS_TEXTS[status]}
+  switch (write.status) {
+    case 'pending':
+      return (
+        <View style={styles.card}>
+          <SectionCard>
+            <OptionRow icon="time-outline" label={description} description="Waiting to be sent" />
+          </SectionCard>
+        </View>
+      );
+    case 'failed':
+      return (
+        <FailureCard
+          title={description}
+          statusText="Not saved. Later changes wait for this one."
+          errorMessage={write.error}
+          actions={[
+            { label: 'Discard', onPress: discardWrite },
+            { label: 'Retry', onPress: retryWrite },
+          ]}
         />
-        <ErrorText message={write.error} />
-        {status !== 'pending' && (
-          <View style={styles.writeButtons}>
-            <Button
-              variant="text"
-              label={status === 'failed' ? 'Discard' : 'Dismiss'}
-              onPress={() => writeQueue.discardWrite(write).catch(showError)}
-            />
-            {status === 'failed' && (
-              <Button
-                variant="text"
-                label="Retry"
-                onPress={() => writeQueue.retryWrite(write).catch(showError)}
-              />
-            )}
-          </View>
-        )}
-      </SectionCard>
-    </View>
-  );
+      );
+    case 'refused':
+      return (
+        <FailureCard
+          title={description}
+          statusText="Refused by the server"
+          errorMessage={write.error}
+          actions={[{ label: 'Dismiss', onPress: discardWrite }]}
+        />
+      );
+  }
 }

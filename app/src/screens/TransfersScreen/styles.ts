@@ -2,6 +2,14 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/themes';
 
 export const styles = StyleSheet.create({
-  writeRow: { marginVertical: SPACING.xs },
-  writeButtons: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm },
+  card: { marginVertical: SPACING.xs },
+  failureFooter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  failureMessage: { flexShrink: 1 },
+  failureButtons: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    marginRight: -SPACING.sm,
+  },
 });
