@@ -31,6 +31,7 @@ async function reopenAfterMinutes({ platform }, minuteCount: number) {
 }
 
 async function enterDigits(digits: string) {
+  await screen.findByLabelText('0 digits entered');
   for (const digit of digits) await act(async () => fireEvent.press(screen.getByLabelText(digit)));
 }
 
@@ -39,7 +40,7 @@ async function toggleSwitch(name: string, value: boolean) {
   fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 }
 
-it('asks for the passcode after 2 minutes in the background, with a time of 1 minute', async () => {
+it('locks after 2 minutes in the background with a 1-minute timeout (acceptance check 11)', async () => {
   const phone = await launchApp(await createUser());
   await toggleSwitch('Passcode', true);
   await enterDigits('2580');
@@ -54,16 +55,23 @@ it('asks for the passcode after 2 minutes in the background, with a time of 1 mi
   expect(screen.queryByRole('tab', { name: 'Files' })).toBeNull();
 });
 
-it('hides an open dialog, and returns to its input after unlocking', async () => {
-  const phone = await launchWithPasscode();
-  await chooseEntryAction('Taxes', 'Rename');
-  await fillField('Name', 'Taxes 2026');
-  await reopenAfterMinutes(phone, 2);
-  expect(screen.queryByDisplayValue('Taxes 2026')).toBeNull();
+describe('a dialog that is open when the app locks', () => {
+  beforeEach(async () => {
+    const phone = await launchWithPasscode();
+    await chooseEntryAction('Taxes', 'Rename');
+    await fillField('Name', 'Taxes 2026');
+    await reopenAfterMinutes(phone, 2);
+  });
 
-  await enterDigits('2580');
+  it('is hidden', () => {
+    expect(screen.queryByDisplayValue('Taxes 2026')).toBeNull();
+  });
 
-  expect(await screen.findByDisplayValue('Taxes 2026')).toBeVisible();
+  it('returns with its input after unlocking', async () => {
+    await enterDigits('2580');
+
+    expect(await screen.findByDisplayValue('Taxes 2026')).toBeVisible();
+  });
 });
 
 it('shows no content in the app switcher', async () => {
@@ -78,7 +86,8 @@ it('shows no content in the app switcher', async () => {
 it('keeps the keypad blocked after five wrong passcodes and a relaunch', async () => {
   const phone = await launchWithPasscode();
   await reopenAfterMinutes(phone, 2);
-  await enterDigits('0000'.repeat(5));
+  for (const passcode of ['0001', '0002', '0003', '0004', '0005']) await enterDigits(passcode);
+  await screen.findByText('Too many wrong attempts');
 
   await relaunchApp(phone);
 
@@ -144,7 +153,7 @@ it("unlocks with the account's password after Forgot passcode", async () => {
   expect(await screen.findByText('Taxes')).toBeOnTheScreen();
 });
 
-it('asks for the destination of a shared file only after unlocking, and uploads it', async () => {
+it('defers a shared file until the app is unlocked', async () => {
   const phone = await launchWithPasscode();
   await reopenAfterMinutes(phone, 2);
   await act(async () => phone.platform.shareInbox.shareFiles({ 'Receipt.bin': 'total' }));

@@ -3,8 +3,9 @@ import { useOverlaySubmit } from '@/hooks/useOverlaySubmit';
 import { useSession } from '@/hooks/useSession';
 import { REAUTH_MINUTES, type ReauthMinutes } from '@/services/passcode/lockRules';
 import { AppText } from '../AppText';
-import { ChoiceChips } from '../ChoiceChips';
 import { ErrorText } from '../ErrorText';
+import { RadioRows } from '../RadioRows';
+import { SectionCard } from '../SectionCard';
 import { Sheet } from '../Sheet';
 
 export function formatReauthTime(reauthMinutes: ReauthMinutes): string {
@@ -21,16 +22,19 @@ export function ReauthSheet({ value }: { value: ReauthMinutes }): ReactElement {
 
   return (
     <Sheet title="Ask for passcode">
-      <ChoiceChips
-        title="Counted from your last unlock"
-        options={OPTIONS}
-        value={value}
-        onChange={runAction}
-      />
+      <SectionCard>
+        <RadioRows
+          label="Ask for passcode"
+          options={OPTIONS}
+          selectedValue={value}
+          onChange={runAction}
+        />
+      </SectionCard>
       <ErrorText message={errorMessage} />
       <AppText variant="bodySmall" color="onSurfaceVariant">
-        Hayloft asks when you open it, never while you use it. With Immediately, your drive stays
-        open in the Files app for one minute after you unlock.
+        The time counts from your last unlock. Hayloft asks when you open it, never while you use
+        it. With Immediately, your drive stays open in the Files app for one minute after you
+        unlock.
       </AppText>
     </Sheet>
   );

@@ -9,10 +9,19 @@ interface DeviceList extends RequestState<DeviceSession[]> {
   removeDevice(device: DeviceSession): Promise<void>;
 }
 
+/** Lists this phone first. */
 export function useDevices(): DeviceList {
   const { api } = useSession();
   const { showToast } = useToast();
-  const request = useRequest(useCallback(() => fetchDevices(api), [api]));
+  const request = useRequest(
+    useCallback(
+      async () =>
+        (await fetchDevices(api)).sort(
+          (left, right) => Number(right.isCurrent) - Number(left.isCurrent),
+        ),
+      [api],
+    ),
+  );
   return {
     ...request,
     async removeDevice({ id, deviceName }) {

@@ -17,10 +17,10 @@ export function ChangePasswordScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title="Change password" />
+      <StackHeader title="Password" />
       <ScrollContent>
         <AppText color="onSurfaceVariant">
-          This phone stays signed in. Your other devices will ask for the new password.
+          Changing your password signs out your other devices.
         </AppText>
         <PasswordField
           label="Current password"

@@ -1,6 +1,5 @@
 import type { DeviceSession } from '@hayloft/contract/account';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
 import { OptionRow } from '@/components/OptionRow';
 import { useDependencies } from '@/hooks/useDependencies';
 import { formatRelativeDate } from '@/utils/formatting';
@@ -15,22 +14,18 @@ export function DeviceRow({ device, onRemove }: DeviceRowProps): ReactElement {
   const { deviceName, createdAt, lastUsedAt, isCurrent, isSignedIn } = device;
   const activity = isCurrent ? 'This phone' : `Last used: ${formatRelativeDate(lastUsedAt, nowMs)}`;
   const status = isSignedIn ? `Signed in: ${formatRelativeDate(createdAt, nowMs)}` : 'Signed out';
+  const removeAction = {
+    label: 'Remove',
+    accessibilityLabel: `Remove ${deviceName}`,
+    onPress: () => onRemove(device),
+  };
 
   return (
     <OptionRow
       icon="phone-portrait-outline"
       label={deviceName}
       description={`${activity}\n${status}`}
-      trailing={
-        !isCurrent && (
-          <Button
-            variant="text"
-            label="Remove"
-            accessibilityLabel={`Remove ${deviceName}`}
-            onPress={() => onRemove(device)}
-          />
-        )
-      }
+      action={isCurrent ? undefined : removeAction}
     />
   );
 }

@@ -29,7 +29,7 @@ export function DevicesScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title="Signed-in devices" />
+      <StackHeader title="Devices" />
       <ScrollContent>
         {!devices && <LoadStatus error={error} onRetry={reloadData} />}
         {devices && (

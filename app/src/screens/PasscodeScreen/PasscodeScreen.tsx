@@ -9,10 +9,10 @@ import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/routes';
 import { NewPasscodeForm } from './NewPasscodeForm';
 
-const TEXTS = {
-  turnOn: { title: 'Set passcode', confirmation: 'Passcode turned on' },
-  change: { title: 'Change passcode', confirmation: 'Passcode changed' },
-  turnOff: { title: 'Turn off passcode', confirmation: 'Passcode turned off' },
+const CONFIRMATIONS = {
+  turnOn: 'Passcode turned on',
+  change: 'Passcode changed',
+  turnOff: 'Passcode turned off',
 };
 
 export function PasscodeScreen({ route }: ScreenProps<'Passcode'>): ReactElement {
@@ -27,19 +27,26 @@ export function PasscodeScreen({ route }: ScreenProps<'Passcode'>): ReactElement
 
   async function finishAction(change: Promise<void>): Promise<void> {
     await change;
-    showToast(TEXTS[action].confirmation);
+    showToast(CONFIRMATIONS[action]);
     goBack();
   }
 
   return (
     <Screen>
-      <StackHeader title={TEXTS[action].title} />
+      <StackHeader title="Passcode" />
       {isVerified ? (
         <NewPasscodeForm
           onSubmit={(passcode) => finishAction(passcodeLock.setPasscode(passcode))}
         />
       ) : (
-        <PasscodePad {...padProps} title="Enter current passcode" />
+        <PasscodePad
+          {...padProps}
+          title="Enter your passcode"
+          message={
+            padProps.message ??
+            (action === 'turnOff' ? 'This turns it off' : 'Then choose a new one')
+          }
+        />
       )}
     </Screen>
   );

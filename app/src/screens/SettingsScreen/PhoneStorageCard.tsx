@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
 import { OptionRow } from '@/components/OptionRow';
 import { SectionCard } from '@/components/SectionCard';
@@ -50,15 +49,12 @@ export function PhoneStorageCard(): ReactElement {
         description={
           usage ? `${formatSize(usage.cacheBytes)} · Offline files are kept` : 'Measuring…'
         }
-        trailing={
-          <Button
-            variant="text"
-            label="Clear"
-            accessibilityLabel="Clear cache"
-            isBusy={clearing.isPending}
-            onPress={clearing.runAction}
-          />
-        }
+        action={{
+          label: 'Clear',
+          accessibilityLabel: 'Clear cache',
+          isBusy: clearing.isPending,
+          onPress: clearing.runAction,
+        }}
       />
       <ErrorText message={clearing.errorMessage} />
     </SectionCard>

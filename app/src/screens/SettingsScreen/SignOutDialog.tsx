@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useSession } from '@/hooks/useSession';
@@ -12,15 +13,17 @@ export function SignOutDialog(): ReactElement {
   const session = useSession();
   const [unsentWork] = useState(() => describeUnsentWork(session));
   const hasUnsentWork = unsentWork.length > 0;
-  const warning = ['Not everything has reached your server:', ...unsentWork].join('\n• ');
+  const warning = ['Not on your server yet:', ...unsentWork].join('\n• ');
 
   return (
     <ConfirmDialog
       isDestructive
       title="Sign out?"
-      message={hasUnsentWork ? `${warning}\n\n${EXPLANATION}` : EXPLANATION}
+      message={EXPLANATION}
       confirmLabel={hasUnsentWork ? 'Sign out anyway' : 'Sign out'}
       onConfirm={() => auth.signOut()}
-    />
+    >
+      {hasUnsentWork && <Banner isError icon="warning-outline" message={warning} />}
+    </ConfirmDialog>
   );
 }

@@ -1,6 +1,5 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { Button } from '@/components/Button';
 import { OptionRow } from '@/components/OptionRow';
 import { PasswordField } from '@/components/PasswordField';
 import { SectionCard } from '@/components/SectionCard';
@@ -22,19 +21,17 @@ export function CredentialFields({
           icon="server-outline"
           label="Server"
           description={serverUrl}
-          trailing={
-            <Button
-              variant="text"
-              label="Change"
-              accessibilityLabel="Change server"
-              onPress={form.changeServer}
-            />
-          }
+          action={{
+            label: 'Change',
+            accessibilityLabel: 'Change server',
+            onPress: form.changeServer,
+          }}
         />
       </SectionCard>
       <TextField
         label="Username"
         value={form.values.username}
+        autoFocus={!form.values.username}
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="username"

@@ -1,14 +1,12 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { TextField } from '@/components/TextField';
 import { useSignInForm } from '@/hooks/auth/useSignInForm';
-import logo from '../../../assets/logo.png';
+import { Brand } from './Brand';
 import { CredentialFields } from './CredentialFields';
 import { styles } from './styles';
 
@@ -20,15 +18,7 @@ export function SignInScreen(): ReactElement {
     <Screen>
       <ScrollContent>
         <View style={styles.form}>
-          <View style={styles.brand}>
-            <Image source={logo} style={styles.logo} />
-            <AppText role="heading" variant="display">
-              Hayloft
-            </AppText>
-            <AppText color="onSurfaceVariant" style={styles.tagline}>
-              {'Your files and photos,\non your own server'}
-            </AppText>
-          </View>
+          <Brand isCompact={form.serverUrl !== null} />
           {form.expiryMessage !== null && (
             <Banner icon="lock-closed-outline" message={form.expiryMessage} />
           )}

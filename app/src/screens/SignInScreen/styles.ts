@@ -13,5 +13,13 @@ export const styles = StyleSheet.create({
   },
   brand: { alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.md },
   logo: { width: 88, height: 88, marginBottom: SPACING.sm },
+  compactBrand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    marginBottom: SPACING.sm,
+  },
+  compactLogo: { width: 44, height: 44 },
   tagline: { textAlign: 'center' },
 });
