@@ -49,7 +49,7 @@ it('retries only the file of a selection that failed', async () => {
   await screen.findByText('Convert 2 files');
   await pressButton('Convert');
   await screen.findByText('This file is empty', {}, JOB_TIMEOUT);
-  await screen.findByText("Couldn't convert", {}, JOB_TIMEOUT);
+  await screen.findByRole('heading', { name: '1 of 2 converted' }, JOB_TIMEOUT);
   await user.replaceContent(emptyFile, 'Tea,2');
 
   await pressButton('Retry');

@@ -2,8 +2,10 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { FileEntry } from '@hayloft/contract/entries';
 import { hasRole } from '@hayloft/contract/roles';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useComments } from '@/hooks/comments/useComments';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { VisibleComment } from '@/services/comments/visibleComments';
 import { getDisplayName } from '@/utils/formatting';
 import { Banner } from '../Banner';
@@ -15,6 +17,7 @@ import { Sheet } from '../Sheet';
 import { StatusMessage } from '../StatusMessage';
 import { CommentCard } from './CommentCard';
 import { CommentField } from './CommentField';
+import { createStyles } from './styles';
 
 /** Open it with `useOpenOverlay`. */
 export function CommentsSheet({ entry }: { entry: FileEntry }): ReactElement {
@@ -28,6 +31,7 @@ export function CommentsSheet({ entry }: { entry: FileEntry }): ReactElement {
     addComment,
     deleteComment,
   } = useComments(entry);
+  const styles = useThemedStyles(createStyles);
   const nextPage = useAsyncAction(loadNextPage);
 
   function renderFooter(): ReactElement | null {
@@ -50,8 +54,8 @@ export function CommentsSheet({ entry }: { entry: FileEntry }): ReactElement {
     ) : null;
   }
 
-  return (
-    <Sheet title="Comments" subtitle={getDisplayName(entry)} isTall>
+  const header = (
+    <View style={styles.listHeader}>
       {hasRole(entry.permission, 'commenter') ? (
         <CommentField fileId={entry.id} onSubmit={addComment} />
       ) : (
@@ -61,12 +65,18 @@ export function CommentsSheet({ entry }: { entry: FileEntry }): ReactElement {
         />
       )}
       {isLoaded && <RetryBanner error={error} onRetry={reloadComments} />}
+    </View>
+  );
+
+  return (
+    <Sheet title="Comments" subtitle={getDisplayName(entry)} isTall>
       <BottomSheetFlatList<VisibleComment>
         data={comments}
         keyExtractor={(comment) => comment.id}
         renderItem={({ item }) => (
           <CommentCard comment={item} onDelete={() => deleteComment(item)} />
         )}
+        ListHeaderComponent={header}
         ListFooterComponent={renderFooter()}
         keyboardShouldPersistTaps="handled"
       />

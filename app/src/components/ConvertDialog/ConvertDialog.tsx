@@ -12,7 +12,7 @@ import { ProgressBar } from '../ProgressBar';
 import { ConversionList } from './ConversionList';
 import { styles } from './styles';
 
-const MAX_ROW_COUNT = 4;
+const MAX_ROW_COUNT = 3;
 const MAX_MESSAGE_ROW_COUNT = 50;
 
 interface ConvertDialogProps {
@@ -71,18 +71,18 @@ export function ConvertDialog({ batch, skippedCount = 0 }: ConvertDialogProps): 
   const summary = `${items.length - remainingItems.length} of ${items.length} converted`;
   if (remainingItems.every((item) => item.status === 'failed') && items.some(hasMessage)) {
     const hasFailures = remainingItems.length > 0;
+    const singleFileTitle = hasFailures ? "Couldn't convert" : 'Converted';
+    const itemsWithWarning = items.filter((item) => item.status === 'done' && hasMessage(item));
     return (
       <Dialog
-        title={hasFailures ? "Couldn't convert" : 'Converted'}
+        title={items.length === 1 ? singleFileTitle : summary}
         dismissLabel="Close"
         action={hasFailures ? { label: 'Retry', onPress: convertFiles } : undefined}
       >
-        <ConversionList items={items.filter(hasMessage)} maxRowCount={MAX_MESSAGE_ROW_COUNT} />
-        {items.length > 1 && (
-          <AppText variant="bodySmall" color="onSurfaceVariant">
-            {summary}
-          </AppText>
-        )}
+        <ConversionList
+          items={[...remainingItems, ...itemsWithWarning]}
+          maxRowCount={MAX_MESSAGE_ROW_COUNT}
+        />
       </Dialog>
     );
   }

@@ -22,7 +22,9 @@ export function TranscriptionScreen({ route }: ScreenProps<'Transcription'>): Re
       {state ? (
         <TranscriptionContent recording={recording} state={state} />
       ) : (
-        <LoadStatus error={error} onRetry={reloadData} />
+        <ScrollContent>
+          <LoadStatus error={error} onRetry={reloadData} />
+        </ScrollContent>
       )}
     </Screen>
   );

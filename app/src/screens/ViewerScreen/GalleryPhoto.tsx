@@ -9,6 +9,7 @@ import { useThumbnailSource } from '@/hooks/entries/useThumbnailSource';
 import { useImageSources } from '@/hooks/viewer/useImageSources';
 import { useZoomGesture, type ZoomOptions } from '@/hooks/viewer/useZoomGesture';
 import type { Size } from '@/utils/zoomGeometry';
+import { GalleryInsetView } from './GalleryInsetView';
 import { PreviewFailure } from './PreviewFailure';
 import { styles } from './styles';
 
@@ -22,7 +23,13 @@ export function GalleryPhoto({
   const [imageSize, setImageSize] = useState<Size>();
   const { gesture, zoomStyle } = useZoomGesture(imageSize ?? zoomOptions.viewport, zoomOptions);
 
-  if (!source) return <PreviewFailure entry={entry} onRetry={() => setFailureCount(0)} />;
+  if (!source) {
+    return (
+      <GalleryInsetView>
+        <PreviewFailure entry={entry} onRetry={() => setFailureCount(0)} />
+      </GalleryInsetView>
+    );
+  }
   return (
     <GestureDetector gesture={gesture}>
       <View style={StyleSheet.absoluteFill}>

@@ -2,11 +2,11 @@ import type { FileEntry } from '@hayloft/contract/entries';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { useDependencies } from '@/hooks/useDependencies';
+import { GalleryInsetView } from './GalleryInsetView';
 import { PreviewLoader } from './PreviewLoader';
-import { GALLERY_FOOTER_HEIGHT, GALLERY_HEADER_HEIGHT, styles } from './styles';
+import { styles } from './styles';
 
 interface GalleryVideoProps {
   entry: FileEntry;
@@ -17,7 +17,6 @@ interface GalleryVideoProps {
 export function GalleryVideo({ entry, isCurrent }: GalleryVideoProps): ReactElement {
   const { VideoPlayerView } = useDependencies().platform.mediaViews;
   const isFocused = useIsFocused();
-  const insets = useSafeAreaInsets();
 
   if (!isCurrent || !isFocused) {
     return (
@@ -26,17 +25,9 @@ export function GalleryVideo({ entry, isCurrent }: GalleryVideoProps): ReactElem
       </View>
     );
   }
-  // The player's own controls stay clear of the gallery's bars.
-  const playerStyle = {
-    flex: 1,
-    marginTop: insets.top + GALLERY_HEADER_HEIGHT,
-    marginBottom: insets.bottom + GALLERY_FOOTER_HEIGHT,
-    marginLeft: insets.left,
-    marginRight: insets.right,
-  };
   return (
-    <View style={playerStyle}>
+    <GalleryInsetView>
       <PreviewLoader entry={entry} view={VideoPlayerView} />
-    </View>
+    </GalleryInsetView>
   );
 }

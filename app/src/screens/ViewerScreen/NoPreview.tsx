@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StatusMessage } from '@/components/StatusMessage';
 import { FILE_KIND_APPEARANCES } from '@/constants/fileKinds';
+import type { EntryAction } from '@/hooks/entryActions/EntryAction';
 import { useExportActions } from '@/hooks/entryActions/useExportActions';
 import { ActionButtons } from './ActionButtons';
 import { styles } from './styles';
@@ -16,6 +17,9 @@ interface NoPreviewProps {
 
 export function NoPreview({ entry, message, onRetry }: NoPreviewProps): ReactElement {
   const getExportActions = useExportActions();
+  const retryActions: EntryAction[] = onRetry
+    ? [{ label: 'Retry', icon: 'refresh', onPress: onRetry }]
+    : [];
   return (
     <ScrollView contentContainerStyle={styles.centeredContent}>
       <View>
@@ -23,9 +27,8 @@ export function NoPreview({ entry, message, onRetry }: NoPreviewProps): ReactEle
           icon={FILE_KIND_APPEARANCES[getFileKind(entry.mime)].icon}
           title="No preview"
           message={message}
-          action={onRetry && { label: 'Retry', onPress: onRetry }}
         />
-        <ActionButtons actions={getExportActions([entry])} />
+        <ActionButtons actions={[...retryActions, ...getExportActions([entry])]} />
       </View>
     </ScrollView>
   );

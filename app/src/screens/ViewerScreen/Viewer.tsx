@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StackHeader } from '@/components/Header';
 import { LoadStatus } from '@/components/LoadStatus';
 import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useRecordOpening } from '@/hooks/recent/useRecordOpening';
 import { useCloseOnRemoval } from '@/hooks/useCloseOnRemoval';
 import { useGalleryIndex } from '@/hooks/viewer/useGalleryIndex';
@@ -47,7 +48,11 @@ export function Viewer({
     return (
       <Screen>
         <StackHeader />
-        {!isClosing && <LoadStatus error={error} onRetry={onRetry} />}
+        {!isClosing && (
+          <ScrollContent>
+            <LoadStatus error={error} onRetry={onRetry} />
+          </ScrollContent>
+        )}
       </Screen>
     );
   }

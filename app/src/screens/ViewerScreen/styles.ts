@@ -4,9 +4,6 @@ import { DARK_THEME, MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/themes
 /** The viewer is dark in both themes. */
 const { colors } = DARK_THEME;
 
-export const GALLERY_HEADER_HEIGHT = 56;
-export const GALLERY_FOOTER_HEIGHT = MIN_TOUCH_TARGET;
-
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
 
 export const styles = StyleSheet.create({
@@ -35,11 +32,14 @@ export const styles = StyleSheet.create({
   },
 
   audioPlayer: { flexGrow: 1, alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
-  audioCoverArea: { ...CENTERED, flexGrow: 1 },
+  // The cover takes the height that the controls leave.
+  audioCoverArea: { ...CENTERED, flex: 1, minHeight: 120 },
   audioCover: {
     ...CENTERED,
-    width: 192,
-    height: 192,
+    flex: 1,
+    maxHeight: 192,
+    maxWidth: 192,
+    aspectRatio: 1,
     borderRadius: RADII.pill,
     backgroundColor: colors.accentContainer,
   },
