@@ -123,6 +123,14 @@ it('requests exactly the expected background modes', () => {
   assert.deepEqual(UIBackgroundModes.sort(), ['audio', 'fetch', 'processing']);
 });
 
+it('adopts the scene life cycle', () => {
+  assert.ok(readPlist('Hayloft', 'INFOPLIST_FILE').UIApplicationSceneManifest);
+});
+
+it('starts JavaScript without waiting for a scene', () => {
+  assert.match(readProjectFile('ios/Hayloft/AppDelegate.swift'), /\.initializeReactHost\(/);
+});
+
 for (const moduleName of listLocalModules('ios')) {
   it(`links the Swift class of ${moduleName}`, () => {
     const { modules: classes } = modules.find(({ packageName }) => packageName === moduleName);
