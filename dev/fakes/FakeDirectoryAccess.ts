@@ -52,8 +52,12 @@ export class FakeDirectoryAccess implements DirectoryAccess {
       bookmark,
       location: `/${bookmark}`,
       name: getBaseName(bookmark),
-      listEntries: async () =>
-        this.hasStoragePermission ? storage.listEntries(startOperation('listEntries', '')) : [],
+      listEntries: async () => {
+        if (!this.hasStoragePermission) return [];
+        const entries = storage.listEntries(startOperation('listEntries', ''));
+        // iOS does not list a name that starts with "._".
+        return entries.filter(({ path }) => !`/${path}`.includes('/._'));
+      },
       async getEntry(path) {
         const entry = storage.findEntry(startOperation('getEntry', path));
         return entry && { ...entry, path };

@@ -194,6 +194,16 @@ describe('change detection', () => {
     expect(await remote.readFiles()).toEqual(NOTES);
     expect(local.state).toMatchObject({ pendingCount: 0, skippedCount: 0 });
   });
+
+  it('ignores a remote "._" file, which iOS does not list', async () => {
+    const remoteFiles = { '._notes.txt': 'metadata', ...NOTES };
+    const { local, remote } = await createSyncedPair(user, { remoteFiles });
+
+    await local.runSync();
+
+    expect(await remote.readFiles()).toEqual(remoteFiles);
+    expect(local.state).toMatchObject({ pendingCount: 0, skippedCount: 0 });
+  });
 });
 
 describe('concurrent changes', () => {

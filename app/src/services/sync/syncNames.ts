@@ -11,7 +11,7 @@ export const MOVING_PREFIX = '.hayloft-moving-';
 
 /** Unfinished downloads, lock files of office suites, and the system's trash and metadata. */
 const TEMPORARY_NAME =
-  /^(\.hayloft-(incoming|displaced|moving)-|\.(pending|trashed)-\d|\.~lock\.|~\$)|^\.(DS_Store|Trash)$|\.crdownload$/;
+  /^(\.hayloft-(incoming|displaced|moving)-|\.(pending|trashed)-\d|\.~lock\.|~\$|\._)|^\.(DS_Store|Trash)$|\.crdownload$/;
 const CONFLICT_SUFFIX = / \(conflict \d{4}-\d\d-\d\d\)[^/]*$/;
 
 export function isTemporaryName(name: string): boolean {
