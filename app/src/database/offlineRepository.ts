@@ -57,13 +57,6 @@ export async function visitOfflineRecords(
   }
 }
 
-export async function hasCopyUnknownToServer(database: SqlDatabase): Promise<boolean> {
-  const rows = await database.queryRows(
-    "select 1 from offline_entries where record ->> 'isUnknownToServer' limit 1",
-  );
-  return rows.length > 0;
-}
-
 export function saveOfflineChange(
   database: SqlDatabase,
   { savedRecords, removedIds, obsoleteRevisions }: OfflineChange,

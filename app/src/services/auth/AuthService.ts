@@ -59,7 +59,6 @@ export class AuthService {
       if (token) await this.openSession(account, token);
       else await this.requestSignIn(account);
     });
-    this.inactiveAccounts.trimStorage().catch(logError);
     this.checkDeviceRemoval().catch(logError);
   }
 
@@ -153,7 +152,6 @@ export class AuthService {
         throw error;
       }
     });
-    await this.inactiveAccounts.trimStorage().catch(logError);
   }
 
   /** Keeps the data of `account`, and withdraws its drive from the system file browser. */

@@ -4,8 +4,7 @@ import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { TestSyncTask } from '@hayloft/dev/testing/TestSyncTask';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { markUnknownToServer } from '../offline/offlineRecords';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
 const otherUser = await createTestUser(server);
@@ -39,26 +38,6 @@ async function listItemsOfUser() {
   return (await phone.listStoredItems()).filter((name) => name.includes(user.id));
 }
 
-describe('an expired account without unsent work', () => {
-  it('is erased when another account signs in', async () => {
-    await switchAccount(otherUser);
-
-    expect(await listItemsOfUser()).toEqual([]);
-  });
-
-  it('is erased by the next launch when the erasure was interrupted', async () => {
-    vi.spyOn(console, 'warn').mockImplementation(() => {});
-    vi.spyOn(phone.platform.sqlite, 'deleteDatabase').mockRejectedValueOnce(
-      new Error('Terminated'),
-    );
-    await switchAccount(otherUser);
-
-    await phone.relaunchApp();
-
-    await expect.poll(listItemsOfUser, { timeout: 20_000 }).toEqual([]);
-  });
-});
-
 describe('an account that signs in again after another one', () => {
   it('sends its queued write', async () => {
     await phone.session.entryCommands.renameEntry(file, 'renamed.bin');
@@ -78,8 +57,7 @@ describe('an account that signs in again after another one', () => {
     expect(await user.listNames()).toEqual(['secret.bin', 'unsent.bin']);
   });
 
-  it('still has an offline file that the server has lost', async () => {
-    await phone.session.offlineIndex.updateRecords([file.id], markUnknownToServer);
+  it('still has its offline file', async () => {
     await switchAccount(otherUser);
     await phone.dependencies.auth.signOut();
     phone.proxy.setFaults(({ path }) => path.startsWith('/files/') && 'hang');
@@ -115,18 +93,10 @@ describe('an account that signs in again after another one', () => {
   });
 });
 
-describe('an inactive account with unsent work', () => {
+describe('an inactive account', () => {
   beforeEach(async () => {
     await addUpload();
     await switchAccount(otherUser);
-  });
-
-  it('keeps no offline copy', async () => {
-    expect(await listItemsOfUser()).not.toContainEqual(expect.stringContaining(file.name));
-  });
-
-  it('keeps no cached listing', async () => {
-    expect(await listItemsOfUser()).not.toContainEqual(expect.stringContaining('/cache/chunks/'));
   });
 
   it('keeps its upload while the device is not removed', async () => {

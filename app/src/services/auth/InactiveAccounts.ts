@@ -3,13 +3,14 @@ import { ApiClient } from '@/api/ApiClient';
 import { logUnexpectedError } from '@/api/ApiError';
 import { fetchRemovalStatus } from '@/api/auth';
 import type { Platform } from '@/platform/Platform';
-import { logError } from '@/utils/errors';
 import { isSameAccount, type AccountIdentity } from './Account';
 import { deleteAccountStorage } from './accountStorage';
 import type { StoredSignIn } from './StoredSignIn';
-import { trimAccountStorage } from './trimAccountStorage';
 
-/** The accounts whose session expired before another account signed in on this phone. */
+/**
+ * The accounts whose session expired before another account signed in on this phone. They keep
+ * their data, because an offline file is the last copy when its server has been lost.
+ */
 export class InactiveAccounts {
   constructor(
     private readonly platform: Platform,
@@ -17,14 +18,6 @@ export class InactiveAccounts {
     /** Excludes a sign-in, which can make one of the accounts active. */
     private readonly runExclusively: LimitFunction,
   ) {}
-
-  /** Keeps only unsent work. The next call repeats the work on an account that failed. */
-  trimStorage(): Promise<void> {
-    return this.runExclusively(async () => {
-      for (const account of await this.storedSignIn.listInactiveAccounts())
-        await trimAccountStorage(this.platform, account).catch(logError);
-    });
-  }
 
   /** Erases each account, with its unsent work, whose owner has removed this phone. */
   async eraseRemovedAccounts(): Promise<void> {

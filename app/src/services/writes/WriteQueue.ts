@@ -37,10 +37,6 @@ interface WriteQueueOptions {
   context: WriteContext;
 }
 
-export function createWriteCollection(storage: JsonStorage): JsonCollection<QueuedWrite> {
-  return new JsonCollection(storage, 'writes');
-}
-
 export function selectOperations(writes: QueuedWrite[]): WriteOperation[] {
   return writes.filter((write) => write.status !== 'refused').map((write) => write.operation);
 }
@@ -56,7 +52,7 @@ export class WriteQueue {
 
   constructor(private readonly options: WriteQueueOptions) {
     this.retryTimer = new Timer(options.platform.clock);
-    this.storedWrites = createWriteCollection(options.storage);
+    this.storedWrites = new JsonCollection(options.storage, 'writes');
   }
 
   async start(): Promise<void> {
