@@ -219,6 +219,17 @@ describe('failures', () => {
     });
   });
 
+  it('reports an error when a proxy blocks only the hash lookup', async () => {
+    library.addAsset();
+    phone.proxy.setFaults(
+      ({ path }) => path === '/hashes/lookup' && { status: 502, body: '<h1>Bad Gateway</h1>' },
+    );
+
+    await backup.runBackup();
+
+    expect(backup.service.getStatus()).toBe('error');
+  });
+
   it('names a deleted destination as the cause', async () => {
     library.addAsset();
     await user.trashEntry(backup.destination.id);

@@ -135,7 +135,8 @@ export class PhotoBackup {
       const canUpload = (): boolean => this.canUpload();
       await new BackupRun(this.session, this, { destFolderId, signal, canUpload }).runSteps();
     } catch (error) {
-      if (!signal.aborted && !isConnectionError(error))
+      const isOutage = isConnectionError(error) && !this.session.connection.isOnline;
+      if (!signal.aborted && !isOutage)
         this.stateStore.setState({ errorMessage: getUserMessage(error) });
       throw error;
     } finally {
