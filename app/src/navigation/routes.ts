@@ -48,4 +48,7 @@ export const FULL_SCREEN_ROUTES: string[] = [
   'Transcription',
   'FocusedBackup',
   'Passcode',
+  'AddSyncTask',
+  'ChangePassword',
+  'ServerAddress',
 ] satisfies (keyof StackParamList)[];
