@@ -71,6 +71,10 @@ describe.each([
   });
 });
 
+it('keeps its URL when its settings change', async () => {
+  expect(await putLink(owner, file.id, { expiresAt: '2099-01-01T00:00:00Z' })).toBe(url);
+});
+
 it('keeps the old URL invalid when a link is turned on again', async () => {
   await owner.http.delete(`/files/${file.id}/link`);
 
