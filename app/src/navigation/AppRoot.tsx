@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { StatusMessage } from '@/components/StatusMessage';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useStartup } from '@/hooks/useStartup';
@@ -21,12 +22,14 @@ export function AppRoot(): ReactElement {
         (session ? <SessionRoot key={session.token} session={session} /> : <SignInScreen />)}
       {status === 'failed' && (
         <Screen>
-          <StatusMessage
-            icon="alert-circle-outline"
-            title="Hayloft couldn't open its data"
-            message="Check that this phone has free space."
-            action={{ label: 'Retry', onPress: retryStartup }}
-          />
+          <ScrollContent>
+            <StatusMessage
+              icon="alert-circle-outline"
+              title="Hayloft couldn't open its data"
+              message="Check that this phone has free space."
+              action={{ label: 'Retry', onPress: retryStartup }}
+            />
+          </ScrollContent>
         </Screen>
       )}
     </>

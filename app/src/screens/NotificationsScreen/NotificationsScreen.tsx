@@ -56,7 +56,8 @@ export function NotificationsScreen(): ReactElement {
             icon="notifications-off-outline"
             message="Alerts are off, so notifications appear only here."
             action={{
-              label: 'Open Settings',
+              label: 'Turn on',
+              accessibilityLabel: 'Turn on alerts in Settings',
               onPress: () => platform.systemNotifications.openSettings().catch(showError),
             }}
           />
