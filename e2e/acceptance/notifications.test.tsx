@@ -93,7 +93,13 @@ it('keeps the in-app list working when push registration fails', async () => {
   await postComment(invitee, sheet.id, 'Hi');
   await startApp(owner);
   await pressButton('Notifications, 1 unread');
-  await screen.findByText('Ivan commented: Hi');
+  expect(await screen.findByText('Ivan commented: Hi')).toBeOnTheScreen();
+});
+
+it('clears the unread count with Mark all as read', async () => {
+  await postComment(invitee, sheet.id, 'Hi');
+  await startApp(owner);
+  await pressButton('Notifications, 1 unread');
   await pressButton('Mark all as read');
   await pressButton('Back');
   expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
