@@ -51,6 +51,11 @@ export function AccessList({ access, entryCount }: AccessListProps): ReactElemen
     return entryCount > 1 ? `${shares.length} of ${entryCount} items` : undefined;
   }
 
+  function getEmptyText(): string {
+    if (access.error) return "Couldn't check who has access.";
+    return access.data ? 'Nobody has been invited yet.' : 'Loading…';
+  }
+
   function renderRow(summary: AccessSummary): ReactElement {
     const roleLabel = summary.role ? ROLE_LABELS[summary.role] : 'Mixed';
     const isDirect = summary.inheritedFrom === null;
@@ -80,13 +85,13 @@ export function AccessList({ access, entryCount }: AccessListProps): ReactElemen
 
   return (
     <Section title="People with access">
-      <RetryBanner error={access.error} onRetry={access.reloadData} />
-      {access.data?.map(renderRow)}
-      {!access.data?.length && !access.error && (
+      {!access.data?.length && (
         <AppText variant="bodySmall" color="onSurfaceVariant">
-          {access.data ? 'Nobody has been invited yet.' : 'Loading…'}
+          {getEmptyText()}
         </AppText>
       )}
+      <RetryBanner error={access.error} onRetry={access.reloadData} />
+      {access.data?.map(renderRow)}
     </Section>
   );
 }

@@ -24,16 +24,18 @@ export function LinkCard({ entry }: { entry: FileEntry }): ReactElement {
   const link = status?.link;
   const toggle = useAsyncAction((isEnabled: boolean) => setLink(isEnabled ? {} : null));
 
+  function describeLink(): string {
+    if (!status) return error ? "Couldn't check whether the link is on" : 'Checking…';
+    if (!link) return 'Turn on to share with anyone';
+    return `Anyone with the link ${link.hasPassword ? 'and password ' : ''}can view`;
+  }
+
   return (
     <SectionCard>
       <SwitchRow
         icon="link-outline"
         label="Link"
-        description={
-          link
-            ? `Anyone with the link ${link.hasPassword ? 'and password ' : ''}can view`
-            : 'Turn on to share with anyone'
-        }
+        description={describeLink()}
         value={toggle.isPending ? !link : Boolean(link)}
         isDisabled={!status || !isOnline}
         onChange={toggle.runAction}
