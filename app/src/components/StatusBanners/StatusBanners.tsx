@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { useQueueSummary } from '@/hooks/transfers/useQueueSummary';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -27,6 +28,7 @@ export function StatusBanners({
   const connectionError = useConnectionError();
   const connectionCheck = useAsyncAction(() => connection.checkConnection());
   const queueSummary = useQueueSummary();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasNetwork = networkType !== 'none';
   const retryAction = {
     label: 'Retry',
@@ -45,7 +47,8 @@ export function StatusBanners({
           action={hasNetwork ? retryAction : undefined}
         />
       )}
-      {queueSummary && (
+      {/* Above the keyboard of a small phone, a second banner leaves no room for the list. */}
+      {queueSummary && !isKeyboardVisible && (
         <Banner
           icon={queueSummary.hasFailures ? 'alert-circle-outline' : 'swap-vertical'}
           message={queueSummary.text}
