@@ -238,7 +238,7 @@ describe('trash', () => {
     await launchApp(user);
     await pressControl('tab', 'Settings');
     await pressButton('Trash');
-    await screen.findByText('From Taxes · 30 days left');
+    await screen.findByText('30 days left · From Taxes');
   });
 
   it('restores a file to its folder', async () => {

@@ -24,7 +24,7 @@ export const EntryRow = memo(function EntryRow(props: EntryItemProps): ReactElem
       pressProps={getPressProps(props)}
     >
       <View style={styles.markedText}>
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2} style={styles.text}>
+        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={3} style={styles.text}>
           {detail}
         </AppText>
         <EntryMarks entry={entry} />

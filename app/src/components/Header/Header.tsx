@@ -48,7 +48,11 @@ export function SelectionHeader({
   return (
     <View style={styles.header}>
       <IconButton icon="close" label="Clear selection" onPress={onClear} />
-      <HeaderTitle variant="title" title={`${formatNumber(selectedCount)} selected`} />
+      <HeaderTitle
+        variant="title"
+        title={`${formatNumber(selectedCount)} selected`}
+        numberOfLines={2}
+      />
       <Button variant="text" label="Select all" onPress={onSelectAll} />
     </View>
   );
@@ -57,9 +61,11 @@ export function SelectionHeader({
 function HeaderTitle({
   title,
   variant,
+  numberOfLines = 1,
 }: {
   title?: string;
   variant: 'display' | 'title';
+  numberOfLines?: number;
 }): ReactElement {
   return (
     <View style={styles.title}>
@@ -67,7 +73,7 @@ function HeaderTitle({
         <AppText
           role="heading"
           variant={variant}
-          numberOfLines={1}
+          numberOfLines={numberOfLines}
           maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         >
           {title}

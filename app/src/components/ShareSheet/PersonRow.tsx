@@ -26,10 +26,8 @@ export function PersonRow({
     <View style={styles.personRow}>
       <Avatar name={person.displayName} />
       <View style={styles.personTexts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {person.displayName}
-        </AppText>
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+        <AppText variant="bodyStrong">{person.displayName}</AppText>
+        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={3}>
           {detail}
         </AppText>
       </View>

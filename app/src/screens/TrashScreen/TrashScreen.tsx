@@ -14,15 +14,16 @@ import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { formatCount } from '@/utils/formatting';
 
-/** Returns a line such as "From Taxes · Deleted by Mara · 12 days left". */
+/** Returns a line such as "12 days left · From Taxes · Deleted by Mara". */
 function describeDeletion(
   { parentName, trashedByName, trashedAt }: TrashedEntry,
   nowMs: number,
 ): string {
   const remainingDays = RETENTION_DAYS - differenceInDays(nowMs, trashedAt);
-  const parts = [`From ${parentName}`];
+  const remainingTime =
+    remainingDays > 1 ? `${formatCount(remainingDays, 'day')} left` : 'Last day';
+  const parts = [remainingTime, `From ${parentName}`];
   if (trashedByName) parts.push(`Deleted by ${trashedByName}`);
-  parts.push(remainingDays > 1 ? `${formatCount(remainingDays, 'day')} left` : 'Last day');
   return parts.join(' · ');
 }
 
