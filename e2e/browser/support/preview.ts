@@ -2,7 +2,7 @@ import { DEV_PASSWORD } from '@hayloft/dev/seed/logins';
 import { TestUser } from '@hayloft/dev/testing/TestUser';
 import type { APIRequestContext, Page } from '@playwright/test';
 
-export const serverUrl = `http://127.0.0.1:${process.env.TEST_SERVER_PORT}`;
+const serverUrl = `http://127.0.0.1:${process.env.TEST_SERVER_PORT}`;
 
 export function clickButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();

@@ -1,13 +1,11 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from '../AppText';
 import { CheckMark } from '../CheckMark';
 import { Touchable } from '../Touchable';
 import { createStyles } from './styles';
-
-/** Above this font scale, one line holds too little of a name. */
-const MAX_SINGLE_LINE_SCALE = 1.3;
 
 interface CardRowProps {
   leading: ReactNode;
@@ -33,7 +31,7 @@ export function CardRow({
   pressProps,
 }: CardRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const wrapsTitle = useWindowDimensions().fontScale > MAX_SINGLE_LINE_SCALE;
+  const wrapsTitle = useIsTextLarge();
   const content = (
     <>
       {leading}
