@@ -60,6 +60,11 @@ for (const [targetName, extensionPoint] of Object.entries(EXTENSION_POINTS)) {
   });
 }
 
+it("gives the share extension the app's name", () => {
+  const { CFBundleDisplayName } = readPlist('expo-sharing-extension', 'INFOPLIST_FILE');
+  assert.equal(CFBundleDisplayName, 'Hayloft');
+});
+
 for (const targetName of ['HayloftFileProvider', 'HayloftFileProviderUI']) {
   it(`includes the principal class of ${targetName}`, () => {
     const [, target] = Target.findNativeTargetByName(project, targetName);
