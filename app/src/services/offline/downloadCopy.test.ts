@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+import { MIB } from '@hayloft/contract/limits';
 import { makeAvailableOffline, readOfflineText } from '@hayloft/dev/testing/offlineCopies';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
@@ -36,6 +38,21 @@ it('stores a damaged document without a preview', async () => {
 
   expect(getEntryStatus(phone.session, file.id).state).toBe('available');
   expect(await readPreview(file)).toBeNull();
+});
+
+it('needs free space only for the rest of an interrupted download', async () => {
+  const file = await user.createFile('video.bin', { content: randomBytes(33 * MIB) });
+  const isSecondRange = ({ headers }) => headers.range?.startsWith(`bytes=${32 * MIB}-`);
+  phone.platform.fileSystem.capacityBytes = 240 * MIB;
+  phone.proxy.setFaults((request) => isSecondRange(request) && 'hang');
+  await phone.session.offlineFiles.pinEntries([file]);
+  await waitUntil(() => phone.proxy.requests.some(isSecondRange));
+  phone.proxy.clearFaults();
+
+  await phone.relaunchApp();
+  await phone.session.offlineFiles.updateCopies();
+
+  expect(getEntryStatus(phone.session, file.id).state).toBe('available');
 });
 
 it("keeps the old version until the new version's preview has arrived", async () => {

@@ -8,7 +8,6 @@ import type { StoredCopy } from '@/database/offlineRepository';
 import type { RemoteContent } from '@/database/transferRepository';
 import type { SessionCore } from '../createSessionCore';
 import type { Download } from '../transfers/downloadFile';
-import { requireFreeSpace } from '../transfers/freeSpace';
 import { getRemoteContent } from '../transfers/remoteContent';
 
 /** The server holds each request for several seconds while it renders. */
@@ -93,7 +92,6 @@ async function downloadIfMissing(
 ): Promise<void> {
   const { fileId, sizeBytes } = download.content;
   if ((await fileSystem.getFileSize(download.destinationUri)) === sizeBytes) return;
-  await requireFreeSpace(fileSystem, sizeBytes);
   await transferQueue.downloadFile(download, {
     id: getOfflineTransferId(fileId),
     origin: 'offline',

@@ -82,7 +82,7 @@ export class TransferQueue {
       summary: { id, origin, direction: 'download', name, sizeBytes },
       signal,
       canStart: () => !this.options.writeQueue.isCreationPending(fileId),
-      runAttempt: (attempt) => downloadFile(this.options, download, attempt),
+      runAttempt: (attempt) => downloadFile(this.options, download, origin, attempt),
     });
   }
 }

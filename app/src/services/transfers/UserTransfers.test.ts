@@ -204,6 +204,25 @@ it('resumes a download after a relaunch without repeating its first range', asyn
   expect(listRangeRequests()).toHaveLength(3);
 });
 
+it('refuses a download that exceeds the free space before it requests any bytes', async () => {
+  const file = await user.createFile('video.bin', { content: randomBytes(2 * MIB) });
+  phone.platform.fileSystem.capacityBytes = MIB;
+
+  await phone.session.userTransfers.addDownload(getRemoteContent(file));
+
+  expect(await finishTransfers()).toMatchObject([{ error: 'Not enough free space on this phone' }]);
+  expect(phone.proxy.requests.filter(({ headers }) => headers.range)).toEqual([]);
+});
+
+it('downloads into the space that automatic downloads leave free', async () => {
+  const file = await user.createFile('a.txt');
+  phone.platform.fileSystem.capacityBytes = MIB;
+
+  await phone.session.userTransfers.addDownload(getRemoteContent(file));
+
+  expect(await finishTransfers()).toMatchObject([{ status: 'done' }]);
+});
+
 it('downloads a file again when its bytes do not match the hash', async () => {
   const file = await user.createFile('a.txt', { content: 'original' });
   const faults = [{ status: 200, body: '<html>Accept our terms</html>' }];

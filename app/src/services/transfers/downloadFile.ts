@@ -4,6 +4,8 @@ import { fetchEntry, getContentUrl } from '@/api/entries';
 import type { RemoteContent } from '@/database/transferRepository';
 import { joinUri } from '@/utils/uris';
 import { createStagingUri } from './createStagingUri';
+import { requireFreeSpace } from './freeSpace';
+import type { TransferOrigin } from './TransferScheduler';
 import { runChunkRequest, type TransferAttempt, type TransferEnvironment } from './transport';
 
 const CHUNK_BYTES = 32 * MIB;
@@ -23,6 +25,7 @@ export interface Download {
 export async function downloadFile(
   environment: TransferEnvironment,
   download: Download,
+  origin: TransferOrigin,
   attempt: TransferAttempt,
 ): Promise<void> {
   const { content, destinationUri } = download;
@@ -35,12 +38,9 @@ export async function downloadFile(
   try {
     let partialBytes = await fileSystem.getFileSize(partialUri);
     while (partialBytes === null || partialBytes < content.sizeBytes) {
-      const length = await downloadChunk(
-        environment,
-        download,
-        { offset: partialBytes ?? 0, chunkUri },
-        attempt,
-      );
+      const offset = partialBytes ?? 0;
+      await requireFreeSpace(fileSystem, content.sizeBytes - offset, origin);
+      const length = await downloadChunk(environment, download, { offset, chunkUri }, attempt);
       // A proxy that ignores Range answers with the whole file.
       if (partialBytes === null || length === content.sizeBytes)
         await fileSystem.moveFile(chunkUri, partialUri);

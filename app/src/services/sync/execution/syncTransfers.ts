@@ -62,7 +62,6 @@ export async function downloadRemoteFile(
   const { fileSystem } = session.platform;
   const { id: fileId, revision, sha256, sizeBytes } = remote;
 
-  await requireFreeSpace(fileSystem, sizeBytes);
   const name = getBaseName(remote.path);
   const content = { fileId, revision, sha256, sizeBytes, name, mime: getMimeType(name) };
   const destinationUri = joinUri(getDownloadDirectory(session, task.id), revision);
@@ -81,7 +80,7 @@ export async function downloadRemoteFile(
     await cache.saveLocalEntries([file]);
   } catch (error) {
     // A native copy has no error code for a full disk.
-    await requireFreeSpace(fileSystem, sizeBytes);
+    await requireFreeSpace(fileSystem, sizeBytes, 'sync');
     throw error;
   } finally {
     await fileSystem.deleteFile(destinationUri);
