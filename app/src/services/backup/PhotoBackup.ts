@@ -89,9 +89,10 @@ export class PhotoBackup {
   }
 
   private subscribeToChanges(): void {
-    const { connection, writeQueue } = this.session;
+    const { connection, writeQueue, platform, lifetime } = this.session;
     for (const store of [this.configStore, this.stateStore, connection.store])
       store.subscribe(() => this.updateWakeLock());
+    lifetime.addCleanup(platform.lifecycle.subscribe(() => this.updateWakeLock()));
 
     connection.store.subscribe(() => {
       const isUsingNetwork = ['checking', 'uploading'].includes(
@@ -147,7 +148,9 @@ export class PhotoBackup {
   private updateWakeLock(): void {
     const { platform, lifetime } = this.session;
     const isFocused = this.configStore.getState().focused && !lifetime.signal.aborted;
-    const needsLock = isFocused && isInProgress(this.getStatus());
+    // Android sets the lock on the activity's window, which it can destroy in the background.
+    const isVisible = platform.lifecycle.getState() !== 'background';
+    const needsLock = isFocused && isVisible && isInProgress(this.getStatus());
     if (needsLock === this.isWakeLockHeld) return;
     this.isWakeLockHeld = needsLock;
     (needsLock ? platform.wakeLock.acquireLock() : platform.wakeLock.releaseLock()).catch(logError);

@@ -132,6 +132,22 @@ describe('focused backup', () => {
     expect(platform.wakeLock.isHeld).toBe(false);
   });
 
+  it('releases the wake lock when the app goes to the background', async () => {
+    await backup.startStalledBackup({ focused: true });
+
+    platform.lifecycle.setState('background');
+
+    expect(platform.wakeLock.isHeld).toBe(false);
+  });
+
+  it('acquires the wake lock again when the app is reopened', async () => {
+    await backup.startStalledBackup({ focused: true });
+
+    phone.reopenApp();
+
+    expect(platform.wakeLock.isHeld).toBe(true);
+  });
+
   it('releases the wake lock when the session ends', async () => {
     await backup.startStalledBackup({ focused: true });
 
