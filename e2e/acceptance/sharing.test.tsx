@@ -88,6 +88,19 @@ it('copies the URL of a link that was turned on', async () => {
   expect(phone.platform.clipboard.text).toBe(url);
 });
 
+it.each([
+  ['/link', "Couldn't check whether the link is on"],
+  ['/shares', "Couldn't check who has access."],
+])('does not present a file as unshared when %s fails', async (failingPath, expectedText) => {
+  const phone = await launchApp(owner);
+  const failure = { status: 500, body: { code: 'internal_error', message: 'Request failed' } };
+  phone.proxy.setFaults(({ path }) => path.includes(failingPath) && failure);
+
+  await chooseEntryAction('a.txt', 'Share');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('with a link', () => {
   let url, phone;
 
