@@ -17,6 +17,14 @@ async function createFolderWithSizes(user, name) {
   await user.createFile('c.txt', { parentId, content: '1' });
 }
 
+function isListingOf(folder, request) {
+  return request.path.startsWith(`/folders/${folder.id}/entries`);
+}
+
+function countListings(phone, folder) {
+  return phone.proxy.requests.filter((request) => isListingOf(folder, request)).length;
+}
+
 it('keeps the sort order of each folder (acceptance check 2)', async () => {
   const user = await createUser();
   await createFolderWithSizes(user, 'A');
@@ -83,6 +91,44 @@ it('offers Retry, and not the empty state, when the first listing fails', async 
   await pressButton('Retry');
 
   expect(await screen.findByText('a.txt')).toBeOnTheScreen();
+});
+
+it('keeps Retry on the screen while a listing that timed out is repeated', async () => {
+  const user = await createUser();
+  const folder = await user.createFolder('Archive');
+  const phone = await launchApp(user);
+  phone.proxy.setFaults((request) => isListingOf(folder, request) && 'hang');
+  await pressButton('Archive');
+  await waitFor(() => expect(countListings(phone, folder)).toBe(1));
+
+  await act(async () => phone.platform.clock.advanceTime(15_000));
+  await waitFor(() => expect(countListings(phone, folder)).toBe(2));
+
+  expect(screen.getByText("Couldn't load this")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('opens a folder with one listing request', async () => {
+  const user = await createUser();
+  const folder = await user.createFolder('Archive');
+  const phone = await launchApp(user);
+
+  await pressButton('Archive');
+  await screen.findByText('This folder is empty');
+
+  expect(countListings(phone, folder)).toBe(1);
+});
+
+it('shows a new file after going back to its folder', async () => {
+  const user = await createUser();
+  await user.createFolder('Archive');
+  await launchApp(user);
+  await pressButton('Archive');
+  await user.createFile('new.txt');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('new.txt')).toBeOnTheScreen();
 });
 
 it('shows a new file after pull to refresh', async () => {

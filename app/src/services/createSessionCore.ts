@@ -127,7 +127,7 @@ export async function createSessionCore(
     writeQueue,
     remoteChanges: new Emitter(),
     backgroundWork,
-    listLoader: new ListLoader(api, catalog, writeQueue),
+    listLoader: new ListLoader(api, catalog, writeQueue, platform.clock),
     folderPrefsStore: await persistStore(createFolderPrefsStore(), storage, 'folderPrefs'),
     entryCommands: new EntryCommands(platform, catalog, writeQueue),
     transferQueue: new TransferQueue({

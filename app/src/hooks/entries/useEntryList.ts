@@ -66,16 +66,20 @@ function useListRevalidation(source: ListSource): void {
   const { listLoader, remoteChanges } = useSession();
   // Undefined in a sheet, which counts as focused.
   const navigation = useContext(NavigationContext);
-  const revalidateIfFocused = useCallback(() => {
-    if (navigation?.isFocused() ?? true) void listLoader.revalidateList(source);
-  }, [navigation, listLoader, source]);
+  const isFocused = useCallback(() => navigation?.isFocused() ?? true, [navigation]);
 
-  useRevalidation(revalidateIfFocused);
+  useRevalidation(
+    useCallback(
+      () => isFocused() && listLoader.revalidateIfChanged(source),
+      [isFocused, listLoader, source],
+    ),
+  );
   useEffect(
     () =>
       remoteChanges.subscribe((folderIds) => {
-        if (folderIds.map(getFolderListKey).includes(source.key)) revalidateIfFocused();
+        if (isFocused() && folderIds.map(getFolderListKey).includes(source.key))
+          void listLoader.revalidateList(source);
       }),
-    [remoteChanges, source, revalidateIfFocused],
+    [remoteChanges, isFocused, listLoader, source],
   );
 }

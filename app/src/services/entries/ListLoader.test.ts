@@ -1,5 +1,6 @@
 import { DEFAULT_SORT_ORDER } from '@hayloft/contract/sorting';
 import { setUpTestServer } from '@hayloft/dev/testing/setUpTestServer';
+import { putLink } from '@hayloft/dev/testing/sharing';
 import { createSignedInPhone } from '@hayloft/dev/testing/TestPhone';
 import { createTestUser } from '@hayloft/dev/testing/TestUser';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -19,13 +20,81 @@ function getLoadedNames(source) {
   return phone.session.catalog.getListing(source.key).entries.map((entry) => entry.name);
 }
 
-it('loads only the first 100 entries when a folder is opened', async () => {
+async function addHundredFiles() {
   await user.sendBatch(Array.from({ length: 50 }, (_, index) => ({ name: `b${index}.bin` })));
   await user.sendBatch(Array.from({ length: 50 }, (_, index) => ({ name: `c${index}.bin` })));
+}
+
+it('loads only the first 100 entries when a folder is opened', async () => {
+  await addHundredFiles();
 
   await phone.session.listLoader.revalidateList(rootSource);
 
   expect(getLoadedNames(rootSource)).toHaveLength(100);
+});
+
+describe('returning to a folder of several loaded pages', () => {
+  beforeEach(async () => {
+    await addHundredFiles();
+    await phone.session.listLoader.loadAllPages(rootSource);
+  });
+
+  const returnToFolder = () => phone.session.listLoader.revalidateIfChanged(rootSource);
+
+  it('requests one entry when nothing has changed', async () => {
+    phone.proxy.requests.length = 0;
+
+    await returnToFolder();
+
+    const listingRequests = phone.proxy.requests.filter(({ path }) => path.includes('/entries'));
+    expect(listingRequests).toMatchObject([{ path: expect.stringContaining('limit=1&') }]);
+  });
+
+  it('shows a file that another device added to the last page', async () => {
+    await user.createFile('z.txt');
+
+    await returnToFolder();
+
+    expect(getLoadedNames(rootSource).at(-1)).toBe('z.txt');
+  });
+
+  it('shows that file after another list has updated the folder itself', async () => {
+    await user.createFile('z.txt');
+    const folder = await user.getEntry(user.rootFolderId);
+    await phone.session.catalog.applyChange({ updatedEntries: [folder] });
+
+    await returnToFolder();
+
+    expect(getLoadedNames(rootSource).at(-1)).toBe('z.txt');
+  });
+
+  it('shows a link that another device turned on, once five minutes have passed', async () => {
+    await putLink(user, file.id);
+    phone.platform.clock.advanceTime(5 * 60_000 + 1);
+
+    await returnToFolder();
+
+    expect(phone.session.catalog.getEntry(file.id).isShared).toBe(true);
+  });
+
+  it('ends in an order that was chosen during the return', async () => {
+    const source = createFolderSource(user.rootFolderId, { sortField: 'name', sortDir: 'desc' });
+    await user.createFile('z.txt');
+
+    await Promise.all([returnToFolder(), phone.session.listLoader.revalidateIfChanged(source)]);
+
+    expect(getLoadedNames(source).at(-1)).toBe('a.txt');
+  });
+
+  it('clears the error of the previous visit', async () => {
+    phone.proxy.setFaults(() => 'reset');
+    await returnToFolder();
+    phone.proxy.clearFaults();
+
+    await returnToFolder();
+
+    expect(phone.session.listLoader.statusStore.getState()[rootSource.key].error).toBeNull();
+  });
 });
 
 describe('with a first page that holds a part of the folder', () => {
