@@ -20,6 +20,13 @@ export function createBrowserMedia(
     return objectUrl;
   }
 
+  // The app passes such URIs to expo-image too, for offline photos.
+  new MutationObserver(() => {
+    for (const image of document.querySelectorAll<HTMLImageElement>('img[src^="file:"]')) {
+      if (fileSystem.files.has(image.src)) image.src = resolveUri(image.src);
+    }
+  }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['src'] });
+
   return {
     mediaViews: {
       PageView: ({ uri, label }) => (
