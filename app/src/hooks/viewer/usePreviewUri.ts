@@ -5,6 +5,7 @@ import { fetchPreviewUrl } from '@/api/previews';
 import { getRemoteContent } from '@/services/transfers/remoteContent';
 import { useOfflineCopy } from '../offline/useOfflineCopy';
 import { useRequest } from '../useRequest';
+import { useRetainedError } from '../useRetainedError';
 import { useSession } from '../useSession';
 
 /** Returns the offline copy's URI, or else a signed URL. Once set, `uri` never changes. */
@@ -24,5 +25,6 @@ export function usePreviewUri(entry: FileEntry): { uri: string | undefined; erro
   const availableUri = localUri ?? request.data;
   const [uri, setUri] = useState(availableUri);
   if (!uri && availableUri) setUri(availableUri);
-  return { uri, error: uri ? null : request.error };
+  const { error } = useRetainedError(request.error);
+  return { uri, error: uri ? null : error };
 }
