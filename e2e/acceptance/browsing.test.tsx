@@ -119,6 +119,21 @@ it('opens a folder with one listing request', async () => {
   expect(countListings(phone, folder)).toBe(1);
 });
 
+it('opens a folder once on a double tap', async () => {
+  const user = await createUser();
+  await user.createFolder('Archive');
+  await launchApp(user);
+  const row = await screen.findByRole('button', { name: 'Archive' });
+
+  act(() => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'My Files' })).toBeOnTheScreen();
+});
+
 it('shows a new file after going back to its folder', async () => {
   const user = await createUser();
   await user.createFolder('Archive');

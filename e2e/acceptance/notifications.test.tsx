@@ -56,6 +56,19 @@ it('opens a commented sheet from a push by the real PushService (acceptance chec
   expect(await screen.findByText('Row 3 is off')).toBeOnTheScreen();
 });
 
+it('opens the comments again for a later comment on the open sheet', async () => {
+  enableLivePush(phone.platform);
+  await startApp(owner);
+  await postComment(invitee, sheet.id, 'Row 3 is off');
+  await tapSystemNotification('Ivan commented: Row 3 is off');
+  await screen.findByText('Row 3 is off');
+
+  await postComment(invitee, sheet.id, 'So is row 4');
+  await tapSystemNotification('Ivan commented: So is row 4');
+
+  expect(await screen.findByText('So is row 4')).toBeOnTheScreen();
+});
+
 it('opens the file of a notification that launches the app', async () => {
   await startApp(invitee);
   await phone.platform.pushService.emitEvent({ type: 'permission_changed', fileId: sheet.id });

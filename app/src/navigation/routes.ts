@@ -9,8 +9,8 @@ export interface ViewerParams {
   folderId?: string;
   /** The photos and videos to swipe through, in a list that is not a folder. */
   galleryIds?: string[];
-  /** Opens the comments of a suite file on arrival. */
-  showsComments?: boolean;
+  /** Set when a notification of a comment opened the file. The comments then open on arrival. */
+  commentNotificationId?: string;
 }
 
 /** The screens that `pushScreen` can open. Each tab has its own stack of them. */

@@ -27,7 +27,10 @@ export function useOpenNotification(): (target: NotificationTarget) => Promise<v
   return async ({ id, type, fileId }) => {
     await notificationInbox.markRead([id]).catch(logError);
     if (await checkAccess(fileId)) {
-      pushScreen('Viewer', { fileId, showsComments: type === 'comment_added' });
+      pushScreen('Viewer', {
+        fileId,
+        commentNotificationId: type === 'comment_added' ? id : undefined,
+      });
       return;
     }
     openOverlay(

@@ -42,7 +42,7 @@ function FolderViewer({ fileId, folderId }: { fileId: string; folderId: string }
   );
 }
 
-function FileViewer({ fileId, galleryIds, showsComments }: ViewerParams): ReactElement {
+function FileViewer({ fileId, galleryIds, commentNotificationId }: ViewerParams): ReactElement {
   const entries = useEntriesById(useMemo(() => galleryIds ?? [fileId], [galleryIds, fileId]));
   const request = useEntryRevalidation(fileId);
   return (
@@ -51,7 +51,7 @@ function FileViewer({ fileId, galleryIds, showsComments }: ViewerParams): ReactE
       initialId={fileId}
       error={request.error}
       onRetry={request.reloadData}
-      showsComments={showsComments}
+      showsComments={commentNotificationId !== undefined}
     />
   );
 }
