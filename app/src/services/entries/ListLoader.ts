@@ -154,10 +154,10 @@ export class ListLoader {
         });
       for (const change of concurrentChanges) this.catalog.updateStore(change);
     }
+    if (error || !isLatest) this.snapshots.delete(key);
     if (!isLatest) return listing;
 
     this.latestRequests.delete(key);
-    if (error) this.snapshots.delete(key);
     this.statusStore.setState({ [key]: { isLoading: false, error } });
     if (hasErrorCode(error, 'not_found')) await this.catalog.removeListing(key);
     return listing;
