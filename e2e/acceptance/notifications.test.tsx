@@ -14,8 +14,7 @@ import { fillField, pressButton, relaunchApp, renderApp, serverUrl } from './sup
 let owner, invitee, sheet, shareId, phone;
 
 beforeEach(async () => {
-  const content = readFixture('formats/sample.ods');
-  ({ owner, invitee, sheet, shareId } = await createSharedSheet({ url: serverUrl }, content));
+  ({ owner, invitee, sheet, shareId } = await createSharedSheet({ url: serverUrl }));
   phone = await createTestPhone(serverUrl);
 });
 
@@ -34,26 +33,30 @@ async function tapSystemNotification(body: string) {
   act(() => systemNotifications.tapNotification(notification));
 }
 
-/** The comments panel covers the preview, and hides it from screen readers. */
-function findSheetPreview() {
-  return screen.findByLabelText('Preview of Budget', { includeHiddenElements: true });
-}
+describe('with content that the server can render', () => {
+  beforeEach(() => owner.replaceContent(sheet, readFixture('formats/sample.ods')));
 
-it('opens a commented sheet from a push by FakePush (acceptance check 12)', async () => {
-  await startApp(owner);
-  await postComment(invitee, sheet.id, 'Row 3 is off');
-  await phone.platform.pushService.emitEvent((await listNotifications(owner))[0]);
-  await tapSystemNotification('Ivan commented: Row 3 is off');
-  expect(await findSheetPreview()).toBeOnTheScreen();
-});
+  /** The comments panel covers the preview, and hides it from screen readers. */
+  function findSheetPreview() {
+    return screen.findByLabelText('Preview of Budget', { includeHiddenElements: true });
+  }
 
-it('opens a commented sheet from a push by the real PushService (acceptance check 12)', async () => {
-  enableLivePush(phone.platform);
-  await startApp(owner);
-  await postComment(invitee, sheet.id, 'Row 3 is off');
-  await tapSystemNotification('Ivan commented: Row 3 is off');
-  expect(await findSheetPreview()).toBeOnTheScreen();
-  expect(await screen.findByText('Row 3 is off')).toBeOnTheScreen();
+  it('opens a commented sheet from a push by FakePush (acceptance check 12)', async () => {
+    await startApp(owner);
+    await postComment(invitee, sheet.id, 'Row 3 is off');
+    await phone.platform.pushService.emitEvent((await listNotifications(owner))[0]);
+    await tapSystemNotification('Ivan commented: Row 3 is off');
+    expect(await findSheetPreview()).toBeOnTheScreen();
+  });
+
+  it('opens a commented sheet from a push by the real PushService (acceptance check 12)', async () => {
+    enableLivePush(phone.platform);
+    await startApp(owner);
+    await postComment(invitee, sheet.id, 'Row 3 is off');
+    await tapSystemNotification('Ivan commented: Row 3 is off');
+    expect(await findSheetPreview()).toBeOnTheScreen();
+    expect(await screen.findByText('Row 3 is off')).toBeOnTheScreen();
+  });
 });
 
 it('opens the comments again for a later comment on the open sheet', async () => {

@@ -71,7 +71,14 @@ it('offers Download for a type with no preview', async () => {
 });
 
 it('hands a damaged suite file to another app under its OpenDocument extension', async () => {
-  const { exportedFiles } = (await launchWithFiles('Budget.hsheet')).platform.fileExporter;
+  const user = await createUser();
+  const file = await user.createFile('Budget.hsheet', { content: 'not a spreadsheet' });
+  // While other tests occupy the render queue, the server returns a page and not the refusal.
+  await waitUntil(
+    async () => (await user.http.get(`/files/${file.id}/preview`)).status === 422,
+    60_000,
+  );
+  const { exportedFiles } = (await launchApp(user)).platform.fileExporter;
   await pressButton('Budget');
   await screen.findByText(/This file is damaged/);
 
