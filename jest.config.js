@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -48,6 +50,7 @@ module.exports = {
   globalSetup: '<rootDir>/dev/testing/jest/globalSetup.cjs',
   globalTeardown: '<rootDir>/dev/testing/jest/globalTeardown.cjs',
   testTimeout: 90_000,
-  maxWorkers: '100%',
+  // A worker waits for the server for about half of its time.
+  maxWorkers: availableParallelism() + 1,
   workerIdleMemoryLimit: '1500MB',
 };

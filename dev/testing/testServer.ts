@@ -32,7 +32,10 @@ export async function createTemporaryStorage(): Promise<TemporaryStorage> {
   };
 }
 
-/** Starts the real server in this process, on a temporary database and data directory. */
+/**
+ * Starts the real server in this process, on a temporary database and data directory. Uploads are
+ * indexed and rendered ahead only if `options.jobQueues` includes `background`.
+ */
 export async function startTestServer(options: ServerOptions = {}): Promise<TestServer> {
   const storage = await createTemporaryStorage();
   const config = parseConfig({
@@ -42,6 +45,7 @@ export async function startTestServer(options: ServerOptions = {}): Promise<Test
   });
   const server = await startServer(config, {
     fallbackSandbox: runWithoutSandbox,
+    jobQueues: ['conversion', 'transcription', 'maintenance'],
     ...options,
     async extendHttpServer(httpServer, context) {
       await options.extendHttpServer?.(httpServer, context);

@@ -35,7 +35,7 @@ describe('labels', () => {
     );
     await createTestLabel(user, 'Urgent', files);
     await launchApp(user);
-    await waitFor(() => expect(screen.getAllByText('Urgent')).toHaveLength(3));
+    await waitFor(() => expect(screen.getAllByText('Urgent').length).toBe(3));
 
     await pressControl('tab', 'Labels');
     await chooseEntryAction('Urgent', 'Delete label');
@@ -271,7 +271,7 @@ describe('details', () => {
   });
 
   async function waitForThirdVersion() {
-    await waitFor(() => expect(screen.getAllByLabelText(/^Restore version/)).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByLabelText(/^Restore version/).length).toBe(2));
   }
 
   it('downloads an old version', async () => {

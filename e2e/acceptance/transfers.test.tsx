@@ -39,7 +39,7 @@ it('retries every failed upload with Retry all', async () => {
 
   await pressButton('Retry all');
 
-  await waitFor(() => expect(screen.getAllByText('Uploaded · 12 B')).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText('Uploaded · 12 B').length).toBe(2));
 });
 
 it('cancels a running upload', async () => {
