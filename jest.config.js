@@ -13,6 +13,15 @@ const ES_MODULE_PACKAGES = [
   'yocto-queue',
 ];
 
+/** Libraries that are published without Flow types. Babel needs several times as long for them. */
+const ESBUILD_DIRECTORIES = [
+  '@react-navigation',
+  '@shopify/flash-list/dist',
+  'expo/virtual',
+  'react-native/Libraries/Renderer/implementations',
+  'react-native-(gesture-handler|reanimated|screens)/lib',
+];
+
 /** Jest runs the tests that need React Native. Vitest runs all others. */
 function createProject(platform) {
   return {
@@ -21,6 +30,8 @@ function createProject(platform) {
     roots: ['app', 'contract', 'dev', 'e2e'].map((directory) => `<rootDir>/${directory}`),
     testMatch: ['**/*.test.tsx', '**/app/src/platform/**/*.test.ts'],
     transform: {
+      [`/node_modules/(${ESBUILD_DIRECTORIES.join('|')})/.+\\.js$`]:
+        '<rootDir>/dev/testing/jest/esbuildTransformer.cjs',
       '\\.[jt]sx?$': [
         'babel-jest',
         { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },

@@ -7,6 +7,9 @@ configure({ asyncUtilTimeout: 20_000 });
 // React captures a stack for every element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;
 
+// The preset wraps Date.now in a mock that records each call, and React calls it for every component.
+performance.now = Date.now;
+
 function suppressConsoleMessage(level, text) {
   const writeLog = console[level];
   console[level] = (...logArguments) => {
